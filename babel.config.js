@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves the unused Paper components out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

@@ -1,0 +1,42 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+/** Top to bottom. Each folder may import only from those below it. */
+const FLOORS = ['app', 'components', 'hooks', 'stores', 'services', 'localization', 'constants', 'types'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**', 'playwright.config.ts'];
+
+const floorRules = FLOORS.map((floor, index) => {
+  const above = [...FLOORS.slice(0, index), 'tests', 'e2e'].map((folder) => `@/${folder}/*`);
+  const patterns = [
+    { group: above, message: `${floor}/ may import only from the folders below it.` },
+    { group: ['../*'], message: 'Import from other folders through @/.' },
+  ];
+  if (index >= FLOORS.indexOf('services'))
+    patterns.push({ group: ['react', 'react-native'], message: 'No React below stores/.' });
+  return {
+    files: [`${floor}/**`],
+    ignores: TESTS,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'expo-env.d.ts'] },
+  expo,
+  ...floorRules,
+  {
+    files: FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`),
+    ignores: TESTS,
+    rules: {
+      // Nothing is logged, so no key can be.
+      'no-console': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  { files: ['localization/**'], rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // Playwright's fixtures have a `use` of their own.
+  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

@@ -1,0 +1,48 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const ES_MODULES = 'p-limit|yocto-queue';
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/tests/setup/storage.ts',
+    '<rootDir>/tests/setup/phone.tsx',
+  ],
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${ES_MODULES}|@shopify|`),
+  ),
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    // The built copies were compiled without the worklets plugin.
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      // The phone presets stub fetch, so everything that speaks HTTP is tested here.
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      setupFiles: ['<rootDir>/tests/setup/storage.ts'],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

@@ -1,0 +1,26 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import process from 'node:process';
+
+// Expo would otherwise call home, and fetch a debugger when its server starts.
+const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Runs a command, and ends this process if it fails. */
+export function run(command, env = {}) {
+  console.log(`\n> ${command}`);
+  const { status } = spawnSync(command, {
+    shell: true,
+    stdio: 'inherit',
+    env: { ...process.env, ...QUIET_EXPO, ...env },
+  });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function findChromium() {
+  const folders = process.env.PATH.split(path.delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    folders.map((folder) => path.join(folder, name)),
+  );
+  return process.env.CHROMIUM_BIN ?? candidates.find(existsSync);
+}
