@@ -1,0 +1,204 @@
+import { counted, figure } from './plural';
+
+const SIDES: Record<string, string> = {
+  src: 'Source',
+  dst: 'Destination',
+  target: 'Target',
+  accept: 'Accepted',
+  deny: 'Denied',
+};
+const inEntry = (what: string) => (field: string, place: number) =>
+  `${SIDES[field] ?? field} in ${what} ${place}`;
+
+export const users = {
+  users: {
+    byId: (id: string) => `User ${id}`,
+    withId: (name: string, id: string) => `${name} #${id}`,
+    searchHint: 'Name, email or provider',
+    filterLabel: 'Filter users',
+    filters: { all: 'All', oidc: 'OIDC', empty: 'No nodes' },
+    sortBy: 'Sort by',
+    sortedBy: (order: string) => `Sort: ${order}`,
+    sorts: { name: 'Name', nodes: 'Most nodes', age: 'Newest' },
+    nodeSummary: (total: number, online: number) =>
+      total === 0 ? 'No nodes' : `${counted(total, 'node')}, ${figure(online)} online`,
+    oidc: 'OIDC',
+    local: 'Local',
+    sharedName: 'Shared name',
+    empty: 'No users yet',
+    emptyHint: 'Every device belongs to a user. Add the first one.',
+
+    title: 'User',
+    gone: 'This user no longer exists',
+    goneHint: 'They were deleted on the server.',
+    identity: 'Identity',
+    id: 'User ID',
+    displayName: 'Display name',
+    email: 'Email',
+    provider: 'Provider',
+    providerId: 'Provider ID',
+    created: 'Created',
+    nodes: 'Nodes',
+    groups: 'Groups',
+    noGroups: 'Not in any group.',
+    addToGroup: 'Add to group',
+    noOtherGroups: 'The policy has no other group.',
+    cannotSpell: 'Another user has the same name, so the policy has no way to name only this one.',
+    joined: (group: string) => `Added to ${group}`,
+    left: (group: string) => `Removed from ${group}`,
+    leaveGroup: (group: string) => `Remove from ${group}`,
+    leaveTitle: (name: string, group: string) => `Remove ${name} from ${group}?`,
+    leaveBody: 'They lose the access that the group gives, at once.',
+    leave: 'Remove',
+    tagsOwned: 'Tags they own',
+    through: (group: string) => `Through ${group}`,
+    elsewhere: 'Elsewhere in the policy',
+    line: (line: number) => `Line ${line}`,
+    place: {
+      groups: (group: string) => `Member of ${group}`,
+      tagOwners: (tag: string) => `Owner of ${tag}`,
+      autoApprovers: (route: string) => `Auto-approver of ${route === 'exitNode' ? 'exit nodes' : route}`,
+      acls: inEntry('rule'),
+      ssh: inEntry('SSH rule'),
+      grants: inEntry('grant'),
+      nodeAttrs: inEntry('node attribute'),
+      tests: inEntry('test'),
+      sshTests: inEntry('SSH test'),
+    } as Record<
+      | 'groups'
+      | 'tagOwners'
+      | 'autoApprovers'
+      | 'acls'
+      | 'ssh'
+      | 'grants'
+      | 'nodeAttrs'
+      | 'tests'
+      | 'sshTests',
+      (under: string, place: number) => string
+    >,
+    actions: 'Actions',
+
+    add: 'Add user',
+    addTitle: 'A new user',
+    addHint: 'A user owns devices, and the policy grants access by their name.',
+    nameExample: 'ana-silva',
+    nameRule:
+      'Use lowercase letters, digits, dots, hyphens and underscores, starting with a letter or digit.',
+    nameTooLong: 'Use at most 63 characters.',
+    nameUnderscore: 'This release refuses underscores in names.',
+    nameShortOrDigit: 'This release needs at least 2 characters, starting with a letter.',
+    nameTaken: (name: string) => `There is already a user named ${name}.`,
+    emailRule: 'This is not an email address.',
+    emailTaken: 'Another user has this email, and the policy could not tell the two apart.',
+    optional: 'Optional. It cannot be changed later.',
+    inheritsTitle: 'The policy already mentions this name',
+    inheritsBody: 'Whoever takes it gets the access below.',
+    acceptInherited: 'Give them this access',
+
+    renameTitle: 'Rename user',
+    renameHeading: (name: string) => `Rename ${name}`,
+    renameLagsByHand:
+      'This release goes on matching the old name until it restarts, or a user is added or deleted. Until then the policy needs both names.',
+    renameHint: 'Headscale does not update the policy when a user is renamed. The app can.',
+    oidcRename: 'OIDC users take their name from the identity provider. Rename them there.',
+    renamePending: 'Finish or dismiss this user’s earlier rename first.',
+    updatePolicy: 'Update the policy',
+    inPolicy: (count: number) => `Named in ${counted(count, 'place')}`,
+    notInPolicy: 'The policy does not name this user.',
+    renameLeftBehind:
+      'These places will keep the old name. The user loses that access, and the next user of that name gets it.',
+    renameLags:
+      'This release goes on matching the old name until it restarts, or a user is added or deleted. The policy will carry both names until you drop the old one.',
+    sharedTitle: 'Another user answers to this name',
+    sharedBody:
+      'These places match nobody today. Left in the policy, they will give their access to the other user.',
+    sharedRename: 'Updated, they will give it to this one.',
+    fatalReferences:
+      'The policy’s nodeAttrs name this user, directly or through a group. The server would not start again until that is changed.',
+    alsoHost: (name: string) =>
+      `The policy also has a host named ${name}, which would take over this user’s rules. Rename that host first.`,
+    byHandTitle: 'Change these lines by hand',
+    byHandBody:
+      'The policy is a file on the server, which the app cannot edit. Change the lines below, then reload Headscale.',
+    policyUnknown: 'The app cannot tell where the policy names this user',
+    acceptByHand: 'I will update the policy myself',
+    checkAgain: 'Read the policy again',
+    previewStale: 'Policy changed on server. Nothing was sent: look over the updated preview.',
+
+    removeTitle: 'Delete user',
+    removeHeading: (name: string) => `Delete ${name}`,
+    removeHint: 'The user and their pre-auth keys are deleted. This cannot be undone.',
+    ownsNodes: "Move or delete this user's nodes first",
+    ownsNodesMovable: 'Choose below what happens to each of them.',
+    ownsNodesFixed: 'This release cannot move nodes between users, so they can only be deleted.',
+    nodeFate: 'What happens to the chosen nodes',
+    fates: { move: 'Move them', delete: 'Delete them' },
+    newOwner: 'New owner',
+    choose: 'Choose',
+    moveNote: 'Moved nodes get their new owner’s access.',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    taggedTitle: 'Tagged nodes made by this user',
+    taggedBody:
+      'They are listed under Tagged devices, but this release will not delete the user while they exist. They may be servers that others rely on.',
+    taggedUnknown: 'Could not check for tagged nodes that block the deletion',
+    takeOutOfPolicy: 'Take them out of the policy',
+    removeLeftBehind: 'These places will stay, and the next user of this name gets their access.',
+    erasesKeysTitle: 'This erases every pre-auth key on the server',
+    erasesKeysBody: 'Headscale 0.28 does that when any user is deleted. Devices already on the tailnet stay.',
+    oidcReturns: 'This user comes back at their next sign-in, unless the identity provider blocks them.',
+    userStays: 'The user stays until all of their nodes are gone.',
+    moveOnly: (count: number) => `Move ${counted(count, 'node')}`,
+    deleteOnly: (count: number) => `Delete ${counted(count, 'node')}`,
+    moveAndDelete: (count: number) => `Move ${counted(count, 'node')} and delete user`,
+    deleteAll: (count: number) => `Delete ${counted(count, 'node')} and user`,
+    deleteNodesTitle: (count: number) => `Delete ${counted(count, 'node')}?`,
+    deleteNodesBody: 'The devices leave the tailnet and lose their addresses. This cannot be undone.',
+
+    expireAll: 'Expire all nodes',
+    expireAllHint: 'For a lost device, or someone who has left',
+    expireAllTitle: (count: number, name: string) => `Expire ${counted(count, 'node')} of ${name}?`,
+    expireAllBody: 'Each device is logged out at once, and has to log in again to rejoin.',
+    nothingToExpire: 'No node has a key left to expire.',
+  },
+  steps: {
+    create: (name: string) => `Create ${name}`,
+    joinGroups: (groups: string[]) => `Add to ${groups.join(', ')}`,
+    bridge: (name: string) => `Prepare the policy for ${name}`,
+    rename: (from: string, to: string) => `Rename ${from} to ${to}`,
+    dropName: (name: string) => `Take ${name} out of the policy`,
+    moveNode: (node: string, owner: string) => `Move ${node} to ${owner}`,
+    deleteNode: (node: string) => `Delete node ${node}`,
+    expireNode: (node: string) => `Expire ${node}`,
+    leavePolicy: (name: string) => `Take ${name} out of the policy`,
+    deleteUser: (name: string) => `Delete user ${name}`,
+    states: { waiting: 'To do', running: 'Working', done: 'Done', failed: 'Failed', skipped: 'Not tried' },
+  },
+  change: {
+    title: {
+      add: (name: string) => `Adding ${name}`,
+      rename: (name: string) => `Renaming ${name}`,
+      remove: (name: string) => `Removing ${name}`,
+      expire: (name: string) => `Expiring the nodes of ${name}`,
+    },
+    added: (name: string) => `Added ${name}`,
+    renamed: (name: string) => `Renamed to ${name}`,
+    deleted: (name: string) => `Deleted ${name}`,
+    progress: (done: number, total: number) => `${figure(done)} of ${counted(total, 'step')} done`,
+    unfinished: (title: string) => `${title} did not finish`,
+    unfinishedHint: 'This is what the server holds now. Nothing resumes by itself.',
+    review: 'Review',
+    finish: 'Finish',
+    undo: 'Undo the policy edit',
+    undone: (name: string) => `Took ${name} back out of the policy`,
+    leave: 'Leave it as it is',
+    leaveTitle: 'Leave this unfinished?',
+    leaveBody: 'What was done stays done, and the app stops reminding you.',
+    bothNames: (from: string, to: string) => `The policy names both ${from} and ${to}`,
+    bothNamesHint:
+      'Drop the old name once the server has restarted, or a user has been added or deleted. Any sooner and the user is cut off.',
+    dropOld: 'Drop the old name',
+    unreadable: 'The record of unfinished user changes cannot be read',
+    busy: 'Another change to users is still running.',
+  },
+};

@@ -1,0 +1,97 @@
+import type { Endpoint } from '@/services/headscale/transport';
+import { adapterFor } from './adapter';
+import { FakeHeadscale } from './FakeHeadscale';
+import type { Seed } from './state';
+
+const POLICY = `{
+  "groups": {
+    "group:admins": ["ana@"],
+    "group:dev": ["ana@", "kenji@", "priya@example.com"],
+    "group:family": ["marta@"],
+  },
+  "tagOwners": {
+    "tag:server": ["group:admins"],
+    "tag:db": ["group:admins", "kenji@"],
+  },
+  "hosts": {
+    "home-lan": "192.168.1.0/24",
+    "nas": "100.64.0.4",
+  },
+  "acls": [
+    // Admins reach everything.
+    {"action": "accept", "src": ["group:admins"], "dst": ["*:*"]},
+    // Developers reach the staging servers.
+    {"action": "accept", "src": ["group:dev"], "dst": ["tag:server:22,80,443"]},
+    {"action": "accept", "src": ["kenji@"], "dst": ["tag:db:5432"]},
+    // Films and the printer.
+    {"action": "accept", "src": ["group:family"], "dst": ["nas:8096", "home-lan:631"]},
+  ],
+  "ssh": [
+    {"action": "accept", "src": ["group:admins"], "dst": ["tag:server"], "users": ["root"]},
+  ],
+}
+`;
+
+function demoSeed(): Seed {
+  const daysAgo = (days: number): string => new Date(Date.now() - days * 86_400_000).toISOString();
+  const exit = ['0.0.0.0/0', '::/0'];
+  const nodes: Seed['nodes'] = [
+    { name: 'ana-macbook', hostname: 'Anas-MacBook-Air', owner: 1, online: true, expiry: daysAgo(-120) },
+    { name: 'ana-phone', hostname: 'iPhone', owner: 1, online: true, expiry: daysAgo(-64) },
+    {
+      name: 'home-router',
+      owner: 5,
+      online: true,
+      routes: ['192.168.1.0/24', ...exit],
+      approved: ['192.168.1.0/24'],
+    },
+    { name: 'nas', owner: 5, online: true, tags: ['tag:server'] },
+    { name: 'staging-web', owner: 5, online: true, tags: ['tag:server'], routes: ['10.20.0.0/16'] },
+    { name: 'staging-db', owner: 5, online: true, tags: ['tag:db'] },
+    { name: 'vps-frankfurt', owner: 5, online: true, tags: ['tag:server'], routes: exit, approved: exit },
+    { name: 'kenji-thinkpad', owner: 2, lastSeen: daysAgo(0.1), expiry: daysAgo(-31) },
+    { name: 'kenji-pixel', hostname: 'Pixel 8', owner: 2, online: true, expiry: daysAgo(-90) },
+    {
+      name: 'priya-desktop',
+      hostname: 'DESKTOP-4F2K9',
+      owner: 3,
+      lastSeen: daysAgo(2),
+      expiry: daysAgo(-12),
+    },
+    { name: 'marta-ipad', hostname: 'iPad', owner: 4, lastSeen: daysAgo(19), expiry: daysAgo(6) },
+    { name: 'living-room-tv', owner: 4, lastSeen: daysAgo(0.6) },
+  ];
+  return {
+    policy: POLICY,
+    users: [
+      { name: 'ana', displayName: 'Ana Silva', email: 'ana@example.com', createdAt: daysAgo(410) },
+      { name: 'kenji', displayName: 'Kenji Mori', createdAt: daysAgo(260) },
+      {
+        name: 'priya',
+        displayName: 'Priya Nair',
+        email: 'priya@example.com',
+        provider: 'oidc',
+        providerId: 'https://id.example.com/4821',
+        createdAt: daysAgo(95),
+      },
+      { name: 'marta', displayName: 'Marta Silva', createdAt: daysAgo(300) },
+      { name: 'infra', displayName: 'Servers and routers', createdAt: daysAgo(409) },
+      { name: 'guest', createdAt: daysAgo(12) },
+    ],
+    nodes: nodes.map((node, index) => ({
+      lastSeen: daysAgo(0),
+      createdAt: daysAgo(90 - index * 5),
+      ...node,
+    })),
+  };
+}
+
+/** A made-up tailnet in memory. It answers as 0.27, the newest release that can do everything the app offers. */
+export function createDemoEndpoint(): Endpoint {
+  const credentials = { apiKey: 'demo-api-key', headers: [] };
+  return {
+    baseUrl: 'https://demo.example',
+    credentials: async () => credentials,
+    adapter: adapterFor(new FakeHeadscale(27, credentials.apiKey, demoSeed())),
+  };
+}

@@ -1,0 +1,112 @@
+import { numericId, Refusal, type ApiRoute, type FakeNode, type FakeState } from './state';
+import { userNamed, userWithId } from './userApi';
+import { EXIT_ROUTES, nodeOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
+
+function nodeWithId({ minor, nodes }: FakeState, segment: unknown, isUpdate = false): FakeNode {
+  const id = numericId(segment, 'node_id');
+  const node = id === 0 && minor <= 26 ? nodes[0] : nodes.find((candidate) => candidate.id === id);
+  if (node) return node;
+  if (minor <= 26) throw new Refusal('record not found');
+  if (!isUpdate) throw new Refusal('node not found', 404, 5);
+  throw new Refusal(`node ${minor === 27 ? 'not found' : 'no longer exists'} in NodeStore: ${id}`);
+}
+
+function checkName({ minor, nodes }: FakeState, node: FakeNode, name: string): void {
+  const isValid =
+    (minor >= 29 ? /^[A-Za-z0-9-]{1,63}$/ : /^[a-z0-9.-]{1,63}$/).test(name) &&
+    (minor <= 24 || minor >= 29 || name.length >= 2) &&
+    (minor <= 26 || !/^[.-]|[.-]$/.test(name));
+  if (!isValid) throw new Refusal(`renaming node: "${name}" is not a valid DNS label`);
+  if (nodes.some((other) => other.name === name && (minor <= 26 || other !== node))) {
+    throw new Refusal(`${minor >= 28 ? 'node ' : ''}name is not unique: ${name}`);
+  }
+}
+
+const withExitPair = (prefixes: string[]): string[] =>
+  [...new Set(prefixes.flatMap((prefix) => (EXIT_ROUTES.includes(prefix) ? EXIT_ROUTES : [prefix])))].sort();
+
+const switchRoute = (verb: 'enable' | 'disable'): ApiRoute => ({
+  route: `POST /routes/:/${verb}`,
+  until: 25,
+  answer({ nodes }, { params: [segment] }) {
+    const id = numericId(segment, 'route_id');
+    const node = nodes.find((candidate) => candidate.id === Math.floor(id / ROUTES_PER_NODE));
+    const prefix = node?.routes[id % ROUTES_PER_NODE];
+    if (!node || !prefix) throw new Refusal('record not found');
+    const switched = withExitPair([prefix]);
+    node.approved = [
+      ...node.approved.filter((other) => !switched.includes(other)),
+      ...(verb === 'enable' ? switched : []),
+    ];
+    return {};
+  },
+});
+
+/** A write to one node, which answers with that node. */
+const update = (
+  route: string,
+  change: (node: FakeNode, ...call: Parameters<ApiRoute['answer']>) => void,
+): ApiRoute => ({
+  route,
+  answer(state, request) {
+    const node = nodeWithId(state, request.params[0], true);
+    change(node, state, request);
+    return { node: { ...nodeOnWire(state, node), ...(state.minor <= 26 && { online: false }) } };
+  },
+});
+
+export const nodeApi: ApiRoute[] = [
+  {
+    route: 'GET /node',
+    answer(state, { query }) {
+      const filter = query.get('user') ? userNamed(state, query.get('user')) : null;
+      const nodes = state.nodes.filter(
+        ({ owner, tags }) => !filter || (owner === filter.id && (state.minor <= 28 || tags.length === 0)),
+      );
+      const owners = new Map(state.users.map((user) => [user.id, user]));
+      return { nodes: nodes.map((node) => nodeOnWire(state, node, owners)) };
+    },
+  },
+  {
+    route: 'GET /node/:',
+    answer: (state, { params }) => ({ node: nodeOnWire(state, nodeWithId(state, params[0])) }),
+  },
+  {
+    route: 'DELETE /node/:',
+    answer(state, { params }) {
+      state.nodes.splice(state.nodes.indexOf(nodeWithId(state, params[0])), 1);
+      return {};
+    },
+  },
+  update('POST /node/:/rename/:', (node, state, { params: [, name = ''] }) => {
+    checkName(state, node, name);
+    node.name = name;
+  }),
+  update('POST /node/:/expire', (node) => {
+    node.expiry = new Date().toISOString();
+  }),
+  {
+    ...update('POST /node/:/user', (node, state, { query, body }) => {
+      const owner =
+        state.minor >= 26
+          ? userWithId(state, body.user)
+          : userNamed(state, state.minor === 23 ? query.get('user') : body.user);
+      Object.assign(node, { owner: owner.id, ownerName: owner.name });
+    }),
+    until: 27,
+  },
+  {
+    ...update('POST /node/:/approve_routes', (node, _state, { body }) => {
+      node.approved = withExitPair((body.routes as string[] | undefined) ?? []);
+    }),
+    since: 26,
+  },
+  { route: 'GET /routes', until: 25, answer: (state) => ({ routes: routesOnWire(state, state.nodes) }) },
+  {
+    route: 'GET /node/:/routes',
+    until: 25,
+    answer: (state, { params }) => ({ routes: routesOnWire(state, [nodeWithId(state, params[0])]) }),
+  },
+  switchRoute('enable'),
+  switchRoute('disable'),
+];

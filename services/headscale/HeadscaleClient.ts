@@ -1,0 +1,31 @@
+import type { StoredPolicy } from '@/types/policy';
+import type { Release } from '@/types/server';
+import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
+
+export interface ReadOptions {
+  /** Find out the release afresh, as the server may have been upgraded. */
+  identify?: boolean;
+  signal?: AbortSignal;
+}
+
+/** Everything the app asks of a server, in one form for every release. Failures are `HeadscaleError`s. */
+export interface HeadscaleClient {
+  readTailnet(options?: ReadOptions): Promise<{ tailnet: Tailnet; release: Release }>;
+
+  renameNode(nodeId: string, name: string): Promise<void>;
+  expireNode(nodeId: string): Promise<void>;
+  moveNode(nodeId: string, owner: TailnetUser): Promise<void>;
+  deleteNode(nodeId: string): Promise<void>;
+  /** Approves or withdraws these prefixes and leaves the node's other routes as they are. */
+  setRouteApproval(nodeId: string, prefixes: string[], approved: boolean): Promise<void>;
+
+  createUser(user: NewUser): Promise<void>;
+  renameUser(user: TailnetUser, name: string): Promise<void>;
+  deleteUser(user: TailnetUser): Promise<void>;
+  /** Ids of tagged nodes that are listed without an owner, yet stop this user from being deleted. */
+  findHiddenNodes(user: TailnetUser, tailnet: Tailnet): Promise<string[]>;
+
+  readPolicy(signal?: AbortSignal): Promise<StoredPolicy>;
+  /** Replaces `previous`. When the server refuses the text, `previous` is what stays in force. */
+  writePolicy(text: string, previous: StoredPolicy): Promise<StoredPolicy>;
+}

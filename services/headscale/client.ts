@@ -1,0 +1,54 @@
+import type { Release } from '@/types/server';
+import type { HeadscaleClient } from './HeadscaleClient';
+import { fitsShapes, inferRelease, rangeFromShapes, reportedRelease } from './identify';
+import { nodeCalls } from './nodeCalls';
+import { policyCalls } from './policyCalls';
+import { abilitiesOf } from './releases';
+import { nodesReply, routesReply, toNodes, toUser, usersReply, type WireRoute } from './replies';
+import { api, createTransport, type Endpoint } from './transport';
+import { userCalls } from './userCalls';
+
+/** `lastKnown` saves a round trip on the first refresh; replies that contradict it overrule it. */
+export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): HeadscaleClient {
+  const call = createTransport(endpoint);
+  let known = lastKnown;
+  // A node that was just expired has to read as expired, even on a phone whose clock is behind.
+  let serverClock = 0;
+
+  const readTailnet: HeadscaleClient['readTailnet'] = async ({ identify = false, signal } = {}) => {
+    const listRoutes = async (): Promise<WireRoute[]> =>
+      (await call({ path: api`/routes`, signal }, routesReply)).routes;
+    const expected = known;
+    const [{ nodes }, { users }, reported, earlyRoutes] = await Promise.all([
+      call({ path: api`/node`, signal }, nodesReply),
+      call({ path: api`/user`, signal }, usersReply),
+      identify || !expected ? reportedRelease(call, signal) : undefined,
+      // Its failure matters only if the server turns out to still have this resource.
+      expected && !abilitiesOf(expected).routesInNodes
+        ? listRoutes().catch((error: Error) => error)
+        : undefined,
+    ]);
+
+    const shapes = rangeFromShapes(nodes[0], users[0]);
+    let release = expected;
+    if (!release || identify || !fitsShapes(release, shapes)) {
+      const claimed = reported === undefined ? await reportedRelease(call, signal) : reported;
+      release = claimed && fitsShapes(claimed, shapes) ? claimed : await inferRelease(call, shapes, signal);
+    }
+
+    const routes = abilitiesOf(release).routesInNodes ? [] : (earlyRoutes ?? (await listRoutes()));
+    if (routes instanceof Error) throw routes;
+    known = release;
+    const fetchedAt = Math.max(Date.now(), serverClock + 1);
+    return { release, tailnet: { nodes: toNodes(nodes, routes), users: users.map(toUser), fetchedAt } };
+  };
+
+  const release = async (): Promise<Release> => known ?? (await readTailnet()).release;
+  const users = userCalls(call, release);
+  return {
+    readTailnet,
+    ...users.calls,
+    ...nodeCalls(call, release, users.confirm, (time) => (serverClock = time)),
+    ...policyCalls(call, release),
+  };
+}

@@ -1,0 +1,81 @@
+import type { Release } from '@/types/server';
+
+export const OLDEST_TESTED = 23;
+export const NEWEST_TESTED = 28;
+/** The newest release whose replies can be told from its predecessor's. */
+export const NEWEST_KNOWN = 30;
+
+/** How a release reads its policy. */
+export interface PolicyDialect {
+  /** Users are written with an `@`, and every tag and host has to be defined. */
+  strictNames: boolean;
+  matchesEmail: boolean;
+  /** Group members are lower-cased and cut at the `@` before they are matched. */
+  normalisesMembers: boolean;
+  refusesDuplicateKeys: boolean;
+  refusesEmptyPolicy: boolean;
+  allowsAllWithoutRules: boolean;
+  actionIsOptional: boolean;
+  hasGrants: boolean;
+  /** An SSH rule that reaches a user must have that user as its only source. */
+  pairsSshUsers: boolean;
+  /** With `autogroup:self` in use, one unknown member takes the whole group out of the rules. */
+  dropsBrokenGroups: boolean;
+  /** An unknown user in `nodeAttrs` or a test is refused, and the former stops the server from starting. */
+  needsKnownUsers: boolean;
+}
+
+/** What a release can do. Screens ask these questions, and never for a version number. */
+export interface Abilities {
+  tested: boolean;
+  moveNodes: boolean;
+  userProfiles: boolean;
+  routesInNodes: boolean;
+  /** The policy goes on matching a renamed user's old name until the server restarts. */
+  renameLags: boolean;
+  taggedNodesBlockDelete: boolean;
+  userDeleteErasesAllPreAuthKeys: boolean;
+  userNames: { refusesUnderscore: boolean; refusesShortOrLeadingDigit: boolean };
+  nodeNames: { refusesOneCharacter: boolean; refusesEdgeHyphen: boolean };
+  policy: PolicyDialect;
+}
+
+export function abilitiesOf({ oldest, newest }: Release): Abilities {
+  // A limit counts only when every release that fits the evidence has it; else the server decides.
+  const within = (first: number, last = Infinity): boolean => oldest >= first && newest <= last;
+  return {
+    tested: within(OLDEST_TESTED, NEWEST_TESTED),
+    moveNodes: within(0, 27),
+    userProfiles: within(24),
+    routesInNodes: within(26),
+    renameLags: within(24, 26),
+    taggedNodesBlockDelete: within(28, 28),
+    userDeleteErasesAllPreAuthKeys: within(28, 28),
+    userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
+    nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
+    policy: {
+      strictNames: within(26),
+      matchesEmail: within(24),
+      normalisesMembers: within(0, 23),
+      refusesDuplicateKeys: within(27),
+      refusesEmptyPolicy: within(0, 25),
+      allowsAllWithoutRules: within(27),
+      actionIsOptional: within(29),
+      hasGrants: within(29),
+      pairsSshUsers: within(28),
+      dropsBrokenGroups: within(27, 27),
+      needsKnownUsers: within(29),
+    },
+  };
+}
+
+export function inferredRelease(oldest: number, newest: number, source: Release['source']): Release {
+  const version = oldest === newest ? `0.${oldest}` : `0.${oldest}-0.${newest}`;
+  return { oldest, newest, source, version: oldest === NEWEST_KNOWN ? `${version}+` : version };
+}
+
+/** Two sightings of one server differ by more than how precisely it was identified. */
+export function isDifferentRelease(before: Release, after: Release): boolean {
+  if (before.source === 'reported' && after.source === 'reported') return before.version !== after.version;
+  return after.oldest > before.newest || after.newest < before.oldest;
+}

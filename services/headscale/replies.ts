@@ -1,0 +1,112 @@
+import { z } from 'zod';
+import type { Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
+
+/** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
+export const TAGGED_DEVICES_ID = '2147455555';
+
+// Id 0 is refused: up to 0.26 the server reads it as "the first node".
+const id = z.string().regex(/^[1-9]\d*$/);
+const text = z.string().nullish();
+const texts = z.array(z.string()).nullish();
+const time = z.unknown().optional();
+
+/** Year 1 is Go's "unset". Fractions are cut to the milliseconds that every engine parses. */
+export function toMoment(value: unknown): Moment {
+  if (typeof value !== 'string') return null;
+  const parsed = Date.parse(value.replace(/(\.\d{3})\d+/, '$1'));
+  return parsed >= 0 ? parsed : null;
+}
+
+const wireUser = z.object({
+  id,
+  name: text,
+  displayName: text,
+  email: text,
+  provider: text,
+  providerId: text,
+  createdAt: time,
+});
+
+// Only the fields named here get past this point, which drops the pre-auth key that a node can carry.
+const wireNode = z.object({
+  id,
+  name: text,
+  givenName: text,
+  user: z.object({ id: z.string() }).nullish(),
+  ipAddresses: texts,
+  machineKey: text,
+  online: z.boolean().nullish(),
+  lastSeen: time,
+  expiry: time,
+  createdAt: time,
+  tags: texts,
+  forcedTags: texts,
+  validTags: texts,
+  availableRoutes: texts,
+  approvedRoutes: texts,
+});
+
+const wireRoute = z.object({
+  id,
+  node: z.object({ id: z.string() }).nullish(),
+  prefix: z.string(),
+  advertised: z.boolean(),
+  enabled: z.boolean(),
+});
+
+export type WireUser = z.infer<typeof wireUser>;
+export type WireNode = z.infer<typeof wireNode>;
+export type WireRoute = z.infer<typeof wireRoute>;
+
+export const usersReply = z.object({ users: z.array(wireUser) });
+export const userReply = z.object({ user: wireUser });
+export const nodesReply = z.object({ nodes: z.array(wireNode) });
+export const nodeReply = z.object({ node: wireNode });
+export const routesReply = z.object({ routes: z.array(wireRoute) });
+export const policyReply = z.object({ policy: z.string(), updatedAt: time });
+export const versionReply = z.object({ version: z.string() });
+export const anyObjectReply = z.object({});
+
+export function toUser(user: WireUser): TailnetUser {
+  return {
+    id: user.id,
+    name: user.name ?? '',
+    displayName: user.displayName ?? '',
+    email: user.email ?? '',
+    provider: user.provider ?? '',
+    providerId: user.providerId ?? '',
+    createdAt: toMoment(user.createdAt),
+  };
+}
+
+export function toNode(node: WireNode): TailnetNode {
+  const ownerId = node.user?.id;
+  return {
+    id: node.id,
+    givenName: node.givenName || node.name || node.id,
+    hostname: node.name ?? '',
+    userId: !ownerId || ownerId === '0' || ownerId === TAGGED_DEVICES_ID ? null : ownerId,
+    ipAddresses: node.ipAddresses ?? [],
+    machineKey: node.machineKey ?? '',
+    tags: node.tags ?? [...new Set([...(node.forcedTags ?? []), ...(node.validTags ?? [])])],
+    online: node.online ?? false,
+    lastSeen: toMoment(node.lastSeen),
+    expiry: toMoment(node.expiry),
+    createdAt: toMoment(node.createdAt),
+    availableRoutes: node.availableRoutes ?? [],
+    approvedRoutes: node.approvedRoutes ?? [],
+  };
+}
+
+/** Puts the separate routes resource of 0.23-0.25 into the nodes, where later releases keep it. */
+export function toNodes(wireNodes: WireNode[], routes: WireRoute[]): TailnetNode[] {
+  const nodes = wireNodes.map(toNode);
+  if (routes.length === 0) return nodes;
+  const byId = new Map(nodes.map((node) => [node.id, node]));
+  for (const route of routes) {
+    const node = byId.get(route.node?.id ?? '');
+    if (route.advertised) node?.availableRoutes.push(route.prefix);
+    if (route.enabled) node?.approvedRoutes.push(route.prefix);
+  }
+  return nodes;
+}

@@ -1,0 +1,67 @@
+import pLimit from 'p-limit';
+import { t } from '@/localization';
+import type { Release } from '@/types/server';
+import type { TailnetUser } from '@/types/tailnet';
+import { reasonOf } from './errors';
+import type { HeadscaleClient } from './HeadscaleClient';
+import { abilitiesOf } from './releases';
+import { anyObjectReply, nodeReply, nodesReply, userReply, usersReply } from './replies';
+import { api, type Transport } from './transport';
+
+type UserCalls = Pick<HeadscaleClient, 'createUser' | 'renameUser' | 'deleteUser' | 'findHiddenNodes'>;
+
+/** Rereads the user, and gives what addresses them in a path. */
+export type ConfirmUser = (user: TailnetUser) => Promise<string>;
+
+const PARALLEL_LOOKUPS = 4;
+
+export function userCalls(
+  call: Transport,
+  release: () => Promise<Release>,
+): { calls: UserCalls; confirm: ConfirmUser } {
+  // 0.23 takes a name where later releases take an id, and the wrong one can hit another user.
+  // So the style comes from the reply just read, and the user must still be who the admin saw.
+  const confirm: ConfirmUser = async ({ id, name }) => {
+    const { users } = await call({ path: api`/user`, preparesWrite: true }, usersReply);
+    const current = users.find((user) => user.id === id);
+    if (!current || (current.name ?? '') !== name) throw new Error(t.failure.userChanged);
+    return current.displayName === undefined ? name : id;
+  };
+
+  const calls: UserCalls = {
+    async createUser({ name, displayName, email }) {
+      const body = { name, ...(displayName && { displayName }), ...(email && { email }) };
+      await call({ method: 'POST', path: api`/user`, body }, userReply);
+    },
+
+    async renameUser(user, name) {
+      await call({ method: 'POST', path: api`/user/${await confirm(user)}/rename/${name}` }, userReply);
+    },
+
+    async deleteUser(user) {
+      await call({ method: 'DELETE', path: api`/user/${await confirm(user)}` }, anyObjectReply);
+    },
+
+    async findHiddenNodes(user, { nodes, users }) {
+      const tagged = nodes.filter((node) => node.userId === null).map((node) => node.id);
+      if (tagged.length === 0 || !abilitiesOf(await release()).taggedNodesBlockDelete) return [];
+
+      // The filter takes a name, and an OIDC user's listed name may not be the stored one.
+      const namesOneUser =
+        !user.provider && user.name && users.filter(({ name }) => name === user.name).length === 1;
+      if (namesOneUser) {
+        const owned = await call({ path: `${api`/node`}?user=${encodeURIComponent(user.name)}` }, nodesReply);
+        const ownedIds = new Set(owned.nodes.map((node) => node.id));
+        return tagged.filter((id) => ownedIds.has(id));
+      }
+      const creators = await pLimit(PARALLEL_LOOKUPS).map(tagged, (id) =>
+        call({ path: api`/node/${id}` }, nodeReply).then(
+          ({ node }) => node.user?.id,
+          (error: unknown) => (reasonOf(error) === 'node not found' ? undefined : Promise.reject(error)),
+        ),
+      );
+      return tagged.filter((_, index) => creators[index] === user.id);
+    },
+  };
+  return { calls, confirm };
+}

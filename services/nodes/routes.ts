@@ -1,0 +1,31 @@
+import type { TailnetNode } from '@/types/tailnet';
+
+const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
+
+/** One toggle: a subnet, or the pair of prefixes that make an exit node. */
+export interface NodeRoute {
+  prefixes: string[];
+  isExit: boolean;
+  advertised: boolean;
+  approved: boolean;
+}
+
+export function routesOf({ availableRoutes, approvedRoutes }: TailnetNode): NodeRoute[] {
+  const all = [...new Set([...availableRoutes, ...approvedRoutes])].sort();
+  const subnets = all.filter((prefix) => !EXIT_PREFIXES.includes(prefix));
+  const toggles = [
+    ...subnets.map((prefix) => [prefix]),
+    ...(subnets.length < all.length ? [EXIT_PREFIXES] : []),
+  ];
+  return toggles.map((prefixes) => ({
+    prefixes,
+    isExit: prefixes === EXIT_PREFIXES,
+    advertised: prefixes.some((prefix) => availableRoutes.includes(prefix)),
+    approved: prefixes.some((prefix) => approvedRoutes.includes(prefix)),
+  }));
+}
+
+export function pendingRouteCount(node: TailnetNode): number {
+  if (node.availableRoutes.length === 0) return 0;
+  return routesOf(node).filter(({ advertised, approved }) => advertised && !approved).length;
+}

@@ -1,0 +1,19 @@
+/** Drops the invisible characters that come with copied text, and the space around it. */
+export const cleanTyped = (text: string): string =>
+  text.replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '').trim();
+
+/** Lower case without accents, so that "jose" finds "José". */
+export function foldText(text: string): string {
+  const lower = text.toLowerCase();
+  return /[^ -~]/.test(lower) ? lower.normalize('NFKD').replace(/[\u0300-\u036f]/g, '') : lower;
+}
+
+/** Keeps the items whose folded text holds every word of the query. */
+export function search<T>(items: T[], query: string, foldedTextOf: (item: T) => string): T[] {
+  const words = foldText(cleanTyped(query)).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return items;
+  return items.filter((item) => {
+    const text = foldedTextOf(item);
+    return words.every((word) => text.includes(word));
+  });
+}

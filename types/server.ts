@@ -1,0 +1,42 @@
+import type { Moment } from './tailnet';
+
+export type ServerStatus = 'unknown' | 'ok' | 'unauthorized' | 'unreachable' | 'incompatible';
+
+export type PolicyMode = 'database' | 'file' | 'unknown';
+
+/** A Headscale release, as exactly as the server lets it be known. */
+export interface Release {
+  /** The oldest and newest minor version that fit the evidence: 24 and 25 for "0.24-0.25". */
+  oldest: number;
+  newest: number;
+  version: string;
+  source: 'reported' | 'shape' | 'probe';
+}
+
+export interface Server {
+  id: string;
+  label: string;
+  baseUrl: string;
+  /** Names the keystore entry that holds the key and the extra headers' values. */
+  keyRef: string;
+  keyAddedAt: number;
+  headerNames: string[];
+  release: Release;
+  policyMode: PolicyMode;
+  status: ServerStatus;
+  lastSyncAt: Moment;
+  onlineCount: number | null;
+  responseMs: number | null;
+  createdAt: number;
+  isDemo: boolean;
+}
+
+export interface ExtraHeader {
+  name: string;
+  value: string;
+}
+
+export interface Credentials {
+  apiKey: string;
+  headers: ExtraHeader[];
+}
