@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import type { PolicyDraft, StoredPolicy } from '@/types/policy';
+import type { Server } from '@/types/server';
+import { REFRESH_CHOICES, THEME_CHOICES, type Settings } from '@/types/settings';
+import type { Tailnet } from '@/types/tailnet';
+import type { UserChange } from '@/types/userChange';
+import type { StoredRecord } from './records';
+
+// Everything that the app keeps outside the keystore. A change to these shapes needs a new
+// FORMAT_VERSION and a migration.
+
+const text = z.string();
+const texts = z.array(text);
+const moment = z.number().nullable();
+
+const server = z.object({
+  id: text,
+  label: text,
+  baseUrl: z.url(),
+  keyRef: text,
+  keyAddedAt: z.number(),
+  headerNames: texts,
+  release: z.object({
+    oldest: z.number(),
+    newest: z.number(),
+    version: text,
+    source: z.enum(['reported', 'shape', 'probe']),
+  }),
+  policyMode: z.enum(['database', 'file', 'unknown']),
+  status: z.enum(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
+  lastSyncAt: moment,
+  onlineCount: z.number().nullable(),
+  responseMs: z.number().nullable(),
+  createdAt: z.number(),
+  isDemo: z.boolean(),
+});
+
+const user = z.object({
+  id: text,
+  name: text,
+  displayName: text,
+  email: text,
+  provider: text,
+  providerId: text,
+  createdAt: moment,
+});
+
+const node = z.object({
+  id: text,
+  givenName: text,
+  hostname: text,
+  userId: text.nullable(),
+  ipAddresses: texts,
+  machineKey: text,
+  tags: texts,
+  online: z.boolean(),
+  lastSeen: moment,
+  expiry: moment,
+  createdAt: moment,
+  availableRoutes: texts,
+  approvedRoutes: texts,
+});
+
+const namedNodes = z.array(z.object({ id: text, name: text }));
+
+const userChanges = z.array(
+  z.discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('add'),
+      user: z.object({ name: text, displayName: text.optional(), email: text.optional() }),
+      groups: texts,
+    }),
+    z.object({
+      kind: z.literal('rename'),
+      user,
+      newName: text,
+      sharedWith: texts,
+      updatePolicy: z.boolean(),
+    }),
+    z.object({
+      kind: z.literal('remove'),
+      user,
+      nodes: namedNodes,
+      moveTo: user.nullable(),
+      deleteUser: z.boolean(),
+      updatePolicy: z.boolean(),
+    }),
+    z.object({ kind: z.literal('expire'), user, nodes: namedNodes }),
+  ]),
+);
+
+export const serversRecord: StoredRecord<Server[]> = { key: 'servers', schema: z.array(server) };
+
+export const settingsRecord: StoredRecord<Settings> = {
+  key: 'settings',
+  schema: z.object({
+    theme: z.enum(THEME_CHOICES),
+    haptics: z.boolean(),
+    refreshSeconds: z.literal(REFRESH_CHOICES),
+    appLock: z.boolean(),
+  }),
+};
+
+export type PerServer<T> = (serverId: string) => StoredRecord<T>;
+
+const perServer =
+  <T>(name: string, schema: z.ZodType<T>): PerServer<T> =>
+  (serverId) => ({ key: `server/${serverId}/${name}`, schema });
+
+/** The server that a storage key belongs to, if it belongs to one. */
+export const serverIdIn = (key: string): string | undefined => /^server\/([^/]+)\//.exec(key)?.[1];
+
+export const draftRecord = perServer<PolicyDraft>(
+  'draft',
+  z.object({ baseText: text, baseUpdatedAt: moment, draftText: text, editedAt: z.number() }),
+);
+
+export const userChangesRecord = perServer<UserChange[]>('user-changes', userChanges);
+
+export const tailnetCache = perServer<Tailnet>(
+  'cache/tailnet',
+  z.object({ nodes: z.array(node), users: z.array(user), fetchedAt: z.number() }),
+);
+
+export const policyCache = perServer<StoredPolicy>(
+  'cache/policy',
+  z.object({ mode: z.enum(['database', 'file']), text, updatedAt: moment, unreadable: text.nullable() }),
+);

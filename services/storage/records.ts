@@ -1,0 +1,100 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
+import { z } from 'zod';
+
+export const FORMAT_VERSION = 1;
+
+/** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
+const PART_LENGTH = 500_000;
+
+export interface StoredRecord<T> {
+  key: string;
+  schema: z.ZodType<T>;
+}
+
+export type Reading<T> = { state: 'found'; data: T } | { state: 'missing' | 'unreadable'; data?: never };
+
+/** A small record is its own head. A large one is in parts, which a new head switches to in one write. */
+const head = z.object({
+  format: z.literal(FORMAT_VERSION),
+  data: z.unknown().optional(),
+  parts: z.array(z.string()).optional(),
+});
+
+const inOrder = pLimit(1);
+
+export const isCacheKey = (key: string): boolean => key.includes('/cache/');
+
+async function removeWhere(isDoomed: (key: string) => boolean): Promise<void> {
+  const doomed = (await AsyncStorage.getAllKeys()).filter(isDoomed);
+  if (doomed.length > 0) await AsyncStorage.multiRemove(doomed);
+}
+
+export const removeRecordsWhere = (isDoomed: (key: string) => boolean): Promise<void> =>
+  inOrder(removeWhere, isDoomed);
+
+const belongsTo =
+  (key: string) =>
+  (other: string): boolean =>
+    other === key || other.startsWith(`${key}#`);
+
+export const removeRecord = ({ key }: { key: string }): Promise<void> =>
+  inOrder(async () => {
+    // The head goes first, so that a kill leaves stray parts and not a broken record.
+    await AsyncStorage.removeItem(key);
+    await removeWhere(belongsTo(key));
+  });
+
+export const readRecord = <T>({ key, schema }: StoredRecord<T>): Promise<Reading<T>> =>
+  inOrder(async () => {
+    try {
+      const stored = await AsyncStorage.getItem(key);
+      if (stored === null) return { state: 'missing' };
+      const { data, parts } = head.parse(JSON.parse(stored));
+      const texts = await Promise.all((parts ?? []).map((part) => AsyncStorage.getItem(part)));
+      if (texts.includes(null)) return { state: 'unreadable' };
+      return { state: 'found', data: schema.parse(parts ? JSON.parse(texts.join('')) : data) };
+    } catch {
+      return { state: 'unreadable' };
+    }
+  });
+
+function split(text: string): string[] {
+  const parts = [];
+  for (let start = 0; start < text.length;) {
+    let end = start + PART_LENGTH;
+    // Half of a surrogate pair does not survive being stored as UTF-8.
+    if (/[\uD800-\uDBFF]/.test(text.charAt(end - 1))) end += 1;
+    parts.push(text.slice(start, end));
+    start = end;
+  }
+  return parts;
+}
+
+let writeCount = 0;
+
+async function write(key: string, json: string): Promise<void> {
+  const prefix = `${key}#${Date.now()}.${(writeCount += 1)}.`;
+  const parts =
+    json.length > PART_LENGTH ? split(json).map((text, index) => ({ name: prefix + index, text })) : [];
+  const names = parts.map(({ name }) => name);
+  try {
+    for (const { name, text } of parts) await AsyncStorage.setItem(name, text);
+    const content = parts.length > 0 ? `"parts":${JSON.stringify(names)}` : `"data":${json}`;
+    await AsyncStorage.setItem(key, `{"format":${FORMAT_VERSION},${content}}`);
+  } catch (error) {
+    await removeWhere((other) => other.startsWith(prefix));
+    throw error;
+  }
+  await removeWhere((other) => other.startsWith(`${key}#`) && !names.includes(other));
+}
+
+/** When storage is full, caches make way: a cache for its own successor, and all of them for anything else. */
+export const writeRecord = <T>({ key }: StoredRecord<T>, data: T): Promise<void> =>
+  inOrder(async () => {
+    const json = JSON.stringify(data);
+    await write(key, json).catch(async () => {
+      await removeWhere(isCacheKey(key) ? belongsTo(key) : isCacheKey);
+      await write(key, json);
+    });
+  });

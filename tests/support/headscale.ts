@@ -1,0 +1,43 @@
+import { createHeadscaleClient } from '@/services/headscale/client';
+import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
+import { adapterFor } from '@/services/fake/adapter';
+import { FakeHeadscale } from '@/services/fake/FakeHeadscale';
+import { policyObjection } from '@/services/fake/policyApi';
+import { serveFake } from './loopback';
+
+export const API_KEY = `hskey-api-Test-key_012-${'s3cr3t_-'.repeat(8)}`;
+export const MINORS = [23, 24, 25, 26, 27, 28, 29];
+
+export const abilitiesFor = (minor) => abilitiesOf(inferredRelease(minor, minor, 'probe'));
+export const dialectOf = (minor) => abilitiesFor(minor).policy;
+
+/** A user as that release's policy spells them. */
+export const spelled = (minor, name) => (minor >= 26 ? `${name}@` : name);
+
+export const endpointFor = ({ url, apiKey, headers = [] }, extra = {}) => ({
+  baseUrl: url,
+  credentials: async () => ({ apiKey, headers }),
+  ...extra,
+});
+
+/** The real client over a fake in this process. */
+export function inProcess(minor, seed = {}) {
+  const fake = new FakeHeadscale(minor, API_KEY, seed);
+  const requests = [];
+  fake.onRequest = (line) => requests.push(line);
+  const endpoint = endpointFor(
+    { url: 'https://headscale.test', apiKey: API_KEY },
+    { adapter: adapterFor(fake), timeoutMs: 20 },
+  );
+  return { fake, requests, endpoint, client: createHeadscaleClient(endpoint) };
+}
+
+export async function startFakeHeadscale(minor, seed, options?) {
+  const fake = new FakeHeadscale(minor, API_KEY, seed);
+  const restart = async () => {
+    const objection = fake.state.policy && policyObjection(fake.state, fake.state.policy.text);
+    if (objection) throw new Error(`Headscale did not start: ${objection}`);
+  };
+  const changePolicy = async (text) => fake.changePolicy(text);
+  return { ...(await serveFake(fake, options)), apiKey: API_KEY, minor, fake, restart, changePolicy };
+}
