@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { LockGate } from '@/components/ui/LockGate';
+import { Themed } from '@/components/ui/Themed';
+import { Toast } from '@/components/ui/Toast';
+import { useStartup } from '@/hooks/useStartup';
+import { queryClient } from '@/stores/queries';
+
+export { CrashScreen as ErrorBoundary } from '@/components/ui/Fallbacks';
+
+/** A deep link has the server list beneath it. */
+export const unstable_settings = { anchor: 'index' };
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  if (!useStartup()) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <QueryClientProvider client={queryClient}>
+          <Themed>
+            <LockGate>
+              <Portal.Host>
+                {/* No screen is a native modal, which would stand above the lock. */}
+                <Stack screenOptions={{ headerShown: false }} />
+              </Portal.Host>
+              <Toast />
+            </LockGate>
+          </Themed>
+        </QueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Overview } from '@/components/servers/Overview';
+import { WithTailnet } from '@/components/servers/ServerScreen';
+
+export default function OverviewRoute(): ReactElement {
+  return <WithTailnet>{(view) => <Overview view={view} />}</WithTailnet>;
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Pill } from '@/components/ui/Pill';
+import type { Tone } from '@/constants/colors';
+import { t } from '@/localization';
+import { timeAgo } from '@/services/time';
+import type { NodeStatus, TailnetNode } from '@/types/tailnet';
+
+const TONES: Record<NodeStatus, Tone> = { online: 'good', offline: 'quiet', expired: 'danger' };
+
+export function NodeBadge({ status }: { status: NodeStatus }): ReactElement {
+  return <Pill look="status" tone={TONES[status]} label={t.nodes.status[status]} />;
+}
+
+export function lastSeenText({ lastSeen }: TailnetNode, status: NodeStatus, now: number): string {
+  if (status === 'online') return t.time.now;
+  return lastSeen === null ? t.nodes.neverSeen : timeAgo(lastSeen, now);
+}

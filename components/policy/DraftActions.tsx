@@ -1,0 +1,120 @@
+import { useState, type ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import { buzz } from '@/hooks/feedback';
+import { useAction } from '@/hooks/useAction';
+import { settleDraft, type PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { usePolicyUpload } from '@/hooks/usePolicyUpload';
+import { useAbilities, useServer } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { describeProblem } from '@/services/policy/document';
+import { summariseChange } from '@/services/policy/summary';
+import { problemsIntroduced } from '@/services/policy/validate';
+import { refreshPolicy } from '@/stores/queries';
+import type { PolicyDraft, PolicyProblem } from '@/types/policy';
+import { ChangeSummary } from './ChangeSummary';
+import { ConflictDialog } from './ConflictDialog';
+import { openDefinition } from './links';
+
+/** Throws the draft away, after asking. */
+export function DiscardDraft({
+  editor,
+  asLink,
+}: {
+  editor: PolicyDraftState;
+  asLink?: boolean;
+}): ReactElement {
+  const [isAsking, setAsking] = useState(false);
+  const action = useAction();
+  const ask = { label: t.action.discard, onPress: () => setAsking(true) };
+  return (
+    <>
+      {asLink ? <Button kind="link" {...ask} /> : <IconButton icon="trash-outline" tone="danger" {...ask} />}
+      {isAsking && (
+        <Dialog
+          title={t.policy.discardTitle}
+          body={t.policy.discardBody}
+          action={action}
+          onClose={() => setAsking(false)}
+          confirm={{
+            label: t.action.discard,
+            kind: 'danger',
+            onPress: () => void action.run(editor.discard),
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+/** Validates, shows what changes, and uploads with the conflict check. */
+export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElement {
+  const { id } = useServer();
+  const dialect = useAbilities().policy;
+  const uploading = usePolicyUpload();
+  const [review, setReview] = useState<{ draft: PolicyDraft; problem: PolicyProblem | undefined } | null>(
+    null,
+  );
+  const { draft } = editor;
+
+  const open = (): void => {
+    if (!draft) return;
+    const [problem] = problemsIntroduced(draft.baseText, draft.draftText, dialect);
+    if (problem) buzz('failure');
+    uploading.clearError();
+    setReview({ draft, problem });
+  };
+  const close = (): void => setReview(null);
+  const upload = async ({ baseText, baseUpdatedAt, draftText }: PolicyDraft): Promise<void> => {
+    const base = { text: baseText, updatedAt: baseUpdatedAt };
+    const request = {
+      base,
+      edit: () => draftText,
+      successMessage: t.policy.saved,
+      onSaved: () => settleDraft(id, draftText),
+    };
+    if (await uploading.upload(request)) close();
+  };
+  const reload = (): void => {
+    uploading.dismissConflict();
+    void Promise.allSettled([editor.discard(), refreshPolicy(id)]);
+  };
+
+  const missing = review?.problem?.missing;
+  const fix = (): void => {
+    close();
+    if (missing) openDefinition(id, missing);
+  };
+  return (
+    <>
+      <Button
+        grows
+        kind="main"
+        label={t.action.save}
+        disabled={!draft || uploading.blockedBy !== null}
+        onPress={open}
+      />
+      {review?.problem && (
+        <Dialog
+          title={t.policy.fixFirst}
+          onClose={close}
+          confirm={{ label: missing ? t.policy.define(missing.name) : t.general.keepEditing, onPress: fix }}
+        >
+          <Text selectable>{describeProblem(review.draft.draftText, review.problem)}</Text>
+        </Dialog>
+      )}
+      {review && !review.problem && (
+        <Dialog
+          title={t.policy.summaryTitle}
+          action={uploading}
+          onClose={close}
+          confirm={{ label: t.policy.upload, onPress: () => void upload(review.draft) }}
+        >
+          <ChangeSummary summary={summariseChange(review.draft.baseText, review.draft.draftText, dialect)} />
+        </Dialog>
+      )}
+      <ConflictDialog uploading={uploading} onReload={reload} />
+    </>
+  );
+}

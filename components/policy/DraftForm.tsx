@@ -1,0 +1,113 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ServerScreen } from '@/components/servers/ServerScreen';
+import { Button } from '@/components/ui/Button';
+import { LeaveDialog } from '@/components/ui/Dialog';
+import { EmptyState, Loading } from '@/components/ui/Hero';
+import { Notice } from '@/components/ui/Notice';
+import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useKnownPolicy } from '@/hooks/usePolicy';
+import { usePolicyDraft } from '@/hooks/usePolicyDraft';
+import { t } from '@/localization';
+import { describeProblem, openPolicy, parsePolicy } from '@/services/policy/document';
+import { visualObstacle } from '@/services/policy/validate';
+import type { PolicyModel } from '@/types/policy';
+import type { Tailnet } from '@/types/tailnet';
+
+export interface DraftContext {
+  model: PolicyModel;
+  tailnet: Tailnet;
+}
+
+/** A screen that edits one part of the draft. */
+export function DraftScreen({
+  title,
+  children,
+}: {
+  title: string;
+  children: (context: DraftContext) => ReactNode;
+}): ReactElement {
+  const { text, isEditable } = usePolicyDraft();
+  const { policy } = useKnownPolicy();
+  const { document, problem } = parsePolicy(text);
+  const obstacle = document ? visualObstacle(document) : problem;
+  return (
+    <ServerScreen title={title}>
+      {({ tailnet }) => {
+        if (document && !obstacle && isEditable) return children({ model: document.model, tailnet });
+        return policy ? (
+          <EmptyState
+            icon="code-slash"
+            tone="warning"
+            title={t.policy.needsText}
+            hint={obstacle && describeProblem(text, obstacle)}
+          />
+        ) : (
+          <Loading />
+        );
+      }}
+    </ServerScreen>
+  );
+}
+
+interface DraftFormProps {
+  /** The part being edited, to notice if a refetch changes it meanwhile. */
+  partOf: (model: PolicyModel) => unknown;
+  model: PolicyModel;
+  isDirty: boolean;
+  /** Why it cannot be applied yet. */
+  objection: string | null;
+  apply: (text: string) => string;
+  children: ReactNode;
+}
+
+export function DraftForm({
+  partOf,
+  model,
+  isDirty,
+  objection,
+  apply,
+  children,
+}: DraftFormProps): ReactElement {
+  const { edit } = usePolicyDraft();
+  const guard = useLeaveGuard(isDirty);
+  const { run, error } = useAction();
+  const [opened] = useState(() => JSON.stringify(partOf(model)));
+  const [isApplied, setApplied] = useState(false);
+  const [hasTried, setTried] = useState(false);
+  const problem = (hasTried && objection) || error;
+
+  const done = async (): Promise<void> => {
+    edit((text) => {
+      if (JSON.stringify(partOf(openPolicy(text).model)) !== opened)
+        throw new Error(t.policy.changedMeanwhile);
+      return apply(text);
+    });
+    setApplied(true);
+    guard.close();
+  };
+
+  return (
+    <>
+      <ScrollBody>
+        {children}
+        {problem !== null && (
+          <ScrollTarget>
+            <Notice tone="danger" title={problem} />
+          </ScrollTarget>
+        )}
+      </ScrollBody>
+      <Footer>
+        <Button
+          grows
+          kind="main"
+          label={t.action.done}
+          disabled={isApplied}
+          onPress={() => (objection === null ? void run(done) : setTried(true))}
+        />
+      </Footer>
+      <LeaveDialog guard={guard} />
+    </>
+  );
+}

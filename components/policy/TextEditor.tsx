@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { VERBATIM } from '@/components/ui/Field';
+import { Text } from '@/components/ui/Text';
+import { radius, space } from '@/constants/layout';
+import { typeScale } from '@/constants/typography';
+import { usePalette } from '@/hooks/usePalette';
+import type { PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { useAbilities, useServer } from '@/hooks/useServer';
+import { useSettled } from '@/hooks/useSettled';
+import { t } from '@/localization';
+import { cleanPastedText, withLineEndsOf } from '@/services/policy/cleanText';
+import { describeProblem } from '@/services/policy/document';
+import { validatePolicy } from '@/services/policy/validate';
+import { ProblemNotice } from './ProblemNotice';
+
+const CHECK_AFTER_MS = 350;
+
+function SyntaxCheck({ text, canFix }: { text: string; canFix: boolean }): ReactElement {
+  const { id } = useServer();
+  const [first, ...rest] = validatePolicy(text, useAbilities().policy);
+  if (!first) {
+    return (
+      <Text variant="caption" tone="good" role="status">
+        {t.policy.syntaxOk}
+      </Text>
+    );
+  }
+  return (
+    <ProblemNotice
+      serverId={id}
+      title={describeProblem(text, first)}
+      body={rest.length > 0 ? t.policy.moreProblems(rest.length) : null}
+      missing={canFix ? first.missing : undefined}
+    />
+  );
+}
+
+export function TextEditor({
+  editor: { text, isEditable, edit },
+}: {
+  editor: PolicyDraftState;
+}): ReactElement {
+  const palette = usePalette();
+  const checked = useSettled(text, CHECK_AFTER_MS);
+  // The field keeps its own text, since sending a large policy back to it on each keystroke lags.
+  // It starts afresh only when the text changes from elsewhere.
+  const [field, setField] = useState({ generation: 0, initial: text, latest: text });
+  if (text !== field.latest) setField({ generation: field.generation + 1, initial: text, latest: text });
+
+  const onChangeText = (typed: string): void => {
+    const latest = withLineEndsOf(field.initial, cleanPastedText(typed));
+    setField({ ...field, latest });
+    edit(() => latest, true);
+  };
+
+  return (
+    <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      <View style={styles.frame}>
+        <TextInput
+          key={field.generation}
+          {...VERBATIM}
+          aria-label={t.policy.textLabel}
+          multiline
+          readOnly={!isEditable}
+          defaultValue={field.initial}
+          onChangeText={onChangeText}
+          // The only way to turn off iOS's curly quotes and long dashes.
+          keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
+          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+          selectionColor={palette.accent}
+          style={[
+            styles.input,
+            { color: palette.strong, backgroundColor: palette.field, borderColor: palette.hairline },
+          ]}
+        />
+        <SyntaxCheck text={checked} canFix={isEditable} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { flex: 1, gap: space.sm, paddingHorizontal: space.edge, paddingBottom: space.sm },
+  input: {
+    ...typeScale.mono,
+    flex: 1,
+    padding: space.md,
+    borderWidth: 1.5,
+    borderRadius: radius.field,
+    textAlignVertical: 'top',
+  },
+});

@@ -1,0 +1,134 @@
+import { useState, type ReactElement } from 'react';
+import { SectionLabel } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { EmptyState } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
+import { Notice } from '@/components/ui/Notice';
+import type { PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useAbilities, useServer } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/document';
+import { deleteRule, swapRuleWithNext } from '@/services/policy/edits';
+import { trafficUnder } from '@/services/policy/summary';
+import { visualObstacle } from '@/services/policy/validate';
+import { NAMED_SECTIONS, type Definition, type Rule } from '@/types/policy';
+import { openDefinition, openRule } from './links';
+import { NamedCard, RuleCard, type RuleActions } from './PolicyCards';
+
+type Item = { key: string } & (
+  | { type: 'label'; title: string }
+  | { type: 'named'; definition: Definition; values: string[] }
+  | { type: 'rule'; rule: Rule; index: number }
+  | { type: 'note'; title: string; body?: string }
+);
+
+function itemsFor({ model }: PolicyDocument, noRulesNote: () => string): Item[] {
+  const label = (section: keyof typeof t.policy.sections): Item => ({
+    type: 'label',
+    key: section,
+    title: t.policy.sections[section],
+  });
+  const named = NAMED_SECTIONS.filter((section) => model[section].size > 0).flatMap((section) => [
+    label(section),
+    ...[...model[section]].map(([name, values]): Item => ({
+      type: 'named',
+      key: `${section} ${name}`,
+      definition: { section, name },
+      values: [values].flat(),
+    })),
+  ]);
+  const others: Item = {
+    type: 'note',
+    key: 'others',
+    title: t.policy.otherSections,
+    body: model.otherSections.join(', '),
+  };
+  return [
+    ...(model.otherSections.length > 0 ? [others] : []),
+    label('acls'),
+    ...(model.acls.length === 0 ? [{ type: 'note', key: 'no-rules', title: noRulesNote() } as const] : []),
+    ...model.acls.map((rule, index): Item => ({ type: 'rule', key: `rule ${index}`, rule, index })),
+    ...named,
+  ];
+}
+
+export function VisualEditor({
+  editor: { text, isEditable, edit },
+}: {
+  editor: PolicyDraftState;
+}): ReactElement {
+  const { id } = useServer();
+  const dialect = useAbilities().policy;
+  const pull = useRefresh(true);
+  // With the text that it was chosen in, as a refetch could put another rule at that index.
+  const [doomed, setDoomed] = useState<{ index: number; text: string } | null>(null);
+
+  const { document, problem } = parsePolicy(text);
+  const obstacle = document ? visualObstacle(document) : problem;
+  if (!document || obstacle) {
+    return (
+      <EmptyState
+        icon="code-slash"
+        tone="warning"
+        title={t.policy.needsText}
+        hint={obstacle && describeProblem(text, obstacle)}
+      />
+    );
+  }
+
+  const actions: RuleActions = {
+    edit: (index) => openRule(id, index),
+    remove: (index) => setDoomed({ index, text }),
+    swapWithNext: (index) => edit((current) => swapRuleWithNext(current, index)),
+  };
+  const renderItem = (item: Item): ReactElement => {
+    switch (item.type) {
+      case 'label':
+        return <SectionLabel>{item.title}</SectionLabel>;
+      case 'note':
+        return <Notice tone="accent" title={item.title} body={item.body} />;
+      case 'named':
+        return (
+          <NamedCard
+            name={item.definition.name}
+            values={item.values}
+            onEdit={isEditable ? () => openDefinition(id, item.definition) : undefined}
+          />
+        );
+      case 'rule':
+        return (
+          <RuleCard
+            rule={item.rule}
+            index={item.index}
+            isLast={item.index === document.model.acls.length - 1}
+            actions={isEditable ? actions : undefined}
+          />
+        );
+    }
+  };
+  const remove = (index: number): void => {
+    setDoomed(null);
+    edit((current) => (current === text ? deleteRule(current, index) : current));
+  };
+
+  return (
+    <>
+      <List
+        items={itemsFor(document, () => t.policy.noRules[trafficUnder(document, dialect)])}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        pull={pull}
+      />
+      {doomed?.text === text && (
+        <Dialog
+          title={t.policy.deleteRule(doomed.index + 1)}
+          body={t.policy.deleteRuleBody}
+          onClose={() => setDoomed(null)}
+          confirm={{ label: t.action.delete, kind: 'danger', onPress: () => remove(doomed.index) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Labelled, Section } from '@/components/ui/Card';
+import { Figures } from '@/components/ui/Figures';
+import { Notice } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Row';
+import { ScrollBody } from '@/components/ui/Screen';
+import { UnfinishedChanges } from '@/components/users/UnfinishedChanges';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { countTailnet, type NodeFilter } from '@/services/nodes/status';
+import { formatRecent } from '@/services/time';
+import { showNodes } from '@/stores/nodeViews';
+import { useSession } from '@/stores/sessions';
+import { LocalNetworkNotice } from './CheckResult';
+
+export function Overview({ view }: { view: TailnetView }): ReactElement {
+  const { tailnet, now } = view;
+  const { id, release, isDemo } = useServer();
+  const { failure } = useSession(id);
+  const { tested } = useAbilities();
+  const pull = useRefresh();
+  const counts = countTailnet(tailnet, now);
+  const openNodes = (filter: NodeFilter) => (): void => {
+    showNodes(id, { filter });
+    router.navigate(`/server/${id}/nodes`);
+  };
+  return (
+    <ScrollBody pull={pull}>
+      {failure?.mayNeedLocalNetwork && <LocalNetworkNotice />}
+      {!tested && <Notice tone="warning" title={t.server.untested} body={t.server.untestedHint} />}
+      <UnfinishedChanges view={view} />
+      <Labelled title={t.overview.nodes}>
+        <Figures
+          figures={[
+            { label: t.overview.total, count: counts.nodes, tone: 'strong', onPress: openNodes('all') },
+            {
+              label: t.overview.online,
+              count: counts.online,
+              tone: counts.online > 0 ? 'good' : 'strong',
+              onPress: openNodes('online'),
+            },
+            {
+              label: t.overview.expired,
+              count: counts.expired,
+              tone: counts.expired > 0 ? 'danger' : 'strong',
+              onPress: openNodes('expired'),
+            },
+          ]}
+        />
+      </Labelled>
+      <Section title={t.overview.tailnet}>
+        <Row
+          icon="people-outline"
+          label={t.overview.users}
+          value={t.figure(counts.users)}
+          onPress={() => router.navigate(`/server/${id}/users`)}
+        />
+        <Row
+          icon="git-network-outline"
+          tone={counts.pendingRoutes > 0 ? 'warning' : 'accent'}
+          label={t.overview.pendingRoutes}
+          value={t.figure(counts.pendingRoutes)}
+          onPress={openNodes('pending')}
+        />
+      </Section>
+      <Section title={t.overview.server}>
+        <Row
+          icon="server-outline"
+          label={t.overview.version}
+          value={release.version}
+          onPress={() => router.push(`/manage/${id}`)}
+        />
+        <Row
+          icon="time-outline"
+          label={t.overview.lastRefresh}
+          detail={failure && t.cause[failure.cause].what}
+          value={formatRecent(tailnet.fetchedAt, now)}
+        />
+      </Section>
+      {isDemo && <Notice tone="accent" title={t.server.demoNote} />}
+    </ScrollBody>
+  );
+}

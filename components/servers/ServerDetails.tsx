@@ -1,0 +1,119 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card, Section } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { Fact, Row } from '@/components/ui/Row';
+import { Header, Screen, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useAction } from '@/hooks/useAction';
+import { useConnectionCheck } from '@/hooks/useConnectionCheck';
+import { t } from '@/localization';
+import { abilitiesOf } from '@/services/headscale/releases';
+import { formatDateTime } from '@/services/time';
+import { endpointOf } from '@/stores/clients';
+import { notePolicy, reidentify } from '@/stores/queries';
+import type { Server } from '@/types/server';
+import { CheckResult } from './CheckResult';
+import { DeleteServerDialog } from './DeleteServerDialog';
+import { ReplaceKeyDialog } from './ReplaceKeyDialog';
+import { ServerPills } from './ServerPills';
+
+const words = t.serverDetails;
+
+function AbilityRows({ release, policyMode }: Pick<Server, 'release' | 'policyMode'>): ReactElement {
+  const abilities = abilitiesOf(release);
+  const answers: [string, boolean][] = [
+    [words.can.move, abilities.moveNodes],
+    [words.can.profiles, abilities.userProfiles],
+    [words.can.rename, !abilities.renameLags],
+    [words.can.keepsKeys, !abilities.userDeleteErasesAllPreAuthKeys],
+  ];
+  if (policyMode !== 'unknown') answers.push([words.can.editPolicy, policyMode === 'database']);
+  return (
+    <Section title={words.abilities}>
+      {answers.map(([label, can]) => (
+        <Row
+          key={label}
+          icon={can ? 'checkmark' : 'close'}
+          tone={can ? 'good' : 'warning'}
+          label={label}
+          value={can ? words.yes : words.no}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function ServerDetails({ server }: { server: Server }): ReactElement {
+  const { id, label, baseUrl, release, policyMode, responseMs, lastSyncAt, keyAddedAt, headerNames, isDemo } =
+    server;
+  const [dialog, setDialog] = useState<'key' | 'delete' | null>(null);
+  const checker = useConnectionCheck();
+  const checking = useAction();
+  const checkAgain = async (): Promise<void> => {
+    void reidentify(id);
+    const findings = await checker.start(endpointOf(server));
+    if (findings?.policy) notePolicy(id, findings.policy);
+  };
+
+  return (
+    <Screen>
+      <Header title={words.title} />
+      <ScrollBody>
+        <Card>
+          <Text variant="heading">{label}</Text>
+          <ServerPills server={server} />
+        </Card>
+        {isDemo && <Notice tone="accent" title={t.server.demoNote} />}
+        <Section title={words.manage}>
+          {checking.isBusy ? (
+            <Row icon="stop-circle-outline" label={t.action.cancel} onPress={checker.reset} />
+          ) : (
+            <Row icon="pulse" label={words.checkAgain} onPress={() => void checking.run(checkAgain)} />
+          )}
+          {!isDemo && <Row icon="key-outline" label={words.replaceKey} onPress={() => setDialog('key')} />}
+          {!isDemo && (
+            <Row
+              icon="create-outline"
+              label={t.action.edit}
+              onPress={() => router.push(`/manage/${id}/edit`)}
+            />
+          )}
+        </Section>
+        {checker.check && (
+          <ScrollTarget>
+            <CheckResult check={checker.check} />
+          </ScrollTarget>
+        )}
+        <Section title={words.connection}>
+          <Fact label={words.address} value={baseUrl} mono copies={baseUrl} />
+          <Fact label={words.version} value={release.version} note={words.foundBy[release.source]} />
+          <Fact label={words.policyMode} value={t.policy.mode[policyMode]} />
+          <Fact
+            label={words.responseTime}
+            value={responseMs === null ? t.time.unknown : t.time.milliseconds(responseMs)}
+          />
+          <Fact label={words.lastSync} value={formatDateTime(lastSyncAt, t.time.never)} />
+          <Fact label={words.keyAdded} value={formatDateTime(keyAddedAt)} />
+          {headerNames.length > 0 && <Fact label={words.headers} value={headerNames.join('\n')} mono />}
+        </Section>
+        <AbilityRows release={release} policyMode={policyMode} />
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t.action.delete}
+          onPress={() => setDialog('delete')}
+        />
+      </ScrollBody>
+      {dialog === 'key' && <ReplaceKeyDialog server={server} onClose={() => setDialog(null)} />}
+      {dialog === 'delete' && (
+        <DeleteServerDialog
+          server={server}
+          onClose={() => setDialog(null)}
+          onDeleted={() => router.dismissTo('/')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { router, useSegments } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
+import { Header } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/layout';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useServer } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { withoutScheme } from '@/services/connection/address';
+import { useServers } from '@/stores/servers';
+import { STATUS_TONE } from './ServerPills';
+
+export function ServerHeader(): ReactElement {
+  const { id, label, baseUrl, isDemo } = useServer();
+  const { refresh, isRefreshing } = useRefresh(useSegments().at(-1) === 'policy');
+  const others = useServers(({ servers }) => servers).filter((server) => server.id !== id);
+  const [isPicking, setPicking] = useState(false);
+
+  const options = others.map((other): PickerOption => ({
+    value: other.id,
+    label: other.label,
+    detail: `${withoutScheme(other.baseUrl)} · ${t.server.status[other.status]}`,
+    icon: 'server',
+    tone: STATUS_TONE[other.status],
+  }));
+  const switchTo = (serverId: string): void => {
+    router.dismissTo('/');
+    router.push(`/server/${serverId}/overview`);
+  };
+
+  const name = (
+    <>
+      <View style={styles.line}>
+        <Text variant="heading" numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {others.length > 0 && <Icon name="chevron-down" size={16} />}
+      </View>
+      <Text variant="caption" tone={isDemo ? 'tag' : 'faint'} numberOfLines={1}>
+        {isDemo ? t.server.demoHost : withoutScheme(baseUrl)}
+      </Text>
+    </>
+  );
+  const title =
+    others.length > 0 ? (
+      <Touchable
+        aria-label={t.servers.switchFrom(label)}
+        onPress={() => setPicking(true)}
+        style={styles.title}
+      >
+        {name}
+      </Touchable>
+    ) : (
+      <View style={styles.title}>{name}</View>
+    );
+
+  return (
+    <Header title={title} onBack={() => router.dismissTo('/')}>
+      <IconButton framed icon="refresh" label={t.action.refresh} busy={isRefreshing} onPress={refresh} />
+      {isPicking && (
+        <PickerSheet
+          title={t.servers.switch}
+          options={options}
+          onPick={switchTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Header>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flex: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  label: { flexShrink: 1 },
+});

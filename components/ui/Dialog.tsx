@@ -1,0 +1,108 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, space } from '@/constants/layout';
+import type { LeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePalette } from '@/hooks/usePalette';
+import { t } from '@/localization';
+import { cleanTyped } from '@/services/typedText';
+import { Button, ButtonRow, type ButtonKind } from './Button';
+import { ErrorLine, Field } from './Field';
+import { Text } from './Text';
+
+interface DialogProps {
+  title: string;
+  body?: string;
+  /** Drawn outside the screen, so they cannot use the open server's hooks. */
+  children?: ReactNode;
+  confirm: { label: string; onPress: () => void; kind?: ButtonKind; disabled?: boolean };
+  /** A second way to go on. */
+  alternative?: { label: string; onPress: () => void };
+  cancelLabel?: string;
+  onClose: () => void;
+  /** The work that confirming sets off. */
+  action?: { isBusy: boolean; error: string | null; blockedBy?: string | null };
+  /** What the admin has to type before they can confirm. */
+  typedName?: string;
+}
+
+/** Open for as long as it is rendered. It stays open while its work runs, so that the result is seen. */
+export function Dialog({
+  title,
+  body,
+  children,
+  confirm,
+  alternative,
+  cancelLabel,
+  onClose,
+  action,
+  typedName,
+}: DialogProps): ReactElement {
+  const { card, hairline } = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [typed, setTyped] = useState('');
+  const isBusy = action?.isBusy ?? false;
+  const isOff =
+    confirm.disabled || !!action?.blockedBy || (typedName !== undefined && cleanTyped(typed) !== typedName);
+  const problem = action?.error ?? action?.blockedBy;
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={false}
+        dismissableBackButton={!isBusy}
+        onDismiss={onClose}
+        style={[styles.place, { marginBottom: Math.max(bottom, keyboardHeight) }]}
+        contentContainerStyle={[styles.dialog, { backgroundColor: card, borderColor: hairline }]}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            {body !== undefined && <Text tone="quiet">{body}</Text>}
+            {children}
+            {typedName !== undefined && (
+              <Field
+                label={t.general.typeToConfirm(typedName)}
+                value={typed}
+                onChangeText={setTyped}
+                mono
+                autoFocus
+              />
+            )}
+            {!!problem && <ErrorLine>{problem}</ErrorLine>}
+          </ScrollView>
+          <ButtonRow>
+            <Button grows label={cancelLabel ?? t.action.cancel} onPress={onClose} disabled={isBusy} />
+            {alternative && <Button grows {...alternative} disabled={isBusy} />}
+            <Button grows kind="main" {...confirm} disabled={isOff} busy={isBusy} />
+          </ButtonRow>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+export function LeaveDialog({ guard }: { guard: LeaveGuard }): ReactElement | null {
+  if (!guard.isAsking) return null;
+  return (
+    <Dialog
+      title={t.general.leaveTitle}
+      body={t.general.leaveBody}
+      cancelLabel={t.general.keepEditing}
+      onClose={guard.stay}
+      confirm={{ label: t.action.discard, kind: 'danger', onPress: guard.discard }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { padding: space.edge, alignItems: 'center' },
+  dialog: { width: '100%', maxWidth: 440, maxHeight: '100%', borderWidth: 1, borderRadius: radius.sheet },
+  frame: { flexShrink: 1, padding: space.edge, gap: space.lg },
+  content: { gap: space.md },
+});

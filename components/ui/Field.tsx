@@ -1,0 +1,174 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { radius, space, TOUCH_SIZE } from '@/constants/layout';
+import { font } from '@/constants/typography';
+import { usePalette } from '@/hooks/usePalette';
+import { t } from '@/localization';
+import { IconButton } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Names, addresses, keys and policies are typed exactly, so the keyboard must not help. */
+export const VERBATIM = {
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  smartInsertDelete: false,
+  importantForAutofill: 'no',
+} as const;
+
+/** Android keyboards learn from, and suggest in, every field but a password field. */
+export const secretInput = (isMasked: boolean): TextInputProps => ({
+  secureTextEntry: isMasked,
+  keyboardType: Platform.OS === 'android' ? (isMasked ? 'default' : 'visible-password') : 'ascii-capable',
+  // Keeps iOS from offering to save it as a password.
+  textContentType: 'oneTimeCode',
+});
+
+interface InputProps extends TextInputProps {
+  label: string;
+  error?: string | null;
+  mono?: boolean;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+function Input({ label, error, mono, icon, trailing, onFocus, onBlur, ...input }: InputProps): ReactElement {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const borderColor = error ? palette.danger : isFocused ? palette.accent : palette.hairline;
+  return (
+    <View style={[styles.box, { backgroundColor: palette.field, borderColor }]}>
+      {icon && <Icon name={icon} tone="faint" />}
+      <TextInput
+        {...VERBATIM}
+        aria-label={label}
+        aria-invalid={!!error}
+        placeholderTextColor={palette.faint}
+        selectionColor={palette.accent}
+        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        {...input}
+        onFocus={(event) => (setFocused(true), onFocus?.(event))}
+        onBlur={(event) => (setFocused(false), onBlur?.(event))}
+        style={[styles.input, mono && !!input.value && styles.mono, { color: palette.strong }]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+/** `spaced` is for under a row of a section. */
+export function ErrorLine({ children, spaced }: { children: string; spaced?: boolean }): ReactElement {
+  return (
+    <View role="alert" style={[styles.error, spaced && styles.spaced]}>
+      <Icon name="alert-circle" tone="danger" size={16} />
+      <Text variant="caption" tone="danger" selectable style={styles.fill}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+export function Field({ hint, ...input }: InputProps & { hint?: string | null }): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text variant="label" tone="quiet" aria-hidden>
+        {input.label}
+      </Text>
+      <Input {...input} />
+      {!!input.error && <ErrorLine>{input.error}</ErrorLine>}
+      {!input.error && !!hint && (
+        <Text variant="caption" tone="faint">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface SearchFieldProps {
+  value: string;
+  onChange: (value: string) => void;
+  hint: string;
+  onSubmit?: () => void;
+}
+
+export function SearchField({ value, onChange, hint, onSubmit }: SearchFieldProps): ReactElement {
+  return (
+    <Input
+      label={t.action.search}
+      icon="search"
+      placeholder={hint}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      returnKeyType={onSubmit ? 'done' : 'search'}
+      trailing={
+        value !== '' && (
+          <IconButton icon="close-circle" label={t.action.clearSearch} onPress={() => onChange('')} />
+        )
+      }
+    />
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  trailing?: ReactNode;
+}
+
+export function Checkbox({ label, isChecked, onChange, trailing }: CheckboxProps): ReactElement {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={styles.checkbox}
+    >
+      <Icon
+        name={isChecked ? 'checkbox' : 'square-outline'}
+        tone={isChecked ? 'accent' : 'quiet'}
+        size={24}
+      />
+      <Text variant="label" style={styles.fill}>
+        {label}
+      </Text>
+      {trailing}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.gap,
+    paddingRight: 2,
+    borderWidth: 1.5,
+    borderRadius: radius.field,
+  },
+  // The box's border shows the focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE + 2,
+    paddingRight: space.sm,
+    fontFamily: font.regular,
+    fontSize: 15,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  mono: { fontFamily: font.mono, fontSize: 14, fontVariant: ['no-contextual'] },
+  error: { flexDirection: 'row', gap: 6 },
+  spaced: { paddingBottom: space.md },
+  fill: { flex: 1 },
+  checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+});

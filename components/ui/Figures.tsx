@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/layout';
+import { usePalette } from '@/hooks/usePalette';
+import { t } from '@/localization';
+import { Card } from './Card';
+import { Text, type TextTone } from './Text';
+import { Touchable } from './Touchable';
+
+interface FiguresProps {
+  figures: { label: string; count: number; tone: TextTone; onPress: () => void }[];
+}
+
+export function Figures({ figures }: FiguresProps): ReactElement {
+  const { hairline } = usePalette();
+  return (
+    <Card padded={false} style={styles.card}>
+      {figures.map(({ label, count, tone, onPress }, index) => (
+        <Touchable
+          key={label}
+          onPress={onPress}
+          aria-label={`${label} ${t.figure(count)}`}
+          style={[styles.figure, index > 0 && { borderLeftWidth: 1, borderLeftColor: hairline }]}
+        >
+          <Text variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+            {t.figure(count)}
+          </Text>
+          <Text variant="caption" tone="quiet">
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingVertical: space.edge },
+  figure: { flex: 1, alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,54 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/constants/layout';
+import type { Refresh } from '@/hooks/useRefresh';
+
+interface ListProps<T> extends Pick<
+  FlashListProps<T>,
+  'keyExtractor' | 'getItemType' | 'ListHeaderComponent' | 'ListFooterComponent'
+> {
+  items: T[];
+  renderItem: (item: T) => ReactElement;
+  /** The search and filter behind `items`. When it changes, the list starts from the top. */
+  view?: string;
+  pull?: Refresh;
+  empty?: ReactElement;
+}
+
+/** FlashList lays out every item that it is given, drawn or not, so it is given more as it scrolls. */
+const FIRST_BATCH = 100;
+
+export function List<T>({ items, renderItem, view, pull, empty, ...props }: ListProps<T>): ReactElement {
+  const list = useRef<FlashListRef<T>>(null);
+  const [batch, setBatch] = useState({ view, size: FIRST_BATCH });
+  const size = batch.view === view ? batch.size : FIRST_BATCH;
+  const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  if (items.length === 0 && empty) return empty;
+  return (
+    <FlashList
+      ref={list}
+      data={items.slice(0, size)}
+      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+      onEndReached={() => size < items.length && setBatch({ view, size: size * 4 })}
+      onEndReachedThreshold={4}
+      drawDistance={120}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingTop: space.xs,
+        paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
+      }}
+      refreshing={pull?.isRefreshing}
+      onRefresh={pull?.refresh}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingHorizontal: space.edge, paddingBottom: space.sm + 2 } });

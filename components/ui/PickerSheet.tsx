@@ -1,0 +1,138 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFlatList,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useState, type ReactElement } from 'react';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Tone } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { usePalette } from '@/hooks/usePalette';
+import { t } from '@/localization';
+import { cleanTyped, foldText, search } from '@/services/typedText';
+import { IconButton } from './Button';
+import { SearchField } from './Field';
+import type { IconName } from './Icon';
+import { Remark, Row } from './Row';
+import { Text } from './Text';
+
+export interface PickerOption {
+  value: string;
+  label: string;
+  detail?: string;
+  icon: IconName;
+  tone?: Tone;
+}
+
+interface PickerSheetProps {
+  title: string;
+  options: PickerOption[];
+  onPick: (value: string) => void;
+  onClose: () => void;
+  /** Lets the admin use what they typed, and gives the value that it stands for. */
+  fromTyped?: (typed: string) => string;
+}
+
+const SEARCH_FROM = 8;
+
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    accessibilityLabel={t.action.dismiss}
+  />
+);
+
+/** Open for as long as it is rendered. */
+export function PickerSheet({ title, options, onPick, onClose, fromTyped }: PickerSheetProps): ReactElement {
+  const { field, faint } = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const [query, setQuery] = useState('');
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
+    return () => subscription.remove();
+  }, [onClose]);
+
+  const hasSearch = fromTyped !== undefined || options.length >= SEARCH_FROM;
+  const texts = new Map(
+    options.map((option) => [option, foldText(`${option.label} ${option.detail ?? ''}`)]),
+  );
+  const matches = search(options, query, (option) => texts.get(option) ?? '');
+  const typed = cleanTyped(query) && fromTyped?.(cleanTyped(query));
+  const isNew = !!typed && !matches.some(({ value }) => value === typed);
+  const rows: PickerOption[] = isNew
+    ? [...matches, { value: typed, label: t.action.use(typed), icon: 'create-outline' }]
+    : matches;
+  const pick = (value: string): void => {
+    onClose();
+    onPick(value);
+  };
+
+  return (
+    <Portal>
+      <BottomSheet
+        // The search field is at the top of a tall sheet, which the keyboard never reaches.
+        snapPoints={[hasSearch ? '90%' : '50%']}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        topInset={top}
+        onClose={onClose}
+        // Otherwise iOS reads the whole sheet as one control.
+        accessible={false}
+        accessibilityRole="none"
+        backdropComponent={Backdrop}
+        backgroundStyle={{ backgroundColor: field, borderRadius: radius.sheet }}
+        handleIndicatorStyle={{ backgroundColor: faint }}
+      >
+        <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+          <View style={styles.top}>
+            <View style={styles.titleRow}>
+              <Text variant="heading" role="heading" style={styles.sheet}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t.action.close} onPress={onClose} />
+            </View>
+            {hasSearch && (
+              <SearchField
+                value={query}
+                onChange={setQuery}
+                hint={fromTyped ? t.policy.pickerHint : t.action.search}
+                onSubmit={typed ? () => pick(typed) : undefined}
+              />
+            )}
+          </View>
+          <BottomSheetFlatList
+            data={rows}
+            keyExtractor={({ value }: PickerOption) => value}
+            renderItem={({ item: { value, ...row } }: { item: PickerOption }) => (
+              <Row {...row} onPress={() => pick(value)} />
+            )}
+            ListEmptyComponent={<Remark>{t.general.noMatches}</Remark>}
+            windowSize={3}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{
+              paddingHorizontal: space.edge,
+              paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
+            }}
+          />
+        </View>
+      </BottomSheet>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flex: 1 },
+  top: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.xs },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,158 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Tone } from '@/constants/colors';
+import { space } from '@/constants/layout';
+import { copyText } from '@/hooks/feedback';
+import { usePalette } from '@/hooks/usePalette';
+import { t } from '@/localization';
+import { IconButton } from './Button';
+import { Icon, IconTile, type IconName } from './Icon';
+import { SwitchFace } from './SwitchFace';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface RowProps {
+  label: string;
+  icon?: IconName;
+  tone?: Tone;
+  detail?: string | null;
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  disabled?: boolean;
+}
+
+export function Row({
+  label,
+  icon,
+  tone,
+  detail,
+  value,
+  trailing,
+  onPress,
+  disabled,
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} tone={disabled ? 'quiet' : tone} />}
+      <View style={styles.texts}>
+        <Text variant="label" tone={disabled ? 'faint' : 'strong'}>
+          {label}
+        </Text>
+        {!!detail && (
+          <Text variant="caption" tone="faint">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text tone="quiet" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      onPress={onPress}
+      disabled={disabled}
+      dimsWhenDisabled={false}
+      aria-label={value === undefined && !trailing ? label : undefined}
+      accessibilityHint={detail ?? undefined}
+      style={styles.row}
+    >
+      {content}
+      {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'icon' | 'tone' | 'detail' | 'disabled'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  busy?: boolean;
+}
+
+export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowProps): ReactElement {
+  const { accent } = usePalette();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={row.label}
+      aria-checked={isOn}
+      accessibilityHint={row.detail ?? undefined}
+      disabled={disabled || busy}
+      dimsWhenDisabled={false}
+      onPress={() => onChange(!isOn)}
+    >
+      <Row
+        {...row}
+        trailing={
+          busy ? (
+            <ActivityIndicator color={accent} aria-hidden />
+          ) : (
+            <SwitchFace isOn={isOn} disabled={disabled} />
+          )
+        }
+      />
+    </Touchable>
+  );
+}
+
+interface FactProps {
+  label: string;
+  value: string;
+  note?: string;
+  mono?: boolean;
+  /** Adds a button that copies this. */
+  copies?: string;
+}
+
+/** A labelled value that may be long. */
+export function Fact({ label, value, note, mono, copies }: FactProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="caption" tone="faint">
+          {label}
+        </Text>
+        <Text variant={mono ? 'mono' : 'label'} selectable>
+          {value}
+        </Text>
+        {note !== undefined && (
+          <Text variant="caption" tone="quiet">
+            {note}
+          </Text>
+        )}
+      </View>
+      {copies !== undefined && (
+        <IconButton icon="copy-outline" label={t.action.copy(label)} onPress={() => void copyText(copies)} />
+      )}
+    </View>
+  );
+}
+
+/** A line of quiet text, for a section with nothing in it. */
+export function Remark({ children }: { children: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Text tone="quiet" style={styles.texts}>
+        {children}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 56,
+    paddingVertical: space.sm + 2,
+  },
+  texts: { flex: 1, gap: 2 },
+  value: { maxWidth: '50%', textAlign: 'right' },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Field } from '@/components/ui/Field';
+import { useAbilities } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { cleanTyped } from '@/services/typedText';
+import { suggestUserName, userNameProblem } from '@/services/users/names';
+import type { TailnetUser } from '@/types/tailnet';
+
+interface NameFieldProps {
+  value: string;
+  onChange: (value: string) => void;
+  /** The users that the name must not collide with. */
+  others: TailnetUser[];
+}
+
+/** A user's name, checked as it is typed. */
+export function NameField({ value, onChange, others }: NameFieldProps): ReactElement {
+  const abilities = useAbilities();
+  const name = cleanTyped(value);
+  const problem = name === '' ? null : userNameProblem(name, others, abilities);
+  const suggestion = problem && suggestUserName(name, others, abilities);
+  return (
+    <>
+      <Field
+        label={t.general.name}
+        placeholder={t.users.nameExample}
+        mono
+        autoFocus
+        value={value}
+        onChangeText={onChange}
+        error={problem}
+      />
+      {!!suggestion && (
+        <ButtonRow>
+          <Button
+            kind="link"
+            icon="sparkles-outline"
+            label={t.action.use(suggestion)}
+            onPress={() => onChange(suggestion)}
+          />
+        </ButtonRow>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useAction } from '@/hooks/useAction';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
+import { t } from '@/localization';
+import { isParked, titleOf } from '@/services/users/plans';
+import { userChanges } from '@/stores/serverRecords';
+import { changeKey, useRunningChanges } from '@/stores/userChangeRuns';
+
+/** Says that a change was cut short, and leads to it. With `userId`, only that user's. */
+export function UnfinishedChanges({
+  view,
+  userId,
+}: {
+  view: TailnetView;
+  userId?: string;
+}): ReactElement | null {
+  const { id } = useServer();
+  const abilities = useAbilities();
+  const reading = userChanges.useReading(id);
+  const runningKey = useRunningChanges((all) => all[id]?.key);
+  const discarding = useAction();
+  if (reading?.state === 'unreadable') {
+    return (
+      <Notice tone="danger" title={t.change.unreadable} body={discarding.error}>
+        <ButtonRow>
+          <Button
+            kind="link"
+            label={t.action.discard}
+            onPress={() => void discarding.run(() => userChanges.discard(id))}
+          />
+        </ButtonRow>
+      </Notice>
+    );
+  }
+
+  // One at a time, newest first, so that they never crowd out the screen beneath.
+  const change = reading?.data?.findLast(
+    (each) => userId === undefined || (each.kind !== 'add' && each.user.id === userId),
+  );
+  if (!change) return null;
+  const key = changeKey(change);
+  const parked =
+    change.kind === 'rename' &&
+    isParked(change, view.tailnet, abilities) &&
+    t.change.bothNames(change.user.name, change.newName);
+  if (key === runningKey) return <Notice tone="accent" title={titleOf(change)} />;
+  return (
+    <Notice tone={parked ? 'accent' : 'warning'} title={parked || t.change.unfinished(titleOf(change))}>
+      <ButtonRow>
+        <Button
+          kind="link"
+          icon="arrow-forward"
+          label={t.change.review}
+          onPress={() =>
+            router.push({ pathname: '/server/[serverId]/change', params: { serverId: id, change: key } })
+          }
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Capped } from '@/components/ui/Capped';
+import { Section } from '@/components/ui/Card';
+import { Loading } from '@/components/ui/Hero';
+import { Notice } from '@/components/ui/Notice';
+import { Remark, Row } from '@/components/ui/Row';
+import type { TailnetView } from '@/hooks/useServer';
+import { useSituation } from '@/hooks/useSituation';
+import { t } from '@/localization';
+import { describeProblem, parsePolicy } from '@/services/policy/document';
+import { membershipsOf } from '@/services/users/impact';
+import type { TailnetUser } from '@/types/tailnet';
+import { PolicyPlaces } from './PolicyPlaces';
+import { UserGroups } from './UserGroups';
+
+/** The user's groups and tags, and every other place where the policy names them. */
+export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
+  const { situation } = useSituation(view);
+  if (!situation) return <Loading />;
+  const { policy, dialect } = situation;
+  if (policy.unreadable !== null)
+    return <Notice tone="warning" title={t.users.policyUnknown} body={policy.unreadable} />;
+  if (policy.text === '') {
+    return (
+      <Section title={t.server.tabs.policy}>
+        <Remark>{t.policy.none}</Remark>
+      </Section>
+    );
+  }
+  const { document, problem } = parsePolicy(policy.text);
+  if (problem)
+    return (
+      <Notice tone="warning" title={t.users.policyUnknown} body={describeProblem(policy.text, problem)} />
+    );
+
+  const { groups, tags, elsewhere } = membershipsOf(user, document, dialect);
+  return (
+    <>
+      <UserGroups user={user} view={view} groups={groups} policy={policy} document={document} />
+      {tags.length > 0 && (
+        <Capped
+          title={t.users.tagsOwned}
+          items={tags}
+          renderItem={({ tag, through }) => (
+            <Row
+              key={tag}
+              icon="pricetag-outline"
+              tone="tag"
+              label={tag}
+              detail={through && t.users.through(through)}
+            />
+          )}
+        />
+      )}
+      <PolicyPlaces title={t.users.elsewhere} places={elsewhere} />
+    </>
+  );
+}

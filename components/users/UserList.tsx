@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/ui/Button';
+import { SearchField } from '@/components/ui/Field';
+import { EmptyState, NoMatches } from '@/components/ui/Hero';
+import { List } from '@/components/ui/List';
+import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
+import { Choice, Choices } from '@/components/ui/Pill';
+import { Pinned } from '@/components/ui/Screen';
+import { space } from '@/constants/layout';
+import { useRefresh } from '@/hooks/useRefresh';
+import { useServer, type TailnetView } from '@/hooks/useServer';
+import { useWriteBlock } from '@/hooks/useWrite';
+import { t } from '@/localization';
+import { passesFilter } from '@/services/nodes/status';
+import { search } from '@/services/typedText';
+import {
+  listUsers,
+  USER_FILTERS,
+  USER_SORTS,
+  type UserFilter,
+  type UserSort,
+} from '@/services/users/listing';
+import { UnfinishedChanges } from './UnfinishedChanges';
+import { UserRow } from './UserRow';
+
+export function UserList({ view }: { view: TailnetView }): ReactElement {
+  const { tailnet, directory, now } = view;
+  const { id } = useServer();
+  const isReadOnly = useWriteBlock() !== null;
+  const pull = useRefresh();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<UserFilter>('all');
+  const [sort, setSort] = useState<UserSort>('name');
+  const [isSorting, setSorting] = useState(false);
+
+  const listed = listUsers(tailnet.users, directory, filter, sort);
+  const shown = search(listed, query, directory.userSearchText);
+  const sorts = USER_SORTS.map((value): PickerOption => ({
+    value,
+    label: t.users.sorts[value],
+    icon: value === sort ? 'radio-button-on' : 'radio-button-off',
+  }));
+
+  return (
+    <>
+      <Pinned>
+        <UnfinishedChanges view={view} />
+        <View style={styles.tools}>
+          <View style={styles.fill}>
+            <SearchField value={query} onChange={setQuery} hint={t.users.searchHint} />
+          </View>
+          <IconButton
+            filled
+            icon="person-add"
+            label={t.users.add}
+            disabled={isReadOnly}
+            onPress={() => router.push(`/server/${id}/add-user`)}
+          />
+        </View>
+        <Choices
+          scrolls
+          label={t.users.filterLabel}
+          options={USER_FILTERS}
+          labels={t.users.filters}
+          chosen={filter}
+          onChoose={setFilter}
+          before={
+            <Choice
+              isChosen={false}
+              icon="swap-vertical"
+              label={t.users.sorts[sort]}
+              name={t.users.sortedBy(t.users.sorts[sort])}
+              onPress={() => setSorting(true)}
+            />
+          }
+        />
+      </Pinned>
+      <List
+        items={shown}
+        view={`${sort} ${filter} ${query}`}
+        pull={pull}
+        keyExtractor={(user) => user.id}
+        empty={
+          tailnet.users.length > 0 ? (
+            <NoMatches />
+          ) : (
+            <EmptyState icon="people-outline" title={t.users.empty} hint={t.users.emptyHint} />
+          )
+        }
+        renderItem={(user) => {
+          const nodes = directory.nodesOf(user);
+          const summary = t.users.nodeSummary(
+            nodes.length,
+            nodes.filter((node) => passesFilter(node, 'online', now)).length,
+          );
+          return (
+            <UserRow
+              serverId={id}
+              user={user}
+              label={directory.labelOf(user)}
+              sharesName={directory.sharesName(user)}
+              nodeSummary={summary}
+            />
+          );
+        }}
+      />
+      {isSorting && (
+        <PickerSheet
+          title={t.users.sortBy}
+          options={sorts}
+          onPick={(value) => setSort(value as UserSort)}
+          onClose={() => setSorting(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

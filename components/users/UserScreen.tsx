@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ComponentType, ReactElement } from 'react';
+import { ServerScreen } from '@/components/servers/ServerScreen';
+import { EmptyState } from '@/components/ui/Hero';
+import { useLastKnown } from '@/hooks/useLastKnown';
+import { useTailnet, type TailnetView } from '@/hooks/useServer';
+import { t } from '@/localization';
+import type { TailnetUser } from '@/types/tailnet';
+
+interface UserScreenProps {
+  title: string;
+  content: ComponentType<{ user: TailnetUser; view: TailnetView }>;
+  /** Stays when the user is deleted, to show how that went. */
+  outlivesUser?: boolean;
+}
+
+/** A screen about the user in the route. */
+export function UserScreen({ title, content: Content, outlivesUser }: UserScreenProps): ReactElement {
+  const { userId } = useLocalSearchParams<{ userId: string }>();
+  const current = useTailnet()?.directory.user(userId);
+  const last = useLastKnown(current);
+  const user = outlivesUser ? last : current;
+  return (
+    <ServerScreen title={title}>
+      {(view) =>
+        user ? (
+          <Content user={user} view={view} />
+        ) : (
+          <EmptyState icon="trash-outline" tone="quiet" title={t.users.gone} hint={t.users.goneHint} />
+        )
+      }
+    </ServerScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { test } from './support/test';
+import { tourAwkward, tourDemo } from './support/tour';
+
+// `npm run screenshots` writes every screen to build/screenshots, and the README's to docs/images.
+
+const IN_README = { 'dark-390': ['overview', 'user'], 'light-390': ['nodes', 'rename-user'] };
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const [width, height] of [
+    [320, 568],
+    [390, 844],
+    [430, 932],
+  ]) {
+    test(`${colorScheme} at ${width} points`, async ({ app, page, serve }) => {
+      const set = `${colorScheme}-${width}`;
+      await page.emulateMedia({ colorScheme });
+      await page.setViewportSize({ width, height });
+      let count = 10;
+      const visit = async (name) => {
+        await page.waitForTimeout(400);
+        await page.screenshot({ path: `build/screenshots/${set}/${count++}-${name}.png` });
+        if (IN_README[set]?.includes(name))
+          await page.screenshot({ path: `docs/images/${name}.png`, scale: 'css' });
+      };
+      await tourDemo(app, visit);
+      await tourAwkward(app, serve, visit);
+    });
+  }
+}

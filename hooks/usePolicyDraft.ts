@@ -1,0 +1,80 @@
+import { messageOf } from '@/services/headscale/errors';
+import type { PolicyBase } from '@/services/policy/save';
+import { policyQuery, queryClient } from '@/stores/queries';
+import { drafts } from '@/stores/serverRecords';
+import { showToast } from '@/stores/toast';
+import type { PolicyDraft } from '@/types/policy';
+import { useKnownPolicy } from './usePolicy';
+import { useServer } from './useServer';
+
+/** Typing is stored this long after the last keystroke; every other edit at once. */
+const TYPING_PAUSE_MS = 400;
+
+const storeTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+function keepDraft(serverId: string, draft: PolicyDraft | null, isTyping = false): void {
+  drafts.set(serverId, draft);
+  const store = (): void =>
+    void drafts.store(serverId).catch((error: unknown) => showToast(messageOf(error)));
+  clearTimeout(storeTimers.get(serverId));
+  if (isTyping) storeTimers.set(serverId, setTimeout(store, TYPING_PAUSE_MS));
+  else store();
+}
+
+function editDraft(serverId: string, change: (text: string) => string, isTyping?: boolean): void {
+  const stored = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  const { baseText, baseUpdatedAt, draftText } = drafts.get(serverId) ?? {
+    baseText: stored?.text ?? '',
+    baseUpdatedAt: stored?.updatedAt ?? null,
+    draftText: stored?.text ?? '',
+  };
+  const next = change(draftText);
+  keepDraft(
+    serverId,
+    next === baseText ? null : { baseText, baseUpdatedAt, draftText: next, editedAt: Date.now() },
+    isTyping,
+  );
+}
+
+/** Moves the draft onto a server version that has the same text as its base, and only a newer time. */
+export function rebaseDraft(serverId: string, { text, updatedAt }: PolicyBase): void {
+  const draft = drafts.get(serverId);
+  if (draft?.baseText === text) keepDraft(serverId, { ...draft, baseUpdatedAt: updatedAt });
+}
+
+/** After an upload. Edits made while it was under way stay, as a draft on the new version. */
+export function settleDraft(serverId: string, uploadedText: string): void {
+  const draft = drafts.get(serverId);
+  const stored = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  const hasLaterEdits = draft && stored && draft.draftText !== uploadedText;
+  keepDraft(
+    serverId,
+    hasLaterEdits ? { ...draft, baseText: stored.text, baseUpdatedAt: stored.updatedAt } : null,
+  );
+}
+
+export interface PolicyDraftState {
+  /** The single source of truth for both editors: the draft, or else the server's text. */
+  text: string;
+  draft: PolicyDraft | undefined;
+  isUnreadable: boolean;
+  isEditable: boolean;
+  edit: (change: (text: string) => string, isTyping?: boolean) => void;
+  discard: () => Promise<void>;
+}
+
+export function usePolicyDraft(): PolicyDraftState {
+  const { id } = useServer();
+  const { policy } = useKnownPolicy();
+  const reading = drafts.useReading(id);
+  const draft = reading?.data;
+  const isFile = policy?.mode === 'file';
+  return {
+    text: (isFile ? undefined : draft?.draftText) ?? policy?.text ?? '',
+    draft,
+    isUnreadable: reading?.state === 'unreadable',
+    isEditable: !isFile && (draft !== undefined || (policy !== undefined && reading?.state === 'missing')),
+    edit: (change, isTyping) => editDraft(id, change, isTyping),
+    discard: () => drafts.discard(id),
+  };
+}

@@ -1,0 +1,22 @@
+import { defineConfig, devices } from '@playwright/test';
+import { findChromium } from './scripts/environment.mjs';
+
+export default defineConfig({
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  fullyParallel: true,
+  workers: '75%',
+  reporter: 'list',
+  use: {
+    ...devices['Pixel 7'],
+    deviceScaleFactor: 2,
+    actionTimeout: 15_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+  ],
+});

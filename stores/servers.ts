@@ -1,0 +1,116 @@
+import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
+import { create } from 'zustand';
+import { t } from '@/localization';
+import { messageOf } from '@/services/headscale/errors';
+import { serverIdIn, serversRecord } from '@/services/storage/catalog';
+import { readRecord, removeRecord, removeRecordsWhere, writeRecord } from '@/services/storage/records';
+import { eraseCredentialsExcept, readCredentials, storeCredentials } from '@/services/storage/secrets';
+import type { Credentials, Server } from '@/types/server';
+
+interface ServersState {
+  state: 'loading' | 'ready' | 'unreadable';
+  servers: Server[];
+}
+
+export type ServerDetails = Pick<
+  Server,
+  'label' | 'baseUrl' | 'release' | 'policyMode' | 'responseMs' | 'isDemo'
+>;
+
+export const useServers = create<ServersState>(() => ({ state: 'loading', servers: [] }));
+
+export const serverById = (id: string): Server | undefined =>
+  useServers.getState().servers.find((server) => server.id === id);
+
+// A sweep that ran between storing a key and listing its server would erase that key.
+const inOrder = pLimit(1);
+
+const refsInUse = (): string[] => useServers.getState().servers.map(({ keyRef }) => keyRef);
+
+const patched =
+  (id: string, patch: Partial<Server>) =>
+  (servers: Server[]): Server[] =>
+    servers.map((server) => (server.id === id ? { ...server, ...patch } : server));
+
+const failedToStore = (error: unknown): never => {
+  throw new Error(t.failure.storage(messageOf(error)));
+};
+
+/** The stored list is the one truth: a change counts once it is written, and not before. */
+async function commit(change: (servers: Server[]) => Server[]): Promise<void> {
+  if (useServers.getState().state !== 'ready') throw new Error(t.servers.unreadable);
+  await writeRecord(serversRecord, change(useServers.getState().servers));
+  useServers.setState(({ servers }) => ({ servers: change(servers) }));
+}
+
+/** Erases what no listed server owns. What fails here, or is cut short by a kill, goes at the next start. */
+async function sweep(): Promise<void> {
+  const isOrphan = (key: string): boolean => {
+    const owner = serverIdIn(key);
+    return owner !== undefined && !serverById(owner);
+  };
+  await Promise.allSettled([eraseCredentialsExcept(refsInUse()), removeRecordsWhere(isOrphan)]);
+}
+
+export const loadServers = (): Promise<void> =>
+  inOrder(async () => {
+    const { state, data = [] } = await readRecord(serversRecord);
+    if (state === 'unreadable') return useServers.setState({ state, servers: [] });
+    // How a server was last time says nothing of how it is now.
+    useServers.setState({
+      state: 'ready',
+      servers: data.map((server) => ({ ...server, status: 'unknown' })),
+    });
+    await sweep();
+  });
+
+/** Adds a server, or repoints the one with `existingId`. Its old key is erased only once the new one is in use. */
+export const saveServer = (
+  details: ServerDetails,
+  credentials: Credentials,
+  existingId?: string,
+): Promise<string> =>
+  inOrder(async () => {
+    const id = existingId ?? randomUUID();
+    const now = Date.now();
+    const before = serverById(id);
+    try {
+      const oldKey = before && (await readCredentials(before).catch(() => null))?.apiKey;
+      const keyRef = await storeCredentials({ id, baseUrl: details.baseUrl }, credentials, refsInUse());
+      const keyAddedAt = before && oldKey === credentials.apiKey ? before.keyAddedAt : now;
+      const fields = {
+        ...details,
+        keyRef,
+        keyAddedAt,
+        headerNames: credentials.headers.map(({ name }) => name),
+        status: 'ok' as const,
+      };
+      const added = { ...fields, id, createdAt: now, lastSyncAt: null, onlineCount: null };
+      await commit(existingId ? patched(id, fields) : (servers) => [...servers, added]);
+      return id;
+    } finally {
+      if (useServers.getState().state === 'ready') await sweep();
+    }
+  }).catch(failedToStore);
+
+export const relabelServer = (id: string, label: string): Promise<void> =>
+  inOrder(commit, patched(id, { label })).catch(failedToStore);
+
+export const removeServer = (id: string): Promise<void> =>
+  inOrder(async () => {
+    await commit((servers) => servers.filter((server) => server.id !== id));
+    await sweep();
+  }).catch(failedToStore);
+
+/** Records what a request found out. It shows at once, and is found out again if it cannot be stored. */
+export function noteServer(id: string, patch: Partial<Server>): void {
+  useServers.setState(({ servers }) => ({ servers: patched(id, patch)(servers) }));
+  if (inOrder.pendingCount === 0) inOrder(commit, (servers) => servers).catch(() => undefined);
+}
+
+/** The only way past an unreadable list, and only on the admin's word. */
+export async function eraseServers(): Promise<void> {
+  await removeRecord(serversRecord);
+  await loadServers();
+}
