@@ -1,5 +1,7 @@
 export type Tone = 'accent' | 'good' | 'danger' | 'warning' | 'tag' | 'quiet';
 
+export type TextTone = Tone | 'strong' | 'faint' | 'onAccent';
+
 export interface Palette extends Record<Tone, string> {
   isDark: boolean;
   page: string;
@@ -72,9 +74,3 @@ export const lightPalette: Palette = {
     quiet: '#ECF0F7',
   },
 };
-
-/** A tone as a background with a matching edge. */
-export const tinted = (palette: Palette, tone: Tone): { backgroundColor: string; borderColor: string } => ({
-  backgroundColor: palette.wash[tone],
-  borderColor: `${palette[tone]}40`,
-});

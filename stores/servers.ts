@@ -37,9 +37,14 @@ const failedToStore = (error: unknown): never => {
   throw new Error(t.failure.storage(messageOf(error)));
 };
 
+/** Without the list there is no telling which keys are in use, so nothing may be written or swept. */
+function requireReadableList(): void {
+  if (useServers.getState().state !== 'ready') throw new Error(t.servers.unreadable);
+}
+
 /** The stored list is the one truth: a change counts once it is written, and not before. */
 async function commit(change: (servers: Server[]) => Server[]): Promise<void> {
-  if (useServers.getState().state !== 'ready') throw new Error(t.servers.unreadable);
+  requireReadableList();
   await writeRecord(serversRecord, change(useServers.getState().servers));
   useServers.setState(({ servers }) => ({ servers: change(servers) }));
 }
@@ -72,6 +77,7 @@ export const saveServer = (
   existingId?: string,
 ): Promise<string> =>
   inOrder(async () => {
+    requireReadableList();
     const id = existingId ?? randomUUID();
     const now = Date.now();
     const before = serverById(id);
@@ -90,7 +96,7 @@ export const saveServer = (
       await commit(existingId ? patched(id, fields) : (servers) => [...servers, added]);
       return id;
     } finally {
-      if (useServers.getState().state === 'ready') await sweep();
+      await sweep();
     }
   }).catch(failedToStore);
 

@@ -1,4 +1,4 @@
-import { IPv6, isValid, process as parseIp } from 'ipaddr.js';
+import { IPv6, isValid, parse as parseIp } from 'ipaddr.js';
 import { MAX_ADDRESS_LENGTH } from '@/constants/limits';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';

@@ -94,9 +94,17 @@ export function removalEdits(
 ): Edit[] {
   const items = list.children ?? [];
   const lastKept = items.findLastIndex((item) => !doomed.has(item));
-  const edits = items.flatMap((item, index) =>
-    doomed.has(item) ? removeSlot(text, slotOf(text, list, index), keepComments, index < lastKept) : [],
-  );
+  const edits = items.flatMap((item, index) => {
+    if (!doomed.has(item)) return [];
+    const slot = slotOf(text, list, index);
+    const [previous, next] = [items[index - 1], items[index + 1]];
+    const isAlone = previous !== undefined && !doomed.has(previous) && !(next && doomed.has(next));
+    // An item appended in line came with the comma before it, when its own stands further off.
+    const wasAppended =
+      isAlone && text.slice(endOf(previous), slot.start) === ', ' && (slot.comma ?? 0) > slot.end;
+    if (wasAppended && !(keepComments && commentsWithin(text, slot))) return [cut(endOf(previous), slot.end)];
+    return removeSlot(text, slot, keepComments, index < lastKept);
+  });
   // A list that had no trailing comma gets none.
   if (lastKept >= 0 && lastKept < items.length - 1 && slotOf(text, list, items.length - 1).comma === null) {
     const { comma } = slotOf(text, list, lastKept);
