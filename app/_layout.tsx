@@ -1,11 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { LockGate } from '@/components/ui/LockGate';
+import { ScreenStack } from '@/components/ui/Scene';
 import { Themed } from '@/components/ui/Themed';
 import { Toast } from '@/components/ui/Toast';
 import { useStartup } from '@/hooks/useStartup';
@@ -27,8 +27,7 @@ export default function RootLayout(): ReactElement | null {
           <Themed>
             <LockGate>
               <Portal.Host>
-                {/* No screen is a native modal, which would stand above the lock. */}
-                <Stack screenOptions={{ headerShown: false }} />
+                <ScreenStack />
               </Portal.Host>
               <Toast />
             </LockGate>

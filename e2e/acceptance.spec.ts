@@ -68,7 +68,7 @@ for (const target of targets([23, 26, 28])) {
       await app.openServer();
       // No client is logged in to a real server's nodes.
       const online = server.fake ? 1 : 0;
-      for (const name of ['Total 3', `Online ${online}`, 'Expired 1', 'Users 2', 'Routes pending approval 1'])
+      for (const name of ['3 Total', `${online} Online`, '1 Expired', 'Users 2', 'Routes pending approval 1'])
         await expect(app.button(name)).toBeVisible();
       await app.tab('Nodes');
       await expect(app.rows('node')).toHaveText([
@@ -109,8 +109,8 @@ for (const target of targets([23, 26, 28])) {
       await app.back();
       await expect(app.rows('node').first()).toContainText('Expired');
       await app.tab('Overview');
-      await expect(app.button('Expired 2')).toBeVisible();
-      await expect(app.button('Online 0')).toBeVisible();
+      await expect(app.button('2 Expired')).toBeVisible();
+      await expect(app.button('0 Online')).toBeVisible();
     });
 
     check('6. a route is approved', async ({ app, server: _ }) => {
@@ -180,7 +180,7 @@ for (const target of targets([23, 26, 28])) {
       await expect(app.rows('node')).toHaveCount(3);
       await app.openNode('router');
       for (const name of ['Rename', 'Expire key', 'Move to user', 'Delete'])
-        await expect(app.button(name)).toBeDisabled();
+        await expect(app.row(name)).toBeDisabled();
       await expect(app.toggle('10.0.0.0/24')).toBeDisabled();
       await app.sees('Changes are off until the server answers.');
       await app.back();

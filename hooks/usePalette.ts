@@ -1,7 +1,7 @@
-import { useColorScheme } from 'react-native';
-import { darkPalette, lightPalette, type Palette } from '@/constants/colors';
-import { useSettings } from '@/stores/settings';
 import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme, type TextStyle, type ViewStyle } from 'react-native';
+import { darkPalette, lightPalette, type Palette, type TextTone, type Tone } from '@/constants/colors';
+import { useSettings } from '@/stores/settings';
 
 export const PaletteContext = createContext<Palette>(darkPalette);
 
@@ -13,3 +13,34 @@ export function useChosenPalette(): Palette {
   const system = useColorScheme();
   return (theme === 'system' ? system : theme) === 'dark' ? darkPalette : lightPalette;
 }
+
+interface Paints {
+  text: Record<TextTone, TextStyle>;
+  fill: Record<Tone, ViewStyle>;
+  /** A tone as a background with a matching edge. */
+  tint: Record<Tone, ViewStyle>;
+  card: ViewStyle;
+}
+
+function paintsOf(palette: Palette): Paints {
+  const tones = Object.keys(palette.wash) as Tone[];
+  const sheet = <K extends string, S extends TextStyle>(keys: K[], styleOf: (key: K) => S): Record<K, S> =>
+    StyleSheet.create(Object.fromEntries(keys.map((key) => [key, styleOf(key)]))) as Record<K, S>;
+  return {
+    text: sheet<TextTone, TextStyle>([...tones, 'strong', 'faint', 'onAccent'], (tone) => ({
+      color: palette[tone],
+    })),
+    fill: sheet(tones, (tone) => ({ backgroundColor: palette[tone] })),
+    tint: sheet(tones, (tone) => ({
+      backgroundColor: palette.wash[tone],
+      borderColor: `${palette[tone]}40`,
+    })),
+    ...sheet(['card'], () => ({ backgroundColor: palette.card, borderColor: palette.hairline })),
+  };
+}
+
+const DARK_PAINTS = paintsOf(darkPalette);
+const LIGHT_PAINTS = paintsOf(lightPalette);
+
+/** The palette as ready-made styles, which cost far less to draw than new objects. */
+export const usePaints = (): Paints => (usePalette().isDark ? DARK_PAINTS : LIGHT_PAINTS);

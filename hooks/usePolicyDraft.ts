@@ -54,9 +54,7 @@ export function settleDraft(serverId: string, uploadedText: string): void {
 }
 
 export interface PolicyDraftState {
-  /** The single source of truth for both editors: the draft, or else the server's text. */
-  text: string;
-  draft: PolicyDraft | undefined;
+  hasDraft: boolean;
   isUnreadable: boolean;
   isEditable: boolean;
   edit: (change: (text: string) => string, isTyping?: boolean) => void;
@@ -66,15 +64,20 @@ export interface PolicyDraftState {
 export function usePolicyDraft(): PolicyDraftState {
   const { id } = useServer();
   const { policy } = useKnownPolicy();
-  const reading = drafts.useReading(id);
-  const draft = reading?.data;
-  const isFile = policy?.mode === 'file';
+  const state = drafts.useState(id);
   return {
-    text: (isFile ? undefined : draft?.draftText) ?? policy?.text ?? '',
-    draft,
-    isUnreadable: reading?.state === 'unreadable',
-    isEditable: !isFile && (draft !== undefined || (policy !== undefined && reading?.state === 'missing')),
+    hasDraft: state === 'found',
+    isUnreadable: state === 'unreadable',
+    isEditable:
+      policy?.mode !== 'file' && (state === 'found' || (policy !== undefined && state === 'missing')),
     edit: (change, isTyping) => editDraft(id, change, isTyping),
     discard: () => drafts.discard(id),
   };
+}
+
+/** The single source of truth for both editors: the draft, or else the server's text. */
+export function usePolicyText(): string {
+  const { policy } = useKnownPolicy();
+  const draft = drafts.useReading(useServer().id)?.data;
+  return (policy?.mode === 'file' ? undefined : draft?.draftText) ?? policy?.text ?? '';
 }

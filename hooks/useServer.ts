@@ -29,9 +29,18 @@ export interface TailnetView {
   now: number;
 }
 
+const viewOf = (tailnet: Tailnet, now: number): TailnetView => ({
+  tailnet,
+  now,
+  // Only when asked for: the overview opens without it.
+  get directory() {
+    return directoryOf(tailnet);
+  },
+});
+
 /** Null while there is neither a cached copy nor an answer. */
 export function useTailnet(): TailnetView | null {
   const { data: tailnet } = useQuery({ ...tailnetQuery(useServer().id), enabled: false });
   const now = useNow(tailnet?.fetchedAt);
-  return tailnet ? { tailnet, directory: directoryOf(tailnet), now } : null;
+  return tailnet ? viewOf(tailnet, now) : null;
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { refreshDelay } from '@/services/connection/refreshDelay';
-import { queryClient, refreshTailnet, tailnetQuery } from '@/stores/queries';
+import { queryClient, refreshTailnet, restoreCopies, tailnetQuery } from '@/stores/queries';
 import { useServers } from '@/stores/servers';
 import { sessionOf } from '@/stores/sessions';
 import { useSettings } from '@/stores/settings';
@@ -13,6 +13,7 @@ import { useOnReturn } from './useOnReturn';
 const CHECKS_AT_ONCE = 4;
 /** A check that takes longer gives up its place and goes on by itself, so a hanging server delays no other. */
 const PLACE_HELD_MS = 300;
+const COPIES_READ_AHEAD = 4;
 const LOOK_FOR_DUE_MS = 5000;
 
 const checks = pLimit(CHECKS_AT_ONCE);
@@ -33,6 +34,11 @@ function check(isWanted: (server: Server) => boolean): void {
   }
 }
 
+/** Reads ahead the cached data of the servers at the top of the list, so that a tap shows it at once. */
+async function restoreFirstCopies(): Promise<void> {
+  for (const { id } of useServers.getState().servers.slice(0, COPIES_READ_AHEAD)) await restoreCopies(id);
+}
+
 export const checkEveryServer = (): void => check(() => true);
 
 /** Keeps the saved servers' statuses current while their list is in front. */
@@ -41,6 +47,7 @@ export function useServerChecks(): void {
   useEffect(() => {
     if (!isInFront) return;
     check(isDue);
+    void restoreFirstCopies();
     const timer = setInterval(
       () => focusManager.isFocused() && checks.pendingCount === 0 && check(isDue),
       LOOK_FOR_DUE_MS,

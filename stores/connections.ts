@@ -1,5 +1,6 @@
 import { t } from '@/localization';
 import { checkConnection, type Findings } from '@/services/connection/check';
+import { isDifferentRelease } from '@/services/headscale/releases';
 import { removeRecord } from '@/services/storage/records';
 import { policyCache } from '@/services/storage/catalog';
 import type { Credentials, Server } from '@/types/server';
@@ -7,7 +8,6 @@ import { demoEndpoint, forgetClient } from './clients';
 import { notePolicy, noteTailnet, policyQuery, queryClient, tailnetQuery } from './queries';
 import { removeServer, saveServer, serverById } from './servers';
 import { noteSession } from './sessions';
-import { isDifferentRelease } from '@/services/headscale/releases';
 
 /** Saves a server that has passed its check, with what the check read as its first data. */
 export async function adoptServer(
@@ -26,7 +26,7 @@ export async function adoptServer(
   // A read still under way went to the old address, or with the old key.
   await queryClient.cancelQueries({ queryKey: [id] });
   queryClient.setQueryData(tailnetQuery(id).queryKey, tailnet);
-  noteTailnet(id, tailnet, release);
+  noteTailnet(id, { tailnet, release, responseMs });
   if (before && isDifferentRelease(before.release, release))
     noteSession(id, { changedFrom: before.release.version });
 

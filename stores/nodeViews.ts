@@ -6,15 +6,22 @@ export interface NodeView {
   filter: NodeFilter;
   ownerId: string | null;
   query: string;
+  /** Counts the times that another screen has set it, each of which empties the search field. */
+  visit: number;
 }
 
-const EVERYTHING: NodeView = { filter: 'all', ownerId: null, query: '' };
+const EVERYTHING: NodeView = { filter: 'all', ownerId: null, query: '', visit: 0 };
 
 const useNodeViews = create<Record<string, NodeView>>(() => ({}));
+
+const viewOf = (serverId: string): NodeView => useNodeViews.getState()[serverId] ?? EVERYTHING;
 
 export const useNodeView = (serverId: string): NodeView =>
   useNodeViews((views) => views[serverId] ?? EVERYTHING);
 
+export const changeNodeView = (serverId: string, patch: Partial<NodeView>): void =>
+  useNodeViews.setState({ [serverId]: { ...viewOf(serverId), ...patch } });
+
 /** Whatever `view` leaves out is cleared. */
 export const showNodes = (serverId: string, view: Partial<NodeView>): void =>
-  useNodeViews.setState({ [serverId]: { ...EVERYTHING, ...view } });
+  changeNodeView(serverId, { ...EVERYTHING, ...view, visit: viewOf(serverId).visit + 1 });

@@ -6,6 +6,7 @@ import {
   type UseQueryOptions,
 } from '@tanstack/react-query';
 import { t } from '@/localization';
+import type { Findings } from '@/services/connection/check';
 import { diagnose } from '@/services/connection/diagnosis';
 import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/errors';
 import { isDifferentRelease } from '@/services/headscale/releases';
@@ -13,7 +14,7 @@ import { countTailnet } from '@/services/nodes/status';
 import { policyCache, tailnetCache, type PerServer } from '@/services/storage/catalog';
 import { isCacheKey, readRecord, removeRecordsWhere, writeRecord } from '@/services/storage/records';
 import type { StoredPolicy } from '@/types/policy';
-import type { Release, Server } from '@/types/server';
+import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
 import { clientOf } from './clients';
 import { noteServer, serverById } from './servers';
@@ -48,11 +49,14 @@ function keepCopy<T>(cache: PerServer<T>, serverId: string, data: T): void {
   });
 }
 
-export function noteTailnet(serverId: string, tailnet: Tailnet, release: Release): void {
+export function noteTailnet(
+  serverId: string,
+  { tailnet, release, responseMs }: Omit<Findings, 'policy'>,
+): void {
   const before = existing(serverId).release;
   const changedFrom = isDifferentRelease(before, release) ? before.version : sessionOf(serverId).changedFrom;
   const onlineCount = countTailnet(tailnet, tailnet.fetchedAt).online;
-  noteServer(serverId, { status: 'ok', release, lastSyncAt: Date.now(), onlineCount });
+  noteServer(serverId, { status: 'ok', release, responseMs, lastSyncAt: Date.now(), onlineCount });
   noteSession(serverId, { isIdentified: true, failure: null, failuresInARow: 0, changedFrom });
   keepCopy(tailnetCache, serverId, tailnet);
 }
@@ -67,8 +71,7 @@ async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tail
       signal,
     });
     if (signal.aborted) return tailnet;
-    noteServer(serverId, { responseMs: Date.now() - startedAt });
-    noteTailnet(serverId, tailnet, release);
+    noteTailnet(serverId, { tailnet, release, responseMs: Date.now() - startedAt });
     return tailnet;
   } catch (error) {
     if (error instanceof HeadscaleError && !signal.aborted) {

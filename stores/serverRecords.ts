@@ -9,6 +9,8 @@ import { serverById } from './servers';
 export interface ServerRecords<T> {
   /** Undefined until it has been loaded. */
   useReading: (serverId: string) => Reading<T> | undefined;
+  /** For what must not redraw each time the record's content changes. */
+  useState: (serverId: string) => Reading<T>['state'] | undefined;
   get: (serverId: string) => T | undefined;
   load: (serverId: string) => Promise<void>;
   /** Changes the copy in memory. Refuses to replace a record that could not be read. */
@@ -34,6 +36,7 @@ function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
 
   return {
     useReading: (serverId) => useReadings((readings) => readings[serverId]),
+    useState: (serverId) => useReadings((readings) => readings[serverId]?.state),
     get: (serverId) => readingOf(serverId)?.data,
     async load(serverId) {
       const isLoaded = (): boolean => (readingOf(serverId)?.state ?? 'unreadable') !== 'unreadable';

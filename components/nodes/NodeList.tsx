@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
-import { SearchField } from '@/components/ui/Field';
 import { EmptyState, NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Choice, Choices } from '@/components/ui/Pill';
 import { Pinned } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useServer, type TailnetView } from '@/hooks/useServer';
 import { t } from '@/localization';
 import { NODE_FILTERS, passesFilter, statusOf } from '@/services/nodes/status';
 import { search } from '@/services/typedText';
-import { showNodes, useNodeView, type NodeView } from '@/stores/nodeViews';
+import { changeNodeView, useNodeView, type NodeView } from '@/stores/nodeViews';
 import { lastSeenText } from './NodeBadge';
 import { NodeRow } from './NodeRow';
 
 export function NodeList({ view: { tailnet, directory, now } }: { view: TailnetView }): ReactElement {
   const { id } = useServer();
-  const nodeView = useNodeView(id);
-  const { filter, ownerId, query } = nodeView;
-  const change = (patch: Partial<NodeView>): void => showNodes(id, { ...nodeView, ...patch });
+  const { filter, ownerId, query, visit } = useNodeView(id);
+  const change = (patch: Partial<NodeView>): void => changeNodeView(id, patch);
   const pull = useRefresh();
 
   // The filter of a user who has since been deleted no longer applies.
@@ -30,7 +29,12 @@ export function NodeList({ view: { tailnet, directory, now } }: { view: TailnetV
   return (
     <>
       <Pinned>
-        <SearchField value={query} onChange={(text) => change({ query: text })} hint={t.nodes.searchHint} />
+        <SearchField
+          key={visit}
+          initial={query}
+          onSearch={(text) => change({ query: text })}
+          hint={t.nodes.searchHint}
+        />
         <Choices
           scrolls
           label={t.nodes.filterLabel}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/ui/Notice';
-import { Text, type TextTone } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
+import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { t } from '@/localization';
 import type { PolicySummary } from '@/services/policy/summary';

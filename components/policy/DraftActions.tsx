@@ -12,6 +12,7 @@ import { describeProblem } from '@/services/policy/document';
 import { summariseChange } from '@/services/policy/summary';
 import { problemsIntroduced } from '@/services/policy/validate';
 import { refreshPolicy } from '@/stores/queries';
+import { drafts } from '@/stores/serverRecords';
 import type { PolicyDraft, PolicyProblem } from '@/types/policy';
 import { ChangeSummary } from './ChangeSummary';
 import { ConflictDialog } from './ConflictDialog';
@@ -56,9 +57,9 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
   const [review, setReview] = useState<{ draft: PolicyDraft; problem: PolicyProblem | undefined } | null>(
     null,
   );
-  const { draft } = editor;
 
   const open = (): void => {
+    const draft = drafts.get(id);
     if (!draft) return;
     const [problem] = problemsIntroduced(draft.baseText, draft.draftText, dialect);
     if (problem) buzz('failure');
@@ -92,7 +93,7 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
         grows
         kind="main"
         label={t.action.save}
-        disabled={!draft || uploading.blockedBy !== null}
+        disabled={!editor.hasDraft || uploading.blockedBy !== null}
         onPress={open}
       />
       {review?.problem && (

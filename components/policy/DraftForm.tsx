@@ -8,7 +8,7 @@ import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useKnownPolicy } from '@/hooks/usePolicy';
-import { usePolicyDraft } from '@/hooks/usePolicyDraft';
+import { usePolicyDraft, usePolicyText } from '@/hooks/usePolicyDraft';
 import { t } from '@/localization';
 import { describeProblem, openPolicy, parsePolicy } from '@/services/policy/document';
 import { visualObstacle } from '@/services/policy/validate';
@@ -28,7 +28,8 @@ export function DraftScreen({
   title: string;
   children: (context: DraftContext) => ReactNode;
 }): ReactElement {
-  const { text, isEditable } = usePolicyDraft();
+  const { isEditable } = usePolicyDraft();
+  const text = usePolicyText();
   const { policy } = useKnownPolicy();
   const { document, problem } = parsePolicy(text);
   const obstacle = document ? visualObstacle(document) : problem;
@@ -90,7 +91,7 @@ export function DraftForm({
 
   return (
     <>
-      <ScrollBody>
+      <ScrollBody isForm>
         {children}
         {problem !== null && (
           <ScrollTarget>

@@ -30,12 +30,12 @@ function PolicyStatus({
   editor: PolicyDraftState;
 }): ReactElement {
   const isFile = policy?.mode === 'file';
-  const isDraftStuck = editor.isUnreadable || (isFile && editor.draft !== undefined);
+  const isDraftStuck = editor.isUnreadable || (isFile && editor.hasDraft);
   return (
     <>
       <Wrap>
         <Pill tone={isFile ? 'warning' : 'accent'} label={t.policy.mode[policy?.mode ?? 'unknown']} />
-        {editor.draft && <Pill look="status" tone="warning" label={t.policy.draft} />}
+        {editor.hasDraft && <Pill look="status" tone="warning" label={t.policy.draft} />}
         {!!policy?.text && (
           <Text variant="caption" tone="faint">
             {policy.updatedAt === null
@@ -88,7 +88,7 @@ export function PolicyTab(): ReactElement {
   const { refresh, isRefreshing } = useRefresh(true);
   const [view, setView] = useState<(typeof VIEWS)[number]>('visual');
 
-  if (!policy && !editor.draft) {
+  if (!policy && !editor.hasDraft) {
     if (error === null) return <Loading />;
     return (
       <EmptyState icon="cloud-offline-outline" tone="warning" title={t.policy.loadFailed} hint={error}>
@@ -97,7 +97,7 @@ export function PolicyTab(): ReactElement {
     );
   }
 
-  const isEmpty = policy?.text === '' && !(editor.draft && editor.isEditable);
+  const isEmpty = policy?.text === '' && !(editor.hasDraft && editor.isEditable);
   const Editor = view === 'visual' ? VisualEditor : TextEditor;
   return (
     <>
@@ -116,7 +116,7 @@ export function PolicyTab(): ReactElement {
       {isEmpty ? <NoPolicy policy={policy} editor={editor} /> : <Editor editor={editor} />}
       {editor.isEditable && !isEmpty && (
         <Footer overTabs>
-          {editor.draft && <DiscardDraft editor={editor} />}
+          {editor.hasDraft && <DiscardDraft editor={editor} />}
           {view === 'visual' && (
             <Button grows icon="add" label={t.policy.addRule} onPress={() => openRule(id)} />
           )}

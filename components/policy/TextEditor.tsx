@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { typeScale } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
-import type { PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { usePolicyText, type PolicyDraftState } from '@/hooks/usePolicyDraft';
 import { useAbilities, useServer } from '@/hooks/useServer';
 import { useSettled } from '@/hooks/useSettled';
 import { t } from '@/localization';
@@ -37,11 +37,8 @@ function SyntaxCheck({ text, canFix }: { text: string; canFix: boolean }): React
   );
 }
 
-export function TextEditor({
-  editor: { text, isEditable, edit },
-}: {
-  editor: PolicyDraftState;
-}): ReactElement {
+export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDraftState }): ReactElement {
+  const text = usePolicyText();
   const palette = usePalette();
   const checked = useSettled(text, CHECK_AFTER_MS);
   // The field keeps its own text, since sending a large policy back to it on each keystroke lags.

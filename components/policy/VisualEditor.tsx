@@ -4,7 +4,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import type { PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { usePolicyText, type PolicyDraftState } from '@/hooks/usePolicyDraft';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useAbilities, useServer } from '@/hooks/useServer';
 import { t } from '@/localization';
@@ -53,11 +53,8 @@ function itemsFor({ model }: PolicyDocument, noRulesNote: () => string): Item[] 
   ];
 }
 
-export function VisualEditor({
-  editor: { text, isEditable, edit },
-}: {
-  editor: PolicyDraftState;
-}): ReactElement {
+export function VisualEditor({ editor: { isEditable, edit } }: { editor: PolicyDraftState }): ReactElement {
+  const text = usePolicyText();
   const { id } = useServer();
   const dialect = useAbilities().policy;
   const pull = useRefresh(true);

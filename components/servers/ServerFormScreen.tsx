@@ -40,7 +40,7 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
   return (
     <Screen>
       <Header title={serverId ? t.serverForm.editTitle : t.serverForm.addTitle} />
-      <ScrollBody>
+      <ScrollBody isForm>
         <Hero icon="key" title={t.serverForm.heroTitle} hint={t.serverForm.heroHint} />
         <Field
           label={t.serverForm.label}

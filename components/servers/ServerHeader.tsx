@@ -15,9 +15,13 @@ import { withoutScheme } from '@/services/connection/address';
 import { useServers } from '@/stores/servers';
 import { STATUS_TONE } from './ServerPills';
 
+function RefreshButton(): ReactElement {
+  const { refresh, isRefreshing } = useRefresh(useSegments().at(-1) === 'policy');
+  return <IconButton framed icon="refresh" label={t.action.refresh} busy={isRefreshing} onPress={refresh} />;
+}
+
 export function ServerHeader(): ReactElement {
   const { id, label, baseUrl, isDemo } = useServer();
-  const { refresh, isRefreshing } = useRefresh(useSegments().at(-1) === 'policy');
   const others = useServers(({ servers }) => servers).filter((server) => server.id !== id);
   const [isPicking, setPicking] = useState(false);
 
@@ -33,6 +37,7 @@ export function ServerHeader(): ReactElement {
     router.push(`/server/${serverId}/overview`);
   };
 
+  const place = isDemo ? t.server.demoHost : withoutScheme(baseUrl);
   const name = (
     <>
       <View style={styles.line}>
@@ -42,14 +47,14 @@ export function ServerHeader(): ReactElement {
         {others.length > 0 && <Icon name="chevron-down" size={16} />}
       </View>
       <Text variant="caption" tone={isDemo ? 'tag' : 'faint'} numberOfLines={1}>
-        {isDemo ? t.server.demoHost : withoutScheme(baseUrl)}
+        {place}
       </Text>
     </>
   );
   const title =
     others.length > 0 ? (
       <Touchable
-        aria-label={t.servers.switchFrom(label)}
+        aria-label={t.servers.switchFrom(`${label} ${place}`)}
         onPress={() => setPicking(true)}
         style={styles.title}
       >
@@ -61,7 +66,7 @@ export function ServerHeader(): ReactElement {
 
   return (
     <Header title={title} onBack={() => router.dismissTo('/')}>
-      <IconButton framed icon="refresh" label={t.action.refresh} busy={isRefreshing} onPress={refresh} />
+      <RefreshButton />
       {isPicking && (
         <PickerSheet
           title={t.servers.switch}

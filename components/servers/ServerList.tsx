@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { SearchField } from '@/components/ui/Field';
 import { NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Pinned } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { SERVER_SEARCH_THRESHOLD } from '@/constants/limits';
 import { useNow } from '@/hooks/useNow';
 import { checkEveryServer } from '@/hooks/useServerChecks';
@@ -25,7 +25,7 @@ export function ServerList({ servers }: { servers: Server[] }): ReactElement {
     <>
       {hasSearch && (
         <Pinned>
-          <SearchField value={typed} onChange={setTyped} hint={t.servers.searchHint} />
+          <SearchField initial={typed} onSearch={setTyped} hint={t.servers.searchHint} />
         </Pinned>
       )}
       <List

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -19,45 +19,65 @@ const ICONS: Record<TabName, { active: IconName; idle: IconName }> = {
   policy: { active: 'shield-checkmark', idle: 'shield-checkmark-outline' },
 };
 
+/** After the first tab has drawn, the others are drawn one by one behind it, so that they open at once. */
+const PRELOAD_EVERY_MS = 350;
+
+interface TabProps {
+  name: TabName;
+  isActive: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+function Tab({ name, isActive, navigation }: TabProps): ReactElement {
+  const { field, accent, warning } = usePalette();
+  const { id: serverId } = useServer();
+  const isFlagged = drafts.useState(serverId) === 'found' && name === 'policy';
+  const tone = isActive ? 'accent' : 'faint';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t.server.tabs[name]}
+      aria-selected={isActive}
+      accessibilityHint={isFlagged ? t.server.draftHint : undefined}
+      onPress={() => navigation.navigate(name, { serverId })}
+      style={styles.tab}
+    >
+      {isActive && <View style={[styles.line, { backgroundColor: accent }]} />}
+      <Icon name={ICONS[name][isActive ? 'active' : 'idle']} tone={tone} size={22} />
+      {isFlagged && (
+        <View testID="draft-flag" style={[styles.flag, { backgroundColor: warning, borderColor: field }]} />
+      )}
+      <Text variant="pill" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {t.server.tabs[name]}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function ServerTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { field, hairline, accent, warning } = usePalette();
-  const hasDraft = drafts.useReading(useServer().id)?.state === 'found';
+  const { field, hairline } = usePalette();
+  const { id: serverId } = useServer();
+  const preload = useEffectEvent((name: TabName) => {
+    const isLoaded = state.history.some(
+      ({ key }) => state.routes.find((route) => route.key === key)?.name === name,
+    );
+    if (!isLoaded) navigation.preload(name, { serverId });
+  });
+  useEffect(() => {
+    const timers = (['nodes', 'users', 'policy'] as const).map((name, index) =>
+      setTimeout(() => preload(name), (index + 1) * PRELOAD_EVERY_MS),
+    );
+    return () => timers.forEach(clearTimeout);
+  }, []);
+
   return (
     <View
       role="tablist"
       style={[styles.bar, { backgroundColor: field, borderTopColor: hairline, paddingBottom: insets.bottom }]}
     >
-      {state.routes.map((route, index) => {
-        const name = route.name as TabName;
-        const isActive = index === state.index;
-        const isFlagged = name === 'policy' && hasDraft;
-        const tone = isActive ? 'accent' : 'faint';
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-label={t.server.tabs[name]}
-            aria-selected={isActive}
-            accessibilityHint={isFlagged ? t.server.draftHint : undefined}
-            onPress={() => navigation.navigate(name, route.params)}
-            style={styles.tab}
-          >
-            {isActive && <View style={[styles.line, { backgroundColor: accent }]} />}
-            <View>
-              <Icon name={ICONS[name][isActive ? 'active' : 'idle']} tone={tone} size={22} />
-              {isFlagged && (
-                <View
-                  testID="draft-flag"
-                  style={[styles.flag, { backgroundColor: warning, borderColor: field }]}
-                />
-              )}
-            </View>
-            <Text variant="pill" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-              {t.server.tabs[name]}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab key={key} name={name as TabName} isActive={index === state.index} navigation={navigation} />
+      ))}
     </View>
   );
 }
@@ -66,5 +86,14 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: space.sm + 2, paddingBottom: space.sm },
   line: { position: 'absolute', top: -1, width: 32, height: 2, borderRadius: 1 },
-  flag: { position: 'absolute', top: -3, right: -6, width: 12, height: 12, borderRadius: 6, borderWidth: 2 },
+  flag: {
+    position: 'absolute',
+    top: space.sm,
+    left: '50%',
+    marginLeft: 5,
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    borderWidth: 2,
+  },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tinted, type Tone } from '@/constants/colors';
+import type { Tone } from '@/constants/colors';
 import { radius } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/usePalette';
 import { Text } from './Text';
 
 interface AvatarProps {
@@ -25,10 +25,7 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, tone, large }: AvatarProps): ReactElement {
   return (
-    <View
-      aria-hidden
-      style={[styles.circle, large ? styles.large : styles.small, tinted(usePalette(), tone)]}
-    >
+    <View aria-hidden style={[styles.circle, large ? styles.large : styles.small, usePaints().tint[tone]]}>
       <Text variant={large ? 'title' : 'name'} tone={tone} allowFontScaling={false}>
         {initialsOf(name)}
       </Text>

@@ -1,11 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { tinted } from '@/constants/colors';
+import type { TextTone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
-import { Text, type TextTone } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export type ButtonKind = 'main' | 'plain' | 'danger' | 'link';
@@ -38,11 +38,12 @@ export function Button({
   grows,
 }: ButtonProps): ReactElement {
   const palette = usePalette();
+  const paints = usePaints();
   const tone = LABEL_TONE[kind];
   const surface = {
     main: [styles.solid, { backgroundColor: palette.accent, borderWidth: 0 }],
-    plain: [styles.solid, { backgroundColor: palette.card, borderColor: palette.hairline }],
-    danger: [styles.solid, tinted(palette, 'danger')],
+    plain: [styles.solid, paints.card],
+    danger: [styles.solid, paints.tint.danger],
     link: null,
   }[kind];
   return (
@@ -98,7 +99,8 @@ export function IconButton({
   busy,
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
-  const frame = framed && [styles.frame, { backgroundColor: palette.card, borderColor: palette.hairline }];
+  const paints = usePaints();
+  const frame = framed && [styles.frame, paints.card];
   return (
     <Touchable
       onPress={onPress}

@@ -1,13 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/usePalette';
 import { Text } from './Text';
 
 /** For a row that is itself the card. */
 export function useCardStyle(): StyleProp<ViewStyle> {
-  const { card, hairline } = usePalette();
-  return [styles.card, { backgroundColor: card, borderColor: hairline }];
+  return [styles.card, usePaints().card];
 }
 
 export function Card({ style, padded = true, ...props }: ViewProps & { padded?: boolean }): ReactElement {

@@ -3,8 +3,6 @@ import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'reac
 import { radius, space, TOUCH_SIZE } from '@/constants/layout';
 import { font } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
-import { t } from '@/localization';
-import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -35,7 +33,16 @@ interface InputProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-function Input({ label, error, mono, icon, trailing, onFocus, onBlur, ...input }: InputProps): ReactElement {
+export function Input({
+  label,
+  error,
+  mono,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: InputProps): ReactElement {
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const borderColor = error ? palette.danger : isFocused ? palette.accent : palette.hairline;
@@ -86,32 +93,6 @@ export function Field({ hint, ...input }: InputProps & { hint?: string | null })
         </Text>
       )}
     </View>
-  );
-}
-
-interface SearchFieldProps {
-  value: string;
-  onChange: (value: string) => void;
-  hint: string;
-  onSubmit?: () => void;
-}
-
-export function SearchField({ value, onChange, hint, onSubmit }: SearchFieldProps): ReactElement {
-  return (
-    <Input
-      label={t.action.search}
-      icon="search"
-      placeholder={hint}
-      value={value}
-      onChangeText={onChange}
-      onSubmitEditing={onSubmit}
-      returnKeyType={onSubmit ? 'done' : 'search'}
-      trailing={
-        value !== '' && (
-          <IconButton icon="close-circle" label={t.action.clearSearch} onPress={() => onChange('')} />
-        )
-      }
-    />
   );
 }
 

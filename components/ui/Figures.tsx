@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { t } from '@/localization';
 import { Card } from './Card';
-import { Text, type TextTone } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface FiguresProps {
@@ -19,7 +20,6 @@ export function Figures({ figures }: FiguresProps): ReactElement {
         <Touchable
           key={label}
           onPress={onPress}
-          aria-label={`${label} ${t.figure(count)}`}
           style={[styles.figure, index > 0 && { borderLeftWidth: 1, borderLeftColor: hairline }]}
         >
           <Text variant="figure" tone={tone} numberOfLines={1} adjustsFontSizeToFit>

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { tinted, type Tone } from '@/constants/colors';
+import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/usePalette';
 import { t } from '@/localization';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,7 +18,7 @@ interface HeroProps {
 export function Hero({ icon, title, hint, tone = 'accent' }: HeroProps): ReactElement {
   return (
     <View style={styles.hero}>
-      <View style={[styles.circle, tinted(usePalette(), tone)]}>
+      <View style={[styles.circle, usePaints().tint[tone]]}>
         <Icon name={icon} tone={tone} size={32} />
       </View>
       <Text variant="heading" role="heading" centered style={styles.line}>

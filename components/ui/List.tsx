@@ -1,6 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
@@ -21,6 +30,14 @@ interface ListProps<T> extends Pick<
 /** FlashList lays out every item that it is given, drawn or not, so it is given more as it scrolls. */
 const FIRST_BATCH = 100;
 
+const ItemCountContext = createContext<RefObject<number>>({ current: 0 });
+
+/** A cell's layout event can arrive after the list has shrunk, and FlashList throws on its index. */
+function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+  const count = use(ItemCountContext);
+  return <View {...props} onLayout={(event) => index < count.current && onLayout?.(event)} />;
+}
+
 export function List<T>({ items, renderItem, view, pull, empty, ...props }: ListProps<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
   const [batch, setBatch] = useState({ view, size: FIRST_BATCH });
@@ -28,26 +45,34 @@ export function List<T>({ items, renderItem, view, pull, empty, ...props }: List
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const data = items.slice(0, size);
+  const count = useRef(0);
+  useLayoutEffect(() => {
+    count.current = data.length;
+  }, [data.length]);
   if (items.length === 0 && empty) return empty;
   return (
-    <FlashList
-      ref={list}
-      data={items.slice(0, size)}
-      renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-      onEndReached={() => size < items.length && setBatch({ view, size: size * 4 })}
-      onEndReachedThreshold={4}
-      drawDistance={120}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{
-        paddingTop: space.xs,
-        paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
-      }}
-      refreshing={pull?.isRefreshing}
-      onRefresh={pull?.refresh}
-      {...props}
-    />
+    <ItemCountContext value={count}>
+      <FlashList
+        ref={list}
+        data={data}
+        CellRendererComponent={Cell}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        onEndReached={() => size < items.length && setBatch({ view, size: size * 4 })}
+        onEndReachedThreshold={4}
+        drawDistance={120}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{
+          paddingTop: space.xs,
+          paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
+        }}
+        refreshing={pull?.isRefreshing}
+        onRefresh={pull?.refresh}
+        {...props}
+      />
+    </ItemCountContext>
   );
 }
 

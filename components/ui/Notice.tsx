@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tinted } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -28,7 +27,7 @@ export function Notice({ tone, title, body, icon, children }: NoticeProps): Reac
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.notice, tinted(usePalette(), tone)]}
+      style={[styles.notice, usePaints().tint[tone]]}
     >
       <Icon name={icon ?? ICONS[tone]} tone={tone} size={20} />
       <View style={styles.texts}>

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
@@ -14,9 +15,9 @@ import { usePalette } from '@/hooks/usePalette';
 import { t } from '@/localization';
 import { cleanTyped, foldText, search } from '@/services/typedText';
 import { IconButton } from './Button';
-import { SearchField } from './Field';
 import type { IconName } from './Icon';
 import { Remark, Row } from './Row';
+import { SearchField } from './SearchField';
 import { Text } from './Text';
 
 export interface PickerOption {
@@ -47,9 +48,14 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
   />
 );
 
+// The library's own ground and handle tell screen readers that they are sliders.
+const Ground = ({ style }: BottomSheetBackgroundProps): ReactElement => (
+  <View style={[style, styles.ground, { backgroundColor: usePalette().field }]} />
+);
+const Handle = (): ReactElement => <View style={[styles.handle, { backgroundColor: usePalette().faint }]} />;
+
 /** Open for as long as it is rendered. */
 export function PickerSheet({ title, options, onPick, onClose, fromTyped }: PickerSheetProps): ReactElement {
-  const { field, faint } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [query, setQuery] = useState('');
@@ -91,8 +97,8 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
         accessible={false}
         accessibilityRole="none"
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: field, borderRadius: radius.sheet }}
-        handleIndicatorStyle={{ backgroundColor: faint }}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
           <View style={styles.top}>
@@ -104,10 +110,9 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
             </View>
             {hasSearch && (
               <SearchField
-                value={query}
-                onChange={setQuery}
+                onSearch={setQuery}
                 hint={fromTyped ? t.policy.pickerHint : t.action.search}
-                onSubmit={typed ? () => pick(typed) : undefined}
+                onSubmit={fromTyped && ((text) => cleanTyped(text) && pick(fromTyped(cleanTyped(text))))}
               />
             )}
           </View>
@@ -133,6 +138,8 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
 
 const styles = StyleSheet.create({
   sheet: { flex: 1 },
+  ground: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet, pointerEvents: 'none' },
+  handle: { alignSelf: 'center', width: 36, height: 4, marginVertical: space.sm + 2, borderRadius: 2 },
   top: { paddingHorizontal: space.edge, paddingBottom: space.sm, gap: space.xs },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
 });

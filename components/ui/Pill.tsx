@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { tinted, type Tone } from '@/constants/colors';
+import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,10 +15,10 @@ interface PillProps {
 }
 
 export function Pill({ label, tone, look = 'plain' }: PillProps): ReactElement {
-  const palette = usePalette();
+  const paints = usePaints();
   return (
-    <View style={[styles.pill, tinted(palette, tone)]}>
-      {look === 'status' && <View style={[styles.dot, { backgroundColor: palette[tone] }]} />}
+    <View style={[styles.pill, paints.tint[tone]]}>
+      {look === 'status' && <View style={[styles.dot, paints.fill[tone]]} />}
       <Text variant={look === 'code' ? 'mono' : 'pill'} tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -41,11 +41,9 @@ interface ChoiceProps {
 
 /** A pill that can be tapped. It is drawn smaller than the area that takes the tap. */
 export function Choice({ label, isChosen, onPress, role = 'button', icon, name }: ChoiceProps): ReactElement {
-  const palette = usePalette();
+  const paints = usePaints();
   const tone = isChosen ? 'accent' : 'quiet';
-  const surface = isChosen
-    ? tinted(palette, 'accent')
-    : { backgroundColor: palette.card, borderColor: palette.hairline };
+  const surface = isChosen ? paints.tint.accent : paints.card;
   const state =
     role === 'checkbox'
       ? { 'aria-checked': isChosen }

@@ -55,14 +55,7 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable
-      onPress={onPress}
-      disabled={disabled}
-      dimsWhenDisabled={false}
-      aria-label={value === undefined && !trailing ? label : undefined}
-      accessibilityHint={detail ?? undefined}
-      style={styles.row}
-    >
+    <Touchable onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.row}>
       {content}
       {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
     </Touchable>
@@ -80,9 +73,7 @@ export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowP
   return (
     <Touchable
       role="switch"
-      aria-label={row.label}
       aria-checked={isOn}
-      accessibilityHint={row.detail ?? undefined}
       disabled={disabled || busy}
       dimsWhenDisabled={false}
       onPress={() => onChange(!isOn)}

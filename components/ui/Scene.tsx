@@ -1,16 +1,32 @@
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { inert } from '@/components/ui/inert';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { inert } from './inert';
 
-/** Tabs are see-through to the page's gradient, and a browser leaves the others stacked beneath the open one. */
-export function TabScene({ children }: { children: ReactNode }): ReactElement {
-  const isHidden = !useIsFocused();
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  const isBehind = !useIsFocused();
   return (
-    <View {...inert(isHidden)} style={[styles.scene, isHidden && styles.hidden]}>
+    <View {...inert(isBehind)} style={[styles.scene, isBehind && styles.behind]}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ scene: { flex: 1 }, hidden: { opacity: 0 } });
+/** A phone takes the screens behind the open one out of view itself; in a browser this does. */
+export const sceneLayout = ({ children }: { children: ReactNode }): ReactElement => <Scene>{children}</Scene>;
+
+// In a browser a covered card loses its size, and a list with no size draws every row.
+// On a phone no screen is a modal, which would stand above the app lock.
+const STACK_OPTIONS = {
+  headerShown: false,
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+} as const;
+
+export function ScreenStack(): ReactElement {
+  return <Stack screenOptions={STACK_OPTIONS} screenLayout={sceneLayout} />;
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  behind: Platform.select({ web: { visibility: 'hidden' } as ViewStyle, default: {} }),
+});

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
@@ -90,15 +90,22 @@ export function Footer({ children, overTabs }: { children: ReactNode; overTabs?:
   );
 }
 
-/** Scrolls, and keeps the focused field and the line beneath it above the keyboard. */
-export function ScrollBody({ children, pull }: { children: ReactNode; pull?: Refresh }): ReactElement {
+interface ScrollBodyProps {
+  children: ReactNode;
+  pull?: Refresh;
+  /** Keeps the focused field, and the line beneath it, above the keyboard. */
+  isForm?: boolean;
+}
+
+export function ScrollBody({ children, pull, isForm }: ScrollBodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { accent } = usePalette();
   const view = useRef<KeyboardAwareScrollViewRef>(null);
+  const Scroller = (isForm ? KeyboardAwareScrollView : ScrollView) as typeof KeyboardAwareScrollView;
   return (
-    <KeyboardAwareScrollView
+    <Scroller
       ref={view}
-      bottomOffset={72}
+      {...(isForm && { bottomOffset: 72 })}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={[styles.body, { paddingBottom: bottom + space.edge }]}
@@ -107,7 +114,7 @@ export function ScrollBody({ children, pull }: { children: ReactNode; pull?: Ref
       }
     >
       <ScrollToContext value={(y) => view.current?.scrollTo({ y })}>{children}</ScrollToContext>
-    </KeyboardAwareScrollView>
+    </Scroller>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { usePalette } from '@/hooks/usePalette';
 import { Icon, type IconName } from './Icon';
-import { Text, type TextTone } from './Text';
+import { Text } from './Text';
 
 export type StepLook = 'waiting' | 'running' | 'done' | 'warning' | 'failed' | 'skipped';
 

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import type { Tone } from '@/constants/colors';
+import type { TextTone } from '@/constants/colors';
 import { typeScale } from '@/constants/typography';
-import { usePalette } from '@/hooks/usePalette';
-
-export type TextTone = Tone | 'strong' | 'faint' | 'onAccent';
+import { usePaints } from '@/hooks/usePalette';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -19,12 +17,12 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const color = usePalette()[tone];
+  const color = usePaints().text[tone];
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...props}
-      style={[variants[variant], { color }, centered ? styles.centered : styles.left, style]}
+      style={[variants[variant], color, centered ? styles.centered : styles.left, style]}
     />
   );
 }

@@ -12,6 +12,7 @@ export function Toast(): ReactElement | null {
   return (
     <Snackbar
       key={shown}
+      testID="toast"
       visible
       duration={SHOWN_MS}
       onDismiss={hideToast}

@@ -26,7 +26,7 @@ export function ChangeForm({ run, guard, submit, onFinished, children }: ChangeF
   );
   return (
     <>
-      <ScrollBody>
+      <ScrollBody isForm>
         {children}
         {run.error !== null && (
           <ScrollTarget>

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { SearchField } from '@/components/ui/Field';
 import { EmptyState, NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import { Choice, Choices } from '@/components/ui/Pill';
 import { Pinned } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useServer, type TailnetView } from '@/hooks/useServer';
@@ -49,7 +49,7 @@ export function UserList({ view }: { view: TailnetView }): ReactElement {
         <UnfinishedChanges view={view} />
         <View style={styles.tools}>
           <View style={styles.fill}>
-            <SearchField value={query} onChange={setQuery} hint={t.users.searchHint} />
+            <SearchField onSearch={setQuery} hint={t.users.searchHint} />
           </View>
           <IconButton
             filled

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+const startingWith = (label) => new RegExp(`^${label.replace(/[.*]/g, '\\$&')}( |$)`);
+
 /** Drives the app as a person does: by the names of what is on screen. */
 export class App {
   constructor(readonly page) {}
@@ -14,10 +16,14 @@ export class App {
   }
 
   button = (name, scope?) => this.byRole('button', name, scope);
-  toggle = (name) => this.byRole('switch', name);
+  toggle = (label) => this.byRole('switch', startingWith(label));
+  /** A row's name goes on with its detail line. */
+  row = (label, scope?) => this.button(startingWith(label), scope);
   checkbox = (name) => this.byRole('checkbox', name);
   field = (name, scope = this.page) =>
-    scope.getByLabel(name, { exact: true }).and(this.page.locator('input:visible, textarea:visible'));
+    scope
+      .getByLabel(name, { exact: true })
+      .and(this.page.locator(':is(input, textarea):visible:not([inert] *)'));
 
   /** Screens beneath the current one stay in the page, hidden from assistive technology. */
   text = (text) =>
@@ -42,11 +48,11 @@ export class App {
   async addServer(server, label = 'Home') {
     await this.fillServer(server, label);
     await this.press('Save');
-    await expect(this.button(`Details for ${label}`)).toBeVisible();
+    await expect(this.button('Settings')).toBeVisible();
   }
 
   async openServer(label = 'Home', tab?) {
-    await this.press(new RegExp(`^${label} `));
+    await this.row(label).click();
     await expect(this.byRole('tab', 'Overview')).toBeVisible();
     if (tab) await this.tab(tab);
   }
@@ -64,8 +70,8 @@ export class App {
   }
 
   async pick(opener, value) {
-    await this.press(opener);
-    await this.confirm(value);
+    await this.row(opener).click();
+    await this.row(value, this.dialog).click();
   }
 
   storage = () => this.page.evaluate(() => ({ local: { ...localStorage }, session: { ...sessionStorage } }));

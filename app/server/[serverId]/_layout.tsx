@@ -1,7 +1,8 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { OpenServer } from '@/components/servers/OpenServer';
 import { NotFoundScreen } from '@/components/ui/Fallbacks';
+import { ScreenStack } from '@/components/ui/Scene';
 import { useSavedServer } from '@/hooks/useServer';
 
 export const unstable_settings = { anchor: '(tabs)' };
@@ -11,7 +12,7 @@ export default function ServerLayout(): ReactElement {
   if (!server) return <NotFoundScreen />;
   return (
     <OpenServer key={server.id} server={server}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </OpenServer>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ServerBanner } from '@/components/servers/ServerBanner';
 import { ServerHeader } from '@/components/servers/ServerHeader';
 import { ServerTabBar } from '@/components/servers/ServerTabBar';
-import { TabScene } from '@/components/servers/TabScene';
+import { sceneLayout } from '@/components/ui/Scene';
 import { Screen } from '@/components/ui/Screen';
 
 export default function ServerTabsLayout(): ReactElement {
@@ -13,7 +13,7 @@ export default function ServerTabsLayout(): ReactElement {
       <ServerBanner />
       <Tabs
         tabBar={(props) => <ServerTabBar {...props} />}
-        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        screenLayout={sceneLayout}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: 'transparent' } }}
       >
         <Tabs.Screen name="overview" />
