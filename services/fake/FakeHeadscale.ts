@@ -46,7 +46,7 @@ const page = (status: number, title: string): FakeReply => ({
 const refusal = ({ status, code, message }: Refusal): FakeReply =>
   json(status, { code, message, details: [] });
 
-export const FAULTS = {
+const FAULTS = {
   unauthorized: plain(401, 'Unauthorized'),
   serverError: page(502, '502 Bad Gateway'),
   refusal: refusal(new Refusal('database is locked')),

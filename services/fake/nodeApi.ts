@@ -55,6 +55,18 @@ const update = (
   },
 });
 
+/** Approving routes is the one write whose refusals are a 400. */
+const asBadRequest = ({ route, answer }: ApiRoute): ApiRoute => ({
+  route,
+  answer(state, request) {
+    try {
+      return answer(state, request);
+    } catch (error) {
+      throw error instanceof Refusal ? new Refusal(error.message, 400, 3) : error;
+    }
+  },
+});
+
 export const nodeApi: ApiRoute[] = [
   {
     route: 'GET /node',
@@ -96,9 +108,11 @@ export const nodeApi: ApiRoute[] = [
     until: 27,
   },
   {
-    ...update('POST /node/:/approve_routes', (node, _state, { body }) => {
-      node.approved = withExitPair((body.routes as string[] | undefined) ?? []);
-    }),
+    ...asBadRequest(
+      update('POST /node/:/approve_routes', (node, _state, { body }) => {
+        node.approved = withExitPair((body.routes as string[] | undefined) ?? []);
+      }),
+    ),
     since: 26,
   },
   { route: 'GET /routes', until: 25, answer: (state) => ({ routes: routesOnWire(state, state.nodes) }) },

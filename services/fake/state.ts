@@ -19,7 +19,7 @@ export interface SeedUser {
   createdAt?: string;
 }
 
-export interface SeedNode {
+interface SeedNode {
   name: string;
   /** The owner's place in the seed's users, from 1, which is also their id. */
   owner: number;
@@ -99,7 +99,7 @@ export class Refusal extends Error {
   }
 }
 
-export interface ApiRequest {
+interface ApiRequest {
   params: string[];
   query: URLSearchParams;
   body: Record<string, unknown>;

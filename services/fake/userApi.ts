@@ -32,7 +32,10 @@ function checkName({ minor, users }: FakeState, name: string, action: 'creating'
   }
   // Only local users' names are unique.
   if (users.some((user) => user.name === name && !user.provider)) {
-    throw new Refusal(minor === 23 ? 'user already exists' : `${action} user: ${UNIQUE_FAILURE}`);
+    if (minor === 23) throw new Refusal('user already exists');
+    if (action === 'updating') throw new Refusal((minor >= 27 ? 'updating user: ' : '') + UNIQUE_FAILURE);
+    const context = minor >= 29 ? 'creating user: ' : minor >= 27 ? 'failed to create user: ' : '';
+    throw new Refusal(`${context}creating user: ${UNIQUE_FAILURE}`, 500, minor >= 27 ? 13 : 2);
   }
 }
 
