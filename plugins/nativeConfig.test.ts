@@ -7,6 +7,12 @@ import path from 'node:path';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
 const read = (file) => readFileSync(path.join(folder, file), 'utf8');
+const readIos = (file) =>
+  read(
+    `ios/${readdirSync(path.join(folder, 'ios'))
+      .find((name) => name.endsWith('.xcodeproj'))
+      .replace('.xcodeproj', '')}/${file}`,
+  );
 
 beforeAll(() => {
   for (const name of ['app.json', 'package.json', 'plugins', 'assets'])
@@ -22,10 +28,7 @@ beforeAll(() => {
 afterAll(() => rmSync(folder, { recursive: true, force: true }));
 
 test('iOS explains the local network and Face ID, asks for nothing else, and allows http', () => {
-  const app = readdirSync(path.join(folder, 'ios'))
-    .find((name) => name.endsWith('.xcodeproj'))
-    .replace('.xcodeproj', '');
-  const plist = read(`ios/${app}/Info.plist`);
+  const plist = readIos('Info.plist');
   expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
     'NSFaceIDUsageDescription',
     'NSLocalNetworkUsageDescription',
@@ -34,6 +37,12 @@ test('iOS explains the local network and Face ID, asks for nothing else, and all
   expect(plist).toMatch(/<key>NSAllowsArbitraryLoads<\/key>\s*<true\/>/);
   // With this key present, iOS ignores the one above.
   expect(plist).not.toContain('NSAllowsLocalNetworking');
+});
+
+test('iOS keeps no HTTP cache, which would hold the key', () => {
+  expect(readIos('AppDelegate.swift')).toMatch(
+    /-> Bool \{\s*URLCache.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)/,
+  );
 });
 
 test('Android allows http and trusts user-installed CAs', () => {

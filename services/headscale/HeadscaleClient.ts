@@ -2,7 +2,7 @@ import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
 import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
 
-export interface ReadOptions {
+interface ReadOptions {
   /** Find out the release afresh, as the server may have been upgraded. */
   identify?: boolean;
   signal?: AbortSignal;

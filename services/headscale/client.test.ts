@@ -171,6 +171,28 @@ test('puts the old policy back when a refused one was left in force, and never u
   expect(requests.filter((line) => line.startsWith('PUT'))).toHaveLength(2);
 });
 
+test('times out even when the platform never ends a request that was aborted', async () => {
+  const client = createHeadscaleClient({ ...inProcess(28).endpoint, adapter: () => new Promise(() => {}) });
+  await expect(client.readPolicy()).rejects.toMatchObject({
+    kind: 'unreachable',
+    evidence: { timedOut: true },
+  });
+});
+
+test('a refused first policy that was left in force gives way to one that allows all, as before', async () => {
+  const { client, fake } = inProcess(26);
+  tamper(
+    fake,
+    /^PUT/,
+    (_, { body }) =>
+      body.includes('risky') && { status: 500, body: '{"code":2,"message":"verifying SSH rules: no"}' },
+  );
+  await expect(client.writePolicy('{} // risky\n', await client.readPolicy())).rejects.toThrow(
+    'verifying SSH rules: no',
+  );
+  expect(fake.state.policy.text).toBe(starterPolicy());
+});
+
 test('a missing key is "Key rejected", and nothing is sent', async () => {
   const { endpoint, requests } = inProcess(28);
   await expect(

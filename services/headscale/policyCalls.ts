@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { starterPolicy } from '@/services/policy/edits';
 import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
 import { HeadscaleError, reasonOf } from './errors';
@@ -6,7 +7,7 @@ import type { HeadscaleClient } from './HeadscaleClient';
 import { anyObjectReply, policyReply, toMoment } from './replies';
 import { api, type Transport } from './transport';
 
-/** The server refused a policy. `inForce` is what it holds now, which may have a new `updatedAt`. */
+/** The server refused a policy. `inForce` is what it holds now, which has the same effect as before. */
 export class PolicyRefused extends HeadscaleError {
   constructor(
     refusal: HeadscaleError,
@@ -55,8 +56,8 @@ export function policyCalls(
         const reason = reasonOf(error);
         const leftInForce =
           oldest >= 24 && /^(setting policy|verifying)/.test(reason) && !reason.includes('parsing policy');
-        if (!(error instanceof HeadscaleError) || !leftInForce || previous.text === '') throw error;
-        throw new PolicyRefused(error, await put(previous.text).catch(() => previous));
+        if (!(error instanceof HeadscaleError) || !leftInForce) throw error;
+        throw new PolicyRefused(error, await put(previous.text || starterPolicy()).catch(() => previous));
       }
     },
   };

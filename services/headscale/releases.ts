@@ -1,7 +1,7 @@
 import type { Release } from '@/types/server';
 
 export const OLDEST_TESTED = 23;
-export const NEWEST_TESTED = 28;
+const NEWEST_TESTED = 28;
 /** The newest release whose replies can be told from its predecessor's. */
 export const NEWEST_KNOWN = 30;
 
@@ -16,6 +16,7 @@ export interface PolicyDialect {
   refusesEmptyPolicy: boolean;
   allowsAllWithoutRules: boolean;
   actionIsOptional: boolean;
+  acceptsPortZero: boolean;
   hasGrants: boolean;
   /** An SSH rule that reaches a user must have that user as its only source. */
   pairsSshUsers: boolean;
@@ -61,6 +62,7 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
       refusesEmptyPolicy: within(0, 25),
       allowsAllWithoutRules: within(27),
       actionIsOptional: within(29),
+      acceptsPortZero: within(0, 26),
       hasGrants: within(29),
       pairsSshUsers: within(28),
       dropsBrokenGroups: within(27, 27),

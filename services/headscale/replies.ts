@@ -79,7 +79,7 @@ export function toUser(user: WireUser): TailnetUser {
   };
 }
 
-export function toNode(node: WireNode): TailnetNode {
+function toNode(node: WireNode): TailnetNode {
   const ownerId = node.user?.id;
   return {
     id: node.id,

@@ -1,4 +1,4 @@
-import { create, isAxiosError, isCancel, type AxiosAdapter, type AxiosResponse } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosAdapter } from 'axios';
 import type { z } from 'zod';
 import { MAX_REPLY_BYTES, REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { t } from '@/localization';
@@ -15,7 +15,7 @@ export interface Endpoint {
   timeoutMs?: number;
 }
 
-export interface Call {
+interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   path: string;
   body?: object;
@@ -61,10 +61,23 @@ function toFailure(error: unknown, blankSecrets: (text: string) => string): Erro
   return new HeadscaleError('unreachable', { text: blankSecrets(systemText(error)) });
 }
 
-export function createTransport({ baseUrl, credentials, adapter, timeoutMs }: Endpoint): Transport {
+/** On Android, reading a body that is cut off or aborted never ends, so axios's own timeout is not enough. */
+function withDeadline<T>(request: Promise<T>, timeoutMs: number): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new HeadscaleError('unreachable', { timedOut: true })), timeoutMs);
+    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+export function createTransport({
+  baseUrl,
+  credentials,
+  adapter,
+  timeoutMs = REQUEST_TIMEOUT_MS,
+}: Endpoint): Transport {
   const http = create({
     baseURL: baseUrl,
-    timeout: timeoutMs ?? REQUEST_TIMEOUT_MS,
+    timeout: timeoutMs,
     maxContentLength: MAX_REPLY_BYTES,
     // React Native's XHR always follows redirects, and its Request drops `maxRedirects`.
     adapter: adapter ?? 'fetch',
@@ -86,9 +99,10 @@ export function createTransport({ baseUrl, credentials, adapter, timeoutMs }: En
       Authorization: `Bearer ${secrets.apiKey}`,
     };
     const data = method === 'POST' ? (body ?? {}) : body;
-    const response: AxiosResponse<string | undefined> = await http
-      .request({ method, url: path, data, headers, signal })
+    const request = http
+      .request<string | undefined>({ method, url: path, data, headers, signal })
       .catch((error: unknown) => Promise.reject(toFailure(error, blankSecrets)));
+    const response = await withDeadline(request, timeoutMs);
     const header = (name: string): string | undefined => response.headers[name]?.toString();
     return readReply(
       { status: response.status, body: response.data ?? '', header },
