@@ -171,6 +171,7 @@ test('switching servers never shows one’s late reply under the other', async (
   await page.route(`${slow.url}/**`, (route) => held.push(route));
   await app.openServer('Slow', 'Users');
   await expect(app.button('Add user')).toBeDisabled();
+  await app.sees('Changes are off while the server is being checked.');
   await app.pick('Slow', 'Other');
   await app.tab('Users');
   await Promise.all(held.map((route) => route.continue().catch(() => {})));

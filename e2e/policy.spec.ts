@@ -68,6 +68,10 @@ test('a draft survives a restart, a cleared cache and a refusal, and can overwri
 
   server.fake.changePolicy(`{"acls": [${rule(9)}]}`);
   await app.confirm('Upload');
+  await app.sees('Policy changed on server');
+  server.fake.fault = { kind: 'refusal', on: /^PUT/, times: 1 };
+  await app.confirm('Overwrite');
+  await expect(app.dialog).toContainText('database is locked');
   await app.confirm('Overwrite');
   await expect(page.getByTestId('draft-flag')).toBeHidden();
   expect(policyOf(server)).toBe(

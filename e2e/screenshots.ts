@@ -6,17 +6,19 @@ import { tourAwkward, tourDemo } from './support/tour';
 const IN_README = { 'dark-390': ['overview', 'user'], 'light-390': ['nodes', 'rename-user'] };
 
 for (const colorScheme of ['light', 'dark']) {
-  for (const [width, height] of [
+  for (const [width, height, textScale = 1] of [
     [320, 568],
     [390, 844],
     [430, 932],
+    [375, 667, 1.6],
   ]) {
-    test(`${colorScheme} at ${width} points`, async ({ app, page, serve }) => {
+    test(`${colorScheme} at ${width} points, text at ${textScale}`, async ({ app, page, serve }) => {
       const set = `${colorScheme}-${width}`;
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height });
       let count = 10;
       const visit = async (name) => {
+        await app.enlargeText(textScale);
         await page.waitForTimeout(400);
         await page.screenshot({ path: `build/screenshots/${set}/${count++}-${name}.png` });
         if (IN_README[set]?.includes(name))

@@ -1,10 +1,9 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppState, Keyboard, Platform } from 'react-native';
 import { t } from '@/localization';
 import { changeSettings, useSettings } from '@/stores/settings';
-import { useOnReturn } from './useOnReturn';
 
 const hasPasscode = async (): Promise<boolean> => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
 
@@ -36,19 +35,25 @@ export function useAppLock(): AppLock {
   const [isLocked, setLocked] = useState(isEnabled);
   const [isInFront, setInFront] = useState(true);
   const unlock = (): void => void confirmOwner().then((isOwner) => isOwner && setLocked(false));
+  const askOwner = useEffectEvent(unlock);
 
   useEffect(() => {
-    if (useSettings.getState().appLock) void confirmOwner().then((isOwner) => isOwner && setLocked(false));
+    if (useSettings.getState().appLock) askOwner();
+    // Only a real absence asks by itself: asking on the way back from a cancelled prompt would never end.
+    let wasLeft = false;
     const subscription = AppState.addEventListener('change', (state) => {
       setInFront(state === 'active');
-      if (state !== 'background' || isPrompting || !useSettings.getState().appLock) return;
-      Keyboard.dismiss();
-      setLocked(true);
+      if (state === 'background' && !isPrompting && useSettings.getState().appLock) {
+        wasLeft = true;
+        Keyboard.dismiss();
+        setLocked(true);
+      } else if (state === 'active' && wasLeft) {
+        wasLeft = false;
+        askOwner();
+      }
     });
     return () => subscription.remove();
   }, []);
-
-  useOnReturn(() => isLocked && unlock());
 
   useEffect(() => {
     // Android takes its app switcher picture before the app hears that it is leaving.

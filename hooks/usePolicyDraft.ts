@@ -36,10 +36,11 @@ function editDraft(serverId: string, change: (text: string) => string, isTyping?
   );
 }
 
-/** Moves the draft onto a server version that has the same text as its base, and only a newer time. */
+/** Moves the draft onto the version that was put back in force after a refusal, which is no conflict. */
 export function rebaseDraft(serverId: string, { text, updatedAt }: PolicyBase): void {
   const draft = drafts.get(serverId);
-  if (draft?.baseText === text) keepDraft(serverId, { ...draft, baseUpdatedAt: updatedAt });
+  if (draft && [text, ''].includes(draft.baseText))
+    keepDraft(serverId, { ...draft, baseText: text, baseUpdatedAt: updatedAt });
 }
 
 /** After an upload. Edits made while it was under way stay, as a draft on the new version. */
@@ -73,6 +74,12 @@ export function usePolicyDraft(): PolicyDraftState {
     edit: (change, isTyping) => editDraft(id, change, isTyping),
     discard: () => drafts.discard(id),
   };
+}
+
+/** The text that the server is known to have accepted. */
+export function usePolicyBase(): string {
+  const { policy } = useKnownPolicy();
+  return drafts.useReading(useServer().id)?.data?.baseText ?? policy?.text ?? '';
 }
 
 /** The single source of truth for both editors: the draft, or else the server's text. */

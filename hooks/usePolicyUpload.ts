@@ -7,7 +7,7 @@ import { uploadPolicy } from './usePolicy';
 import { rebaseDraft } from './usePolicyDraft';
 import { useWrite, type Write } from './useWrite';
 
-export interface Upload {
+interface Upload {
   base: PolicyBase;
   /** Gives the text to upload, from the text of `base`. */
   edit: (text: string) => string;
@@ -31,11 +31,14 @@ export function usePolicyUpload(): PolicyUpload {
     run(async (server) => {
       const text = request.edit(request.base.text);
       const error = await uploadPolicy(server, request.base, text).catch((failure: Error) => failure);
-      setConflict(error instanceof PolicyConflict ? { upload: request, text, current: error.current } : null);
-      if (error instanceof PolicyConflict) return buzz('failure');
-      // Putting the old policy back in force gave it a new time, which is no conflict with the draft.
+      if (error instanceof PolicyConflict) {
+        setConflict({ upload: request, text, current: error.current });
+        return buzz('failure');
+      }
       if (error instanceof PolicyRefused) rebaseDraft(server.id, error.inForce);
+      // A refused overwrite leaves the conflict open, to show why.
       if (error) throw error;
+      setConflict(null);
       request.onSaved?.();
       announceSuccess(request.successMessage);
     });

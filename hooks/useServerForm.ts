@@ -11,6 +11,7 @@ import {
 import { readCredentials } from '@/services/storage/secrets';
 import { adoptServer } from '@/stores/connections';
 import { relabelServer, useServers } from '@/stores/servers';
+import { showToast } from '@/stores/toast';
 import type { Server } from '@/types/server';
 import { buzz } from './feedback';
 import { useAction } from './useAction';
@@ -70,6 +71,8 @@ export function useServerForm(existingId?: string): ServerFormState {
   async function submit(mustTest: boolean): Promise<boolean> {
     setShowsErrors(true);
     if (!reading.isValid || baseUrl === null) {
+      // The field at fault can be scrolled out of sight.
+      showToast(t.serverForm.fixFields);
       buzz('failure');
       return false;
     }

@@ -128,6 +128,18 @@ describe('the app lock', () => {
     expect(preventScreenCaptureAsync).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
+  test('does not ask again after a passcode screen that was cancelled', async () => {
+    let answer;
+    authenticateAsync.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    open('/settings');
+    await waitFor(() => expect(authenticateAsync).toHaveBeenCalled());
+    await becomes('background');
+    await act(async () => answer({ success: false }));
+    await becomes('active');
+    expect(await find('Locked')).toBeOnTheScreen();
+    expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('hides the app in the switcher, and asks again only after the background', async () => {
     open('/server/ID/node/3');
     await press('Delete');

@@ -2,7 +2,7 @@ import type { Moment } from './tailnet';
 
 export type ServerStatus = 'unknown' | 'ok' | 'unauthorized' | 'unreachable' | 'incompatible';
 
-export type PolicyMode = 'database' | 'file' | 'unknown';
+type PolicyMode = 'database' | 'file' | 'unknown';
 
 /** A Headscale release, as exactly as the server lets it be known. */
 export interface Release {

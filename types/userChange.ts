@@ -16,7 +16,7 @@ export interface RenameUser {
   updatePolicy: boolean;
 }
 
-export interface NodeFate {
+interface NamedNode {
   id: string;
   name: string;
 }
@@ -24,7 +24,7 @@ export interface NodeFate {
 export interface RemoveUser {
   kind: 'remove';
   user: TailnetUser;
-  nodes: NodeFate[];
+  nodes: NamedNode[];
   /** Who gets the nodes; null deletes them. */
   moveTo: TailnetUser | null;
   /** False when some nodes stay, so the user has to as well. */
@@ -35,7 +35,7 @@ export interface RemoveUser {
 export interface ExpireNodes {
   kind: 'expire';
   user: TailnetUser;
-  nodes: NodeFate[];
+  nodes: NamedNode[];
 }
 
 /** A change to a user that takes several writes. It is stored until its last write is done. */

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
@@ -86,6 +87,8 @@ export function PolicyTab(): ReactElement {
   const { policy, error } = usePolicy();
   const editor = usePolicyDraft();
   const { refresh, isRefreshing } = useRefresh(true);
+  // On a small phone the keyboard leaves room for the text, or for what is above it.
+  const hasKeyboard = useKeyboardState((keyboard) => keyboard.isVisible);
   const [view, setView] = useState<(typeof VIEWS)[number]>('visual');
 
   if (!policy && !editor.hasDraft) {
@@ -101,7 +104,7 @@ export function PolicyTab(): ReactElement {
   const Editor = view === 'visual' ? VisualEditor : TextEditor;
   return (
     <>
-      <Pinned>
+      <Pinned hidden={hasKeyboard && view === 'text'}>
         <PolicyStatus policy={policy} error={error} editor={editor} />
         {!isEmpty && (
           <Choices

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { t } from '@/localization';
 import type { Definition } from '@/types/policy';
@@ -17,14 +17,11 @@ export function ProblemNotice({ serverId, title, body, missing }: ProblemNoticeP
   return (
     <Notice tone="danger" title={title} body={body}>
       {missing && (
-        <ButtonRow>
-          <Button
-            kind="link"
-            icon="add"
-            label={t.policy.define(missing.name)}
-            onPress={() => openDefinition(serverId, missing)}
-          />
-        </ButtonRow>
+        <LinkButton
+          icon="add"
+          label={t.policy.define(missing.name)}
+          onPress={() => openDefinition(serverId, missing)}
+        />
       )}
     </Notice>
   );

@@ -1,25 +1,26 @@
 import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { Button } from '@/components/ui/Button';
 import { VERBATIM } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { typeScale } from '@/constants/typography';
 import { usePalette } from '@/hooks/usePalette';
-import { usePolicyText, type PolicyDraftState } from '@/hooks/usePolicyDraft';
+import { usePolicyBase, usePolicyText, type PolicyDraftState } from '@/hooks/usePolicyDraft';
 import { useAbilities, useServer } from '@/hooks/useServer';
 import { useSettled } from '@/hooks/useSettled';
 import { t } from '@/localization';
 import { cleanPastedText, withLineEndsOf } from '@/services/policy/cleanText';
 import { describeProblem } from '@/services/policy/document';
-import { validatePolicy } from '@/services/policy/validate';
+import { problemsIntroduced } from '@/services/policy/validate';
 import { ProblemNotice } from './ProblemNotice';
 
 const CHECK_AFTER_MS = 350;
 
 function SyntaxCheck({ text, canFix }: { text: string; canFix: boolean }): ReactElement {
   const { id } = useServer();
-  const [first, ...rest] = validatePolicy(text, useAbilities().policy);
+  const [first, ...rest] = problemsIntroduced(usePolicyBase(), text, useAbilities().policy);
   if (!first) {
     return (
       <Text variant="caption" tone="good" role="status">
@@ -40,6 +41,7 @@ function SyntaxCheck({ text, canFix }: { text: string; canFix: boolean }): React
 export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDraftState }): ReactElement {
   const text = usePolicyText();
   const palette = usePalette();
+  const hasKeyboard = useKeyboardState((keyboard) => keyboard.isVisible);
   const checked = useSettled(text, CHECK_AFTER_MS);
   // The field keeps its own text, since sending a large policy back to it on each keystroke lags.
   // It starts afresh only when the text changes from elsewhere.
@@ -72,7 +74,13 @@ export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDra
             { color: palette.strong, backgroundColor: palette.field, borderColor: palette.hairline },
           ]}
         />
-        <SyntaxCheck text={checked} canFix={isEditable} />
+        <View style={styles.below}>
+          <View style={styles.fill}>
+            <SyntaxCheck text={checked} canFix={isEditable} />
+          </View>
+          {/* Return makes a new line here, and the keyboard covers Save. */}
+          {hasKeyboard && <Button label={t.action.done} onPress={Keyboard.dismiss} />}
+        </View>
       </View>
     </KeyboardAvoidingView>
   );
@@ -80,6 +88,7 @@ export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDra
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  below: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   frame: { flex: 1, gap: space.sm, paddingHorizontal: space.edge, paddingBottom: space.sm },
   input: {
     ...typeScale.mono,

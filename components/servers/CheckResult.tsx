@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, ButtonRow, LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { copyText } from '@/hooks/feedback';
@@ -20,14 +20,11 @@ export function LocalNetworkNotice(): ReactElement {
   return (
     <Notice tone="accent" icon="wifi" title={t.check.localNetworkTitle} body={t.check.localNetworkBody}>
       {Platform.OS !== 'web' && (
-        <ButtonRow>
-          <Button
-            kind="link"
-            icon="settings-outline"
-            label={t.check.openSettings}
-            onPress={() => void openSettings()}
-          />
-        </ButtonRow>
+        <LinkButton
+          icon="settings-outline"
+          label={t.check.openSettings}
+          onPress={() => void openSettings()}
+        />
       )}
     </Notice>
   );

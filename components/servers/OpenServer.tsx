@@ -16,8 +16,8 @@ export function OpenServer({ server, children }: { server: Server; children: Rea
   const isInFront = useIsFocused();
   const isRejected = server.status === 'unauthorized';
   const [prompt, setPrompt] = useState({ isRejected, isOpen: isRejected });
-  // It opens once for each rejection, and then stays until the admin closes it.
-  if (prompt.isRejected !== isRejected) setPrompt({ isRejected, isOpen: isRejected || prompt.isOpen });
+  // It opens once for each rejection.
+  if (prompt.isRejected !== isRejected) setPrompt({ isRejected, isOpen: isRejected });
 
   return (
     <OpenServerContext value={server}>

@@ -1,7 +1,7 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { IconButton, LinkButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Field, secretInput } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -110,14 +110,11 @@ export function HeaderFields({ state, canAdd }: { state: ServerFormState; canAdd
         );
       })}
       {canAdd && (
-        <ButtonRow>
-          <Button
-            kind="link"
-            icon="add"
-            label={t.headers.add}
-            onPress={() => setHeaders([...form.headers, { name: '', value: '' }])}
-          />
-        </ButtonRow>
+        <LinkButton
+          icon="add"
+          label={t.headers.add}
+          onPress={() => setHeaders([...form.headers, { name: '', value: '' }])}
+        />
       )}
     </>
   );

@@ -1,26 +1,40 @@
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useServer, useTailnet } from '@/hooks/useServer';
+import { useSettled } from '@/hooks/useSettled';
 import { t } from '@/localization';
 import { formatRecent } from '@/services/time';
 import { noteSession, useSession } from '@/stores/sessions';
 import { AskForKeyContext } from './OpenServer';
 
+/** A check that ends sooner is over before a banner could be read. */
+const SLOW_CHECK_MS = 1500;
+
 /** Says, on every screen of a server, why its data is old and its writes are off. */
 export function ServerBanner(): ReactElement | null {
   const { id, status, release } = useServer();
-  const { failure, changedFrom } = useSession(id);
+  const { failure, changedFrom, isIdentified } = useSession(id);
+  const isChecking = !isIdentified && !failure;
+  const isSlow = useSettled(isChecking, SLOW_CHECK_MS, false) && isChecking;
   const view = useTailnet();
   const askForKey = use(AskForKeyContext);
-  if (!failure && changedFrom === null) return null;
+  if (!failure && !isSlow && changedFrom === null) return null;
 
   const since = view && formatRecent(view.tailnet.fetchedAt, view.now);
   const isOffline = status === 'unreachable';
   return (
     <View style={styles.banners}>
+      {isSlow && (
+        <Notice
+          tone="accent"
+          icon="sync"
+          title={t.server.writesOff.unknown}
+          body={since && t.server.staleSince(since)}
+        />
+      )}
       {failure && status !== 'ok' && (
         <Notice
           tone={isOffline ? 'warning' : 'danger'}
@@ -31,9 +45,7 @@ export function ServerBanner(): ReactElement | null {
             .join(' ')}
         >
           {status === 'unauthorized' && (
-            <ButtonRow>
-              <Button kind="link" icon="key-outline" label={t.serverDetails.replaceKey} onPress={askForKey} />
-            </ButtonRow>
+            <LinkButton icon="key-outline" label={t.serverDetails.replaceKey} onPress={askForKey} />
           )}
         </Notice>
       )}
@@ -44,13 +56,7 @@ export function ServerBanner(): ReactElement | null {
           title={t.server.changed(changedFrom, release.version)}
           body={t.server.changedHint}
         >
-          <ButtonRow>
-            <Button
-              kind="link"
-              label={t.action.dismiss}
-              onPress={() => noteSession(id, { changedFrom: null })}
-            />
-          </ButtonRow>
+          <LinkButton label={t.action.dismiss} onPress={() => noteSession(id, { changedFrom: null })} />
         </Notice>
       )}
     </View>

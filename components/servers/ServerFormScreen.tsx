@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button, LinkButton } from '@/components/ui/Button';
 import { LeaveDialog } from '@/components/ui/Dialog';
 import { Checkbox, ErrorLine, Field } from '@/components/ui/Field';
 import { Hero } from '@/components/ui/Hero';
@@ -82,14 +82,11 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
           placeholder={keepsSecrets ? t.serverForm.keyKept : undefined}
           onChange={typeIn('apiKey')}
         />
-        <ButtonRow>
-          <Button
-            kind="link"
-            icon={showsHeaders ? 'chevron-down' : 'chevron-forward'}
-            label={t.serverForm.advanced}
-            onPress={() => setAdvanced(!isAdvanced)}
-          />
-        </ButtonRow>
+        <LinkButton
+          icon={showsHeaders ? 'chevron-down' : 'chevron-forward'}
+          label={t.serverForm.advanced}
+          onPress={() => setAdvanced(!isAdvanced)}
+        />
         {showsHeaders && (
           <>
             <Text variant="caption" tone="faint">

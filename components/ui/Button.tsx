@@ -123,6 +123,15 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** A text button at the start of its own line. */
+export function LinkButton(props: Omit<ButtonProps, 'kind'>): ReactElement {
+  return (
+    <ButtonRow>
+      <Button kind="link" {...props} />
+    </ButtonRow>
+  );
+}
+
 const styles = StyleSheet.create({
   button: { justifyContent: 'center', maxWidth: '100%' },
   solid: {

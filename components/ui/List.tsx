@@ -9,7 +9,7 @@ import {
   type ReactElement,
   type RefObject,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
@@ -63,7 +63,8 @@ export function List<T>({ items, renderItem, view, pull, empty, ...props }: List
         drawDistance={120}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // A browser takes the scroll back to the top, after each keystroke, for a drag.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         contentContainerStyle={{
           paddingTop: space.xs,
           paddingBottom: Math.max(bottom, keyboardHeight) + space.md,

@@ -54,8 +54,8 @@ export function Header({ title, isRoot, onBack = goBack, children }: HeaderProps
 }
 
 /** Content that stays put above a list. */
-export function Pinned({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.pinned}>{children}</View>;
+export function Pinned({ children, hidden }: { children: ReactNode; hidden?: boolean }): ReactElement | null {
+  return hidden ? null : <View style={styles.pinned}>{children}</View>;
 }
 
 const ScrollToContext = createContext<(y: number) => void>(() => undefined);

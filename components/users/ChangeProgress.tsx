@@ -72,7 +72,12 @@ export function ChangeProgress({
       />
       <Footer>
         {isDone ? (
-          <Button grows kind="main" label={t.action.done} onPress={forget} />
+          <Button
+            grows
+            kind="main"
+            label={t.action.done}
+            onPress={run.outcome === 'parked' ? onClose : forget}
+          />
         ) : (
           <>
             <Button grows label={t.change.leave} disabled={run.isBusy} onPress={() => setLeaving(true)} />

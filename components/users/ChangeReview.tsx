@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { announceSuccess } from '@/hooks/feedback';
@@ -30,16 +30,13 @@ function UndoRename({ change, onUndone }: { change: RenameUser; onUndone: () => 
   return (
     <>
       {error !== null && <Notice tone="danger" title={error} />}
-      <ButtonRow>
-        <Button
-          kind="link"
-          icon="arrow-undo-outline"
-          label={t.change.undo}
-          busy={isBusy}
-          disabled={blockedBy !== null}
-          onPress={undo}
-        />
-      </ButtonRow>
+      <LinkButton
+        icon="arrow-undo-outline"
+        label={t.change.undo}
+        busy={isBusy}
+        disabled={blockedBy !== null}
+        onPress={undo}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { useAbilities } from '@/hooks/useServer';
 import { t } from '@/localization';
@@ -32,14 +32,11 @@ export function NameField({ value, onChange, others }: NameFieldProps): ReactEle
         error={problem}
       />
       {!!suggestion && (
-        <ButtonRow>
-          <Button
-            kind="link"
-            icon="sparkles-outline"
-            label={t.action.use(suggestion)}
-            onPress={() => onChange(suggestion)}
-          />
-        </ButtonRow>
+        <LinkButton
+          icon="sparkles-outline"
+          label={t.action.use(suggestion)}
+          onPress={() => onChange(suggestion)}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/Hero';
@@ -66,15 +66,7 @@ export function PolicyPreview({
           {!isFatal && (
             <Checkbox label={t.users.acceptByHand} isChecked={isAccepted} onChange={setAccepted} />
           )}
-          <ButtonRow>
-            <Button
-              kind="link"
-              icon="refresh"
-              label={t.users.checkAgain}
-              busy={isRefreshing}
-              onPress={refresh}
-            />
-          </ButtonRow>
+          <LinkButton icon="refresh" label={t.users.checkAgain} busy={isRefreshing} onPress={refresh} />
         </Notice>
       )}
       {!isAutomatic && isFatal && <Notice tone="danger" title={t.users.fatalReferences} />}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { Hero } from '@/components/ui/Hero';
@@ -148,9 +148,7 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
       )}
       {hidden.error !== null && (
         <Notice tone="danger" title={t.users.taggedUnknown} body={hidden.error}>
-          <ButtonRow>
-            <Button kind="link" label={t.action.retry} onPress={hidden.retry} />
-          </ButtonRow>
+          <LinkButton label={t.action.retry} onPress={hidden.retry} />
         </Notice>
       )}
       {deleteUser || policy.impact?.blocker ? (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
@@ -25,13 +25,10 @@ export function UnfinishedChanges({
   if (reading?.state === 'unreadable') {
     return (
       <Notice tone="danger" title={t.change.unreadable} body={discarding.error}>
-        <ButtonRow>
-          <Button
-            kind="link"
-            label={t.action.discard}
-            onPress={() => void discarding.run(() => userChanges.discard(id))}
-          />
-        </ButtonRow>
+        <LinkButton
+          label={t.action.discard}
+          onPress={() => void discarding.run(() => userChanges.discard(id))}
+        />
       </Notice>
     );
   }
@@ -49,16 +46,13 @@ export function UnfinishedChanges({
   if (key === runningKey) return <Notice tone="accent" title={titleOf(change)} />;
   return (
     <Notice tone={parked ? 'accent' : 'warning'} title={parked || t.change.unfinished(titleOf(change))}>
-      <ButtonRow>
-        <Button
-          kind="link"
-          icon="arrow-forward"
-          label={t.change.review}
-          onPress={() =>
-            router.push({ pathname: '/server/[serverId]/change', params: { serverId: id, change: key } })
-          }
-        />
-      </ButtonRow>
+      <LinkButton
+        icon="arrow-forward"
+        label={t.change.review}
+        onPress={() =>
+          router.push({ pathname: '/server/[serverId]/change', params: { serverId: id, change: key } })
+        }
+      />
     </Notice>
   );
 }

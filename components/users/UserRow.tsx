@@ -67,7 +67,7 @@ export const UserRow = memo(function UserRow({
             </Text>
           )}
           <Text variant="caption" tone="faint">
-            {`${nodeSummary} · ${formatDate(user.createdAt)}`}
+            {`${nodeSummary} · ${formatDate(user.createdAt).replaceAll(' ', '\u00A0')}`}
           </Text>
           {sharesName && (
             <View style={styles.flag}>

@@ -74,6 +74,19 @@ export class App {
     await this.row(value, this.dialog).click();
   }
 
+  /** As a phone's text-size setting would. Call it on each screen, since styles load with their screens. */
+  enlargeText = (factor) =>
+    this.page.evaluate((scale) => {
+      window.enlarged ??= new WeakSet();
+      for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
+        if (!rule.selectorText?.match(/^\.r-/) || window.enlarged.has(rule)) continue;
+        window.enlarged.add(rule);
+        for (const name of ['fontSize', 'lineHeight']) {
+          if (rule.style[name].endsWith('px')) rule.style[name] = `${parseFloat(rule.style[name]) * scale}px`;
+        }
+      }
+    }, factor);
+
   storage = () => this.page.evaluate(() => ({ local: { ...localStorage }, session: { ...sessionStorage } }));
 
   /** Starts the app afresh, on its first screen, with what it has stored. */

@@ -6,7 +6,7 @@ import { App } from './App';
 
 export const test = base.extend({
   /** Takes anything with a `stop`, and stops it after the test. */
-  keep: async ({}, use) => {
+  keep: async ({ page: _page }, use) => {
     const running = [];
     await use((started) => (running.push(started), started));
     await Promise.all(running.map(({ stop }) => stop()));

@@ -34,6 +34,7 @@ export const connecting = {
     command: 'headscale apikeys create',
     commandName: 'command',
     advanced: 'Advanced',
+    fixFields: 'Some fields need fixing',
     test: 'Test connection',
     saved: (version: string) => `Connected to Headscale ${version}`,
     savedHint: 'The server is saved.',
@@ -114,6 +115,10 @@ export const connecting = {
     browser: {
       what: 'The browser gave no reason.',
       fix: 'The server may be down. Browsers also cannot call Headscale directly: run “npm run preview -- URL” and add the preview’s address.',
+    },
+    notHttp: {
+      what: 'What answered does not speak plain HTTP. It may be the gRPC port.',
+      fix: 'Use the address that devices log in to (server_url).',
     },
     notTls: {
       what: 'This port does not speak https.',

@@ -1,4 +1,5 @@
 import { createServer } from 'node:http';
+import { createServer as createHttp2Server } from 'node:http2';
 import { createServer as createTlsServer } from 'node:https';
 import { Agent, fetch as fetchWith } from 'undici';
 import { FakeHeadscale } from '@/services/fake/FakeHeadscale';
@@ -141,6 +142,16 @@ test.each([
   ['tooLarge', 'Not a compatible server API', 200, { 'Content-Length': 70_000_000 }, '{'],
 ])('tells %s', async (cause, headline, status, headers, body) => {
   expect(await failureAt(await answering(status, headers, body))).toMatchObject({ cause, headline });
+});
+
+test('tells a gRPC port that speaks only HTTP/2', async () => {
+  running.push(
+    await listen(createHttp2Server().on('session', (session) => setTimeout(() => session.destroy(), 200))),
+  );
+  expect(await failureAt(running[0].url)).toMatchObject({
+    headline: 'Cannot reach server',
+    cause: 'notHttp',
+  });
 });
 
 test('tells the metrics port', async () => {

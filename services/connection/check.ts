@@ -10,7 +10,7 @@ import type { Tailnet } from '@/types/tailnet';
 import { diagnose, type Diagnosis } from './diagnosis';
 
 export const CHECK_STEPS = ['address', 'reach', 'headscale', 'key', 'version', 'policy'] as const;
-export type CheckStep = (typeof CHECK_STEPS)[number];
+type CheckStep = (typeof CHECK_STEPS)[number];
 export type StepState = 'waiting' | 'running' | 'passed' | 'warning' | 'failed';
 
 export interface Findings {

@@ -2,7 +2,7 @@ import { t } from '@/localization';
 import type { Evidence, HeadscaleError } from '@/services/headscale/errors';
 import { isLocalNetwork, isPlainHttp, parseAddress, withoutPagePath } from './address';
 
-export type Cause = keyof typeof t.cause;
+type Cause = keyof typeof t.cause;
 
 export interface Diagnosis {
   step: 'reach' | 'headscale' | 'key';
@@ -23,6 +23,7 @@ const SYSTEM_WORDS: [Cause, RegExp][] = [
   ['refused', /ECONNREFUSED|connection refused/i],
   ['timeout', /timed? ?out|ETIMEDOUT/i],
   ['notTls', /wrong version number|WRONG_VERSION_NUMBER|packet length too long|parse TLS packet header/i],
+  ['notHttp', /does not match the HTTP\/1.1 protocol|Unexpected status line|cannot parse response/i],
   ['certificateName', /Hostname \S+ not verified|does not match certificate/i],
   ['certificateExpired', /certificate has expired|CertificateExpired/i],
   ['certificatePrivate', /self.signed certificate/i],

@@ -15,7 +15,7 @@ export interface ServerForm {
   httpAcceptedFor: string | null;
 }
 
-export interface FormErrors {
+interface FormErrors {
   label?: string;
   address?: string;
   http?: string;

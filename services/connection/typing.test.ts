@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { API_KEY } from '@/tests/support/headscale';
 import { isLocalNetwork, parseAddress, withoutPagePath } from './address';
 import { findInPaste, parseApiKey } from './apiKey';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { generatedPolicy } from '@/tests/support/generatedPolicies';
 import { dialectOf } from '@/tests/support/headscale';
 import { cleanPastedText, readyForUpload, withLineEndsOf } from './cleanText';
@@ -60,6 +60,7 @@ test('an undefined group is always caught, and a tag or host from 0.26', () => {
 
 test('what the server already accepted does not block a save, and a second one does', () => {
   const base = policy([rule('*', '*:0')]);
+  expect([problems(base, 26).length, problems(base, 27).length]).toEqual([0, 1]);
   expect(problemsIntroduced(base, policy([rule('*', '*:0'), rule('*', '*:1')]), dialectOf(25))).toEqual([]);
   expect(problemsIntroduced(base, policy([rule('*', '*:0'), rule('*', '*:0')]), dialectOf(25))).toHaveLength(
     1,

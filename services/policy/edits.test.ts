@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { parse } from 'jsonc-parser';
 import { generatedPolicy, notesIn } from '@/tests/support/generatedPolicies';
 import { openPolicy } from './document';

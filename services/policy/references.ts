@@ -4,7 +4,7 @@ import type { PolicyDocument } from './document';
 import { mentionsIn, type Mention } from './mentions';
 
 /** Up to 0.25 a bare word in a rule can be a user or a host. One that `hosts` defines is left alone. */
-export function isHostMention({ alias, section }: Mention, { model }: PolicyDocument): boolean {
+function isHostMention({ alias, section }: Mention, { model }: PolicyDocument): boolean {
   return section !== 'groups' && section !== 'tagOwners' && model.hosts.has(alias);
 }
 

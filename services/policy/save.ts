@@ -12,7 +12,7 @@ export class PolicyConflict extends Error {
   }
 }
 
-export const isSamePolicy = (a: PolicyBase, b: PolicyBase): boolean =>
+const isSamePolicy = (a: PolicyBase, b: PolicyBase): boolean =>
   a.text === b.text && a.updatedAt === b.updatedAt;
 
 /** Refetches the policy, and uploads `text` only if the server still holds `base`. */

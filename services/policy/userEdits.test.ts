@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { newState } from '@/services/fake/state';
 import { policyObjection } from '@/services/fake/policyApi';
 import { generatedPolicy, notesIn } from '@/tests/support/generatedPolicies';

@@ -100,6 +100,7 @@ function ruleProblems({ root, model }: PolicyDocument, dialect: PolicyDialect): 
 /** Sections that releases before 0.29 never act on. */
 const NEWEST_SECTIONS = new Set(['grants', 'nodeAttrs', 'tests', 'sshTests']);
 
+/** What this release would refuse, as far as that can be told from the text. */
 export function validatePolicy(text: string, dialect: PolicyDialect): PolicyProblem[] {
   const { document, problem } = parsePolicy(text);
   if (problem) return [problem];
@@ -111,7 +112,8 @@ export function validatePolicy(text: string, dialect: PolicyDialect): PolicyProb
   ];
   for (const { alias, ports, section, under, node } of mentionsIn(document)) {
     if (NEWEST_SECTIONS.has(section) && !dialect.hasGrants) continue;
-    const hasBadPorts = section === 'acls' && under === 'dst' && !arePortsValid(ports.slice(1));
+    const hasBadPorts =
+      section === 'acls' && under === 'dst' && !arePortsValid(ports.slice(1), dialect.acceptsPortZero);
     const found = hasBadPorts
       ? { message: t.policyProblem.badPorts(alias + ports) }
       : aliasProblem(alias, section, model, dialect);
@@ -129,9 +131,11 @@ export function validatePolicy(text: string, dialect: PolicyDialect): PolicyProb
 
 /** The server accepted `baseText`, so an oddity that is already in it must not stand in the way of a save. */
 export function problemsIntroduced(baseText: string, text: string, dialect: PolicyDialect): PolicyProblem[] {
-  const problems = validatePolicy(text, dialect);
+  // Older releases take port 0, which allows nothing: it may stay, but not be added.
+  const strict = { ...dialect, acceptsPortZero: false };
+  const problems = validatePolicy(text, strict);
   if (problems.length === 0 || parsePolicy(text).problem) return problems;
-  const tolerated = validatePolicy(baseText, dialect).map(({ message }) => message);
+  const tolerated = validatePolicy(baseText, strict).map(({ message }) => message);
   return problems.filter(({ message }) => {
     const at = tolerated.indexOf(message);
     if (at >= 0) tolerated.splice(at, 1);

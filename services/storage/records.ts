@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
 const PART_LENGTH = 500_000;

@@ -40,7 +40,7 @@ export interface Impact {
   unknown: string | null;
 }
 
-export function describePlaces({ text }: PolicyDocument, mentions: Mention[]): PolicyPlace[] {
+function describePlaces({ text }: PolicyDocument, mentions: Mention[]): PolicyPlace[] {
   let [line, counted] = [1, 0];
   return [...mentions]
     .sort((a, b) => a.node.offset - b.node.offset)

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as SecureStore from 'expo-secure-store';
 
 // The stand-ins that tests/setup/storage.ts installs.
+
+const SecureStore = jest.requireMock('expo-secure-store');
 
 export const storage = () => AsyncStorage.__INTERNAL_MOCK_STORAGE__;
 export const keystoreEntries = () => Object.fromEntries(SecureStore.entries);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { spelled } from './headscale';
 
 // Policies as people write them: any layout, comments anywhere, either line end.
