@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, devices } from '@playwright/test';
 import { findChromium } from './scripts/environment.mjs';
 
@@ -5,18 +6,24 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   fullyParallel: true,
-  workers: '75%',
+  workers: Math.min(availableParallelism(), 3),
   reporter: 'list',
   use: {
     ...devices['Pixel 7'],
-    deviceScaleFactor: 2,
+    deviceScaleFactor: 1,
     actionTimeout: 15_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
     { name: 'browser', testDir: 'e2e', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts' },
-    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+    { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'bench',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      timeout: 900_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

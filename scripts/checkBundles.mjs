@@ -18,5 +18,5 @@ for (const platform of ['ios', 'android']) {
   );
   const fonts = assets.filter(({ ext }) => ext === 'ttf').map(({ path }) => path);
   assert.equal(fonts.length, 6, `${platform}: expected four Inter weights, JetBrains Mono and Ionicons`);
-  console.log(`${platform}: ${megabytes([bundle])} MB of JavaScript, ${megabytes(fonts)} MB of fonts`);
+  console.log(`${platform}: ${sources.length} modules, ${megabytes(fonts)} MB of fonts`);
 }

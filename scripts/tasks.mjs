@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import process from 'node:process';
 import { findChromium, run } from './environment.mjs';
 
 // Runs before anything is installed, so it imports only Node's own modules.
+
+const EVERY_CORE = `--max-workers ${availableParallelism()}`;
 
 function installPackages() {
   const stamp = 'node_modules/.installed-from';
@@ -23,13 +26,13 @@ function installChromium() {
 }
 
 function buildWeb() {
-  run('npx expo export --platform web --output-dir dist');
+  run(`npx expo export --platform web --output-dir dist ${EVERY_CORE}`);
 }
 
 function inBrowser(project, extra = '') {
   installChromium();
   buildWeb();
-  run(`npx playwright test --project ${project} ${extra}`);
+  run(`npx playwright test --project=${project} ${extra}`);
 }
 
 const TASKS = {
@@ -53,7 +56,7 @@ const TASKS = {
     run('npx knip');
     run('npx jest', { HEADSCALE_BIN: '' });
     run(
-      'npx expo export --platform ios --platform android --source-maps --no-bytecode --output-dir build/native',
+      `npx expo export --platform ios --platform android --source-maps --no-bytecode --no-minify --output-dir build/native ${EVERY_CORE}`,
     );
     run('node scripts/checkBundles.mjs');
     delete process.env.HEADSCALE_BIN;
