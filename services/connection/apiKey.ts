@@ -5,7 +5,7 @@ import { parseAddress, stripQuotes, type Parsed } from './address';
 
 /** The forms that Headscale has made: from 0.28, on 0.23-0.24, and on 0.25-0.27. */
 const KEY_IN_TEXT =
-  /hskey-api-[\w-]{77}|(?<![\w.-])(?:[\w-]{10}\.[\w-]{43}|[\w-]{7}\.[\w-]{32})(?![\w-]|\.\w)/;
+  /hskey-api-[\w-]{77,}|(?<![\w.-])(?:[\w-]{10}\.[\w-]{43}|[\w-]{7}\.[\w-]{32})(?![\w-]|\.\w)/;
 
 const LONGEST_PASTE = 10_000;
 

@@ -141,6 +141,10 @@ test('a key pasted into a plain field goes to the masked one', () => {
   expect(withTyped(formFor(undefined), 'label', API_KEY)).toMatchObject({ label: '', apiKey: API_KEY });
 });
 
+test('a key longer than today’s is never cut short', () => {
+  expect(withTyped(formFor(undefined), 'apiKey', `${API_KEY}more`).apiKey).toBe(`${API_KEY}more`);
+});
+
 test('local addresses are told by their text alone', () => {
   const local = [
     '192.168.1.2',
