@@ -94,7 +94,8 @@ test('a rename on 0.26 keeps both names until the old one is dropped', async ({ 
   await app.press('Try again');
   await app.press('Done');
   await app.sees('The policy names both ana and bea');
-  await expect(app.button('Delete')).toBeDisabled();
+  // Either would leave the old name, which the server still matches, in the policy.
+  for (const name of ['Delete', 'Remove from group:dev']) await expect(app.button(name)).toBeDisabled();
   await app.press('Review');
   await app.press('Drop the old name');
   await app.press('Done');

@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.edge,
     paddingVertical: space.md,
   },
-  pinned: { paddingHorizontal: space.edge, paddingBottom: space.xs, gap: space.xs },
+  pinned: { paddingHorizontal: space.edge, paddingBottom: space.xs, gap: 6 },
   stack: { gap: space.gap },
   footer: { borderTopWidth: 1, paddingHorizontal: space.edge, paddingTop: space.md },
   body: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.edge, paddingTop: space.xs },

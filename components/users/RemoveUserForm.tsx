@@ -36,7 +36,7 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const { tailnet, directory, now } = view;
   const { id: serverId } = useServer();
   const abilities = useAbilities();
-  const { noDelete } = useUserLimits(user);
+  const { midRename } = useUserLimits(user);
   const known = useSituation(view);
   const policy = usePolicyImpact('remove', user, known);
   const hidden = useHiddenNodes(user, tailnet);
@@ -62,7 +62,7 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const isReady =
     hidden.nodes !== null &&
     (!moves || moveTo !== null) &&
-    (deleteUser ? policy.mayProceed && noDelete === null : chosen.length > 0 && !policy.impact?.blocker);
+    (deleteUser ? policy.mayProceed && midRename === null : chosen.length > 0 && !policy.impact?.blocker);
 
   const label = directory.labelOf(user);
   const leave = (): void => router.dismissTo(`/server/${serverId}/users`);
@@ -109,7 +109,7 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
         title={t.users.removeHeading(label)}
         hint={t.users.removeHint}
       />
-      {noDelete !== null && <Notice tone="warning" title={noDelete} />}
+      {midRename !== null && <Notice tone="warning" title={midRename} />}
       {blocking.length > 0 && (
         <Notice
           tone="warning"

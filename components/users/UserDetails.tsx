@@ -77,7 +77,7 @@ function Identity({ user }: { user: TailnetUser }): ReactElement {
 export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
   const { directory, now } = view;
   const { id: serverId } = useServer();
-  const { noRename, noDelete } = useUserLimits(user);
+  const { noRename, midRename } = useUserLimits(user);
   const pull = useRefresh(true);
   const run = useUserChange();
   const [isConfirming, setConfirming] = useState(false);
@@ -97,8 +97,6 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
   return (
     <ScrollBody pull={pull}>
       <Profile user={user} view={view} />
-      <UnfinishedChanges view={view} userId={user.id} />
-      {run.error !== null && <Notice tone="danger" title={run.error} />}
       <Capped
         title={t.users.nodes}
         items={nodes}
@@ -116,6 +114,8 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
       </Capped>
       <UserInPolicy user={user} view={view} />
       <Identity user={user} />
+      <UnfinishedChanges view={view} userId={user.id} />
+      {run.error !== null && <Notice tone="danger" title={run.error} />}
       <Section title={t.users.actions}>
         <Row
           icon="create-outline"
@@ -137,7 +137,7 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
         kind="danger"
         icon="trash-outline"
         label={t.action.delete}
-        disabled={isOff || noDelete !== null}
+        disabled={isOff || midRename !== null}
         onPress={() => router.push(`/server/${serverId}/user/${user.id}/remove`)}
       />
       {isConfirming && (

@@ -8,6 +8,7 @@ import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import { Remark, Row } from '@/components/ui/Row';
 import { usePolicyUpload } from '@/hooks/usePolicyUpload';
 import { useAbilities, type TailnetView } from '@/hooks/useServer';
+import { useUserLimits } from '@/hooks/useUserLimits';
 import { t } from '@/localization';
 import { identitiesOf, userSpeller } from '@/services/policy/aliases';
 import type { PolicyDocument } from '@/services/policy/document';
@@ -27,6 +28,7 @@ interface UserGroupsProps {
 export function UserGroups({ user, view, groups, policy, document }: UserGroupsProps): ReactElement {
   const dialect = useAbilities().policy;
   const uploading = usePolicyUpload();
+  const { midRename } = useUserLimits(user);
   // The policy as it was when the admin chose, which is what the conflict check compares.
   const [choosing, setChoosing] = useState<{ base: StoredPolicy; leaving: string | null } | null>(null);
 
@@ -41,7 +43,7 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
       icon: 'people-outline',
     }));
   const isFile = policy.mode === 'file';
-  const isOff = uploading.blockedBy !== null || uploading.isBusy;
+  const isOff = uploading.blockedBy !== null || uploading.isBusy || midRename !== null;
   const whyNoJoin = isFile
     ? t.policy.readOnly
     : spelling === null
@@ -95,7 +97,7 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
         <Row
           icon="add"
           label={t.users.addToGroup}
-          detail={whyNoJoin}
+          detail={midRename ?? whyNoJoin}
           disabled={isOff || whyNoJoin !== null}
           onPress={() => setChoosing({ base: policy, leaving: null })}
         />
