@@ -26,6 +26,11 @@ test('two quick toggles both take effect, and a toggle shows what the server hol
   await app.toggle('Exit node').click();
   await app.sees('autoApprovers may have put the route back');
   await expect(app.toggle('Exit node')).toBeChecked();
+
+  server.fake.onRequest = () => {};
+  await app.toggle('Exit node').click();
+  await app.toggle('10.0.0.0/24').click();
+  await app.sees('brings a node’s last route back');
 });
 
 test('a node is moved, refused a taken name, and deleted by typing its name', async ({ app, page, open }) => {
@@ -51,6 +56,7 @@ test('a write whose answer is lost is never repeated, and the refetch decides', 
   const server = await open(27, seed);
   await app.openNode('laptop');
   await app.press('Expire key');
+  await app.sees('forgets an expiry when the server restarts');
   server.fake.fault = { kind: 'cut', on: /^POST/ };
   await app.confirm('Expire');
   await app.sees('it does not show the change');

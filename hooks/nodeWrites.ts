@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { abilitiesOf } from '@/services/headscale/releases';
 import { routesOf, type NodeRoute } from '@/services/nodes/routes';
 import { statusOf } from '@/services/nodes/status';
 import type { Server } from '@/types/server';
@@ -64,5 +65,8 @@ export async function switchRoute(
     shows,
   );
   if (after && !shows(after)) throw new Error(t.nodes.routeKept);
-  buzz('success');
+  const hasNoneLeft = after && find(after, node)?.approvedRoutes.length === 0;
+  if (hasNoneLeft && abilitiesOf(server.release).restartUndoesRevoking)
+    announceSuccess(t.nodes.withdrawalNotKept);
+  else buzz('success');
 }

@@ -112,7 +112,9 @@ export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactE
             kind: 'danger',
             onPress: submit((server) => expireNode(server, node)),
           }}
-        />
+        >
+          {abilities.restartUndoesRevoking && <Notice tone="warning" title={t.nodes.expiryNotKept} />}
+        </Dialog>
       )}
       {open === 'move' && (
         <OwnerPicker

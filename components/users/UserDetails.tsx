@@ -13,7 +13,7 @@ import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/useServer';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
 import { useUserChange } from '@/hooks/useUserChange';
 import { useUserLimits } from '@/hooks/useUserLimits';
 import { t } from '@/localization';
@@ -78,6 +78,7 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
   const { directory, now } = view;
   const { id: serverId } = useServer();
   const { noRename, midRename } = useUserLimits(user);
+  const { restartUndoesRevoking } = useAbilities();
   const pull = useRefresh(true);
   const run = useUserChange();
   const [isConfirming, setConfirming] = useState(false);
@@ -146,7 +147,9 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
           body={t.users.expireAllBody}
           onClose={() => setConfirming(false)}
           confirm={{ label: t.nodes.expireConfirm, kind: 'danger', onPress: expireAll }}
-        />
+        >
+          {restartUndoesRevoking && <Notice tone="warning" title={t.nodes.expiryNotKept} />}
+        </Dialog>
       )}
     </ScrollBody>
   );

@@ -61,6 +61,10 @@ export const nodes = {
     expireConfirm: 'Expire',
     expireTitle: (name: string) => `Expire the key of ${name}?`,
     expireBody: 'The device is logged out at once, and has to log in again to rejoin.',
+    expiryNotKept:
+      'This release forgets an expiry when the server restarts. To lock a device out for good, delete it.',
+    withdrawalNotKept:
+      'Withdrawn, but this release brings a node’s last route back when the server restarts.',
     alreadyExpired: 'The key has already expired.',
     expired: (name: string) => `Expired ${name}`,
     move: 'Move to user',

@@ -34,6 +34,8 @@ export interface Abilities {
   routesInNodes: boolean;
   /** The policy goes on matching a renamed user's old name until the server restarts. */
   renameLags: boolean;
+  /** An expiry, and the withdrawal of a node's last route, are kept in memory only. */
+  restartUndoesRevoking: boolean;
   taggedNodesBlockDelete: boolean;
   userDeleteErasesAllPreAuthKeys: boolean;
   userNames: { refusesUnderscore: boolean; refusesShortOrLeadingDigit: boolean };
@@ -50,6 +52,7 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
     userProfiles: within(24),
     routesInNodes: within(26),
     renameLags: within(24, 26),
+    restartUndoesRevoking: within(27, 28),
     taggedNodesBlockDelete: within(28, 28),
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
