@@ -32,12 +32,13 @@ async function editPolicy(client: HeadscaleClient, edit: PolicyEdit): Promise<vo
   if (text !== current.text) await client.writePolicy(readyForUpload(text), current);
 }
 
+/** `knownDone` settles the step where the user's state does; otherwise it is done if its edit changes nothing. */
 function policyStep(
   id: string,
   label: string,
   edit: PolicyEdit,
   { client, policy }: PlanContext,
-  isDue = true,
+  knownDone: boolean | undefined,
 ): Step {
   const leavesAsIs = (): boolean => {
     // An edit that cannot be made is not done; running it reports why.
@@ -50,7 +51,7 @@ function policyStep(
   return {
     id,
     label,
-    isDone: isDue && leavesAsIs(),
+    isDone: knownDone ?? leavesAsIs(),
     needsEarlier: true,
     run: () => editPolicy(client, edit),
   };
@@ -78,7 +79,9 @@ function planAdd({ user, groups }: AddUser, context: PlanContext): Step[] {
       run: () => client.createUser(user),
     },
     // The user comes first: 0.29 refuses a group in `nodeAttrs` that has an unknown member.
-    ...(groups.length > 0 ? [policyStep('groups', t.steps.joinGroups(groups), join, context, exists)] : []),
+    ...(groups.length > 0
+      ? [policyStep('groups', t.steps.joinGroups(groups), join, context, exists ? undefined : false)]
+      : []),
   ];
 }
 
@@ -113,9 +116,9 @@ function planRename(change: RenameUser, context: PlanContext): Step[] {
     t.steps.bridge(newName),
     (text) => bridgeRename(text, rename, dialect),
     context,
-    !isRenamed,
+    isRenamed ? true : undefined,
   );
-  const steps = [{ ...bridge, isDone: isRenamed || bridge.isDone }, renameStep];
+  const steps = [bridge, renameStep];
   if (keepOldName && !rename.shared) return steps;
   // Once someone new has taken the old name, places that name only them are theirs.
   const isRetaken =
@@ -123,7 +126,10 @@ function planRename(change: RenameUser, context: PlanContext): Step[] {
     tailnet.users.some((other) => other.name === user.name && !change.sharedWith.includes(other.id));
   const finish: PolicyEdit = (text) =>
     isRetaken ? dropTwins(text, user.name, newName, dialect) : finishRename(text, rename, dialect);
-  return [...steps, policyStep('finish', t.steps.dropName(user.name), finish, context, isRenamed)];
+  return [
+    ...steps,
+    policyStep('finish', t.steps.dropName(user.name), finish, context, isRenamed ? undefined : false),
+  ];
 }
 
 /** Takes the new name back out of the policy, if the user has not got it. */
@@ -164,7 +170,8 @@ function planRemove(change: RemoveUser, context: PlanContext): Step[] {
     t.steps.leavePolicy(nameOf(user)),
     (text) => removeUser(text, identitiesOf(user, dialect), dialect),
     context,
-    Boolean(current),
+    // With the user gone, the name in the policy can only be someone else's.
+    current ? undefined : true,
   );
   const run = async (): Promise<void> => {
     await checkSafeToLose(change, context);
@@ -172,8 +179,7 @@ function planRemove(change: RemoveUser, context: PlanContext): Step[] {
   };
   return [
     ...nodeSteps,
-    // With the user gone, the name in the policy can only be someone else's.
-    ...(updatePolicy ? [{ ...takeOut, isDone: !current || takeOut.isDone }] : []),
+    ...(updatePolicy ? [takeOut] : []),
     { id: 'delete', label: t.steps.deleteUser(nameOf(user)), isDone: !current, needsEarlier: true, run },
   ];
 }

@@ -32,6 +32,12 @@ export function editsPolicy(change: UserChange): boolean {
   return change.kind === 'add' ? change.groups.length > 0 : change.updatePolicy;
 }
 
+/** Corrects a step's report by whether the server holds its result. */
+function asHeld(report: StepReport, isHeld: boolean): StepReport {
+  if (isHeld) return { ...report, state: 'done', error: undefined };
+  return report.state === 'done' ? { ...report, state: 'waiting' } : report;
+}
+
 /** Throws only before the first write. */
 export async function runChange(
   client: HeadscaleClient,
@@ -60,24 +66,16 @@ export async function runChange(
   let { reports } = run;
 
   if (errors.length > 0) {
+    // A refused create whose name now exists lost a race: that user is not this change's.
+    if (change.kind === 'add' && reports[0]?.state === 'failed' && !errors.some(mayHaveLanded))
+      return { outcome: 'untouched', reports };
     // An error does not prove that a write failed, nor a refusal that it changed nothing. So ask.
     const after = await readContext()
       .then(
         (context) => new Set(planChange(change, context).flatMap(({ id, isDone }) => (isDone ? [id] : []))),
       )
       .catch(() => null);
-    // A refused create whose name now exists lost a race: that user is not this change's.
-    if (change.kind === 'add' && reports[0]?.state === 'failed' && !errors.some(mayHaveLanded))
-      return { outcome: 'untouched', reports };
-    if (after) {
-      reports = reports.map((report) =>
-        after.has(report.id)
-          ? { ...report, state: 'done', error: undefined }
-          : report.state === 'done'
-            ? { ...report, state: 'waiting' }
-            : report,
-      );
-    }
+    if (after) reports = reports.map((report) => asHeld(report, after.has(report.id)));
     if (reports.some(({ state }) => state !== 'done')) {
       const isUntouched =
         reports.every(({ state }, index) => state !== 'done' || steps[index]?.isDone) &&
