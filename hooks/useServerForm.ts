@@ -39,6 +39,9 @@ export interface ServerFormState {
   cancelTest: () => void;
 }
 
+const isSameButForLabel = (a: ServerForm, b: ServerForm | null): boolean =>
+  JSON.stringify({ ...a, label: '' }) === JSON.stringify({ ...b, label: '' });
+
 export function useServerForm(existingId?: string): ServerFormState {
   const [savedId, setSavedId] = useState(existingId);
   const saved = useSavedServer(savedId);
@@ -51,8 +54,7 @@ export function useServerForm(existingId?: string): ServerFormState {
 
   const reading = readForm(form, saved);
   const { label, baseUrl, typed } = reading;
-  const isProven =
-    !reading.needsTest || JSON.stringify({ ...form, label }) === JSON.stringify({ ...passed, label });
+  const isProven = !reading.needsTest || isSameButForLabel(form, passed);
   const duplicate = useServers(({ servers }) =>
     servers.find((other) => other.baseUrl === baseUrl && other.id !== savedId),
   );
@@ -99,7 +101,7 @@ export function useServerForm(existingId?: string): ServerFormState {
     edit(change) {
       const next = change(form);
       // A result belongs to the address and secrets that it was got with.
-      if (JSON.stringify({ ...next, label }) !== JSON.stringify({ ...form, label })) checker.reset();
+      if (!isSameButForLabel(next, form)) checker.reset();
       setForm(next);
     },
     test: () => submit(true),

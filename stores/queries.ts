@@ -12,7 +12,13 @@ import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/e
 import { isDifferentRelease } from '@/services/headscale/releases';
 import { countTailnet } from '@/services/nodes/status';
 import { policyCache, tailnetCache, type PerServer } from '@/services/storage/catalog';
-import { isCacheKey, readRecord, removeRecordsWhere, writeRecord } from '@/services/storage/records';
+import {
+  isCacheKey,
+  readRecord,
+  removeRecord,
+  removeRecordsWhere,
+  writeRecord,
+} from '@/services/storage/records';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
@@ -110,7 +116,7 @@ export const policyQuery = (serverId: string): Query<StoredPolicy> =>
   });
 
 export function notePolicy(serverId: string, policy: StoredPolicy): void {
-  queryClient.setQueryData<StoredPolicy>([serverId, 'policy'], policy);
+  queryClient.setQueryData(policyQuery(serverId).queryKey, policy);
   if (serverById(serverId)?.policyMode !== policy.mode) noteServer(serverId, { policyMode: policy.mode });
   keepCopy(policyCache, serverId, policy);
 }
@@ -151,8 +157,7 @@ async function restoreCopy<T>(cache: PerServer<T>, serverId: string, queryKey: Q
   if (queryClient.getQueryData(queryKey)) return;
   const record = cache(serverId);
   const { state, data } = await readRecord(record);
-  if (state === 'unreadable')
-    await removeRecordsWhere((key) => key.startsWith(record.key)).catch(() => undefined);
+  if (state === 'unreadable') await removeRecord(record).catch(() => undefined);
   // The server may have answered in the meantime.
   if (data && !queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, data);
 }

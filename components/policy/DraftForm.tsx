@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ServerScreen } from '@/components/servers/ServerScreen';
 import { Button } from '@/components/ui/Button';
 import { LeaveDialog } from '@/components/ui/Dialog';
-import { EmptyState, Loading } from '@/components/ui/Hero';
+import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
@@ -10,10 +10,11 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useKnownPolicy } from '@/hooks/usePolicy';
 import { usePolicyDraft, usePolicyText } from '@/hooks/usePolicyDraft';
 import { t } from '@/localization';
-import { describeProblem, openPolicy, parsePolicy } from '@/services/policy/document';
-import { visualObstacle } from '@/services/policy/validate';
+import { openPolicy } from '@/services/policy/document';
+import { parseForCards } from '@/services/policy/validate';
 import type { PolicyModel } from '@/types/policy';
 import type { Tailnet } from '@/types/tailnet';
+import { NeedsTextView } from './NeedsTextView';
 
 export interface DraftContext {
   model: PolicyModel;
@@ -31,22 +32,12 @@ export function DraftScreen({
   const { isEditable } = usePolicyDraft();
   const text = usePolicyText();
   const { policy } = useKnownPolicy();
-  const { document, problem } = parsePolicy(text);
-  const obstacle = document ? visualObstacle(document) : problem;
+  const { document, problem } = parseForCards(text);
   return (
     <ServerScreen title={title}>
       {({ tailnet }) => {
-        if (document && !obstacle && isEditable) return children({ model: document.model, tailnet });
-        return policy ? (
-          <EmptyState
-            icon="code-slash"
-            tone="warning"
-            title={t.policy.needsText}
-            hint={obstacle && describeProblem(text, obstacle)}
-          />
-        ) : (
-          <Loading />
-        );
+        if (document && isEditable) return children({ model: document.model, tailnet });
+        return policy ? <NeedsTextView text={text} problem={problem} /> : <Loading />;
       }}
     </ServerScreen>
   );

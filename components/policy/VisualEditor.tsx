@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { SectionLabel } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import { EmptyState } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { usePolicyText, type PolicyDraftState } from '@/hooks/usePolicyDraft';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useAbilities, useServer } from '@/hooks/useServer';
 import { t } from '@/localization';
-import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/document';
+import type { PolicyDocument } from '@/services/policy/document';
 import { deleteRule, swapRuleWithNext } from '@/services/policy/edits';
 import { trafficUnder } from '@/services/policy/summary';
-import { visualObstacle } from '@/services/policy/validate';
+import { parseForCards } from '@/services/policy/validate';
 import { NAMED_SECTIONS, type Definition, type Rule } from '@/types/policy';
 import { openDefinition, openRule } from './links';
+import { NeedsTextView } from './NeedsTextView';
 import { NamedCard, RuleCard, type RuleActions } from './PolicyCards';
 
 type Item = { key: string } & (
@@ -61,18 +61,8 @@ export function VisualEditor({ editor: { isEditable, edit } }: { editor: PolicyD
   // With the text that it was chosen in, as a refetch could put another rule at that index.
   const [doomed, setDoomed] = useState<{ index: number; text: string } | null>(null);
 
-  const { document, problem } = parsePolicy(text);
-  const obstacle = document ? visualObstacle(document) : problem;
-  if (!document || obstacle) {
-    return (
-      <EmptyState
-        icon="code-slash"
-        tone="warning"
-        title={t.policy.needsText}
-        hint={obstacle && describeProblem(text, obstacle)}
-      />
-    );
-  }
+  const { document, problem } = parseForCards(text);
+  if (problem) return <NeedsTextView text={text} problem={problem} />;
 
   const actions: RuleActions = {
     edit: (index) => openRule(id, index),

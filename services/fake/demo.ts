@@ -1,4 +1,5 @@
 import type { Endpoint } from '@/services/headscale/transport';
+import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { adapterFor } from './adapter';
 import { FakeHeadscale } from './FakeHeadscale';
 import type { Seed } from './state';
@@ -34,7 +35,6 @@ const POLICY = `{
 
 function demoSeed(): Seed {
   const daysAgo = (days: number): string => new Date(Date.now() - days * 86_400_000).toISOString();
-  const exit = ['0.0.0.0/0', '::/0'];
   const nodes: Seed['nodes'] = [
     { name: 'ana-macbook', hostname: 'Anas-MacBook-Air', owner: 1, online: true, expiry: daysAgo(-120) },
     { name: 'ana-phone', hostname: 'iPhone', owner: 1, online: true, expiry: daysAgo(-64) },
@@ -42,13 +42,20 @@ function demoSeed(): Seed {
       name: 'home-router',
       owner: 5,
       online: true,
-      routes: ['192.168.1.0/24', ...exit],
+      routes: ['192.168.1.0/24', ...EXIT_PREFIXES],
       approved: ['192.168.1.0/24'],
     },
     { name: 'nas', owner: 5, online: true, tags: ['tag:server'] },
     { name: 'staging-web', owner: 5, online: true, tags: ['tag:server'], routes: ['10.20.0.0/16'] },
     { name: 'staging-db', owner: 5, online: true, tags: ['tag:db'] },
-    { name: 'vps-frankfurt', owner: 5, online: true, tags: ['tag:server'], routes: exit, approved: exit },
+    {
+      name: 'vps-frankfurt',
+      owner: 5,
+      online: true,
+      tags: ['tag:server'],
+      routes: EXIT_PREFIXES,
+      approved: EXIT_PREFIXES,
+    },
     { name: 'kenji-thinkpad', owner: 2, lastSeen: daysAgo(0.1), expiry: daysAgo(-31) },
     { name: 'kenji-pixel', hostname: 'Pixel 8', owner: 2, online: true, expiry: daysAgo(-90) },
     {

@@ -1,6 +1,7 @@
+import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { numericId, Refusal, type ApiRoute, type FakeNode, type FakeState } from './state';
 import { userNamed, userWithId } from './userApi';
-import { EXIT_ROUTES, nodeOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
+import { nodeOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
 
 function nodeWithId({ minor, nodes }: FakeState, segment: unknown, isUpdate = false): FakeNode {
   const id = numericId(segment, 'node_id');
@@ -23,7 +24,9 @@ function checkName({ minor, nodes }: FakeState, node: FakeNode, name: string): v
 }
 
 const withExitPair = (prefixes: string[]): string[] =>
-  [...new Set(prefixes.flatMap((prefix) => (EXIT_ROUTES.includes(prefix) ? EXIT_ROUTES : [prefix])))].sort();
+  [
+    ...new Set(prefixes.flatMap((prefix) => (EXIT_PREFIXES.includes(prefix) ? EXIT_PREFIXES : [prefix]))),
+  ].sort();
 
 const switchRoute = (verb: 'enable' | 'disable'): ApiRoute => ({
   route: `POST /routes/:/${verb}`,

@@ -1,4 +1,5 @@
 import { TAGGED_DEVICES_ID } from '@/services/headscale/replies';
+import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { newUser, UNSET_TIME, type FakeNode, type FakeState, type FakeUser } from './state';
 
 const TAGGED_DEVICES = newUser(Number(TAGGED_DEVICES_ID), {
@@ -6,8 +7,6 @@ const TAGGED_DEVICES = newUser(Number(TAGGED_DEVICES_ID), {
   displayName: 'Tagged Devices',
   createdAt: UNSET_TIME,
 });
-
-export const EXIT_ROUTES = ['0.0.0.0/0', '::/0'];
 
 export function userOnWire(
   { minor }: FakeState,
@@ -95,7 +94,7 @@ export function routesOnWire(state: FakeState, nodes: FakeNode[]): object[] {
       prefix,
       advertised: true,
       enabled: node.approved.includes(prefix),
-      isPrimary: node.approved.includes(prefix) && !EXIT_ROUTES.includes(prefix),
+      isPrimary: node.approved.includes(prefix) && !EXIT_PREFIXES.includes(prefix),
       createdAt: node.createdAt,
       updatedAt: node.createdAt,
       deletedAt: null,

@@ -1,6 +1,6 @@
 import type { TailnetNode } from '@/types/tailnet';
 
-const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
+export const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
 
 /** One toggle: a subnet, or the pair of prefixes that make an exit node. */
 export interface NodeRoute {

@@ -3,7 +3,7 @@ import { t } from '@/localization';
 import type { PolicyDialect } from '@/services/headscale/releases';
 import { NAMED_SECTIONS, type Definition, type PolicyModel, type PolicyProblem } from '@/types/policy';
 import { isAddress, kindOf } from './aliases';
-import { parsePolicy, type PolicyDocument } from './document';
+import { parsePolicy, type ParsedPolicy, type PolicyDocument } from './document';
 import { mentionsIn, type Section } from './mentions';
 import { arePortsValid } from './ports';
 import { fieldId, fieldOf, itemsOf, membersOf, textOf } from './tree';
@@ -143,6 +143,10 @@ export function problemsIntroduced(baseText: string, text: string, dialect: Poli
   });
 }
 
-/** Why cards would misrepresent this policy, if they would. */
-export const visualObstacle = (document: PolicyDocument): PolicyProblem | undefined =>
-  duplicateKeys(document.root)[0] ?? shapeProblems(document)[0];
+/** Like `parsePolicy`, but also refuses a policy that cards would misrepresent. */
+export function parseForCards(text: string): ParsedPolicy {
+  const parsed = parsePolicy(text);
+  const problem =
+    parsed.document && (duplicateKeys(parsed.document.root)[0] ?? shapeProblems(parsed.document)[0]);
+  return problem ? { problem } : parsed;
+}
