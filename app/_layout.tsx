@@ -8,8 +8,8 @@ import { LockGate } from '@/components/ui/LockGate';
 import { ScreenStack } from '@/components/ui/Scene';
 import { Themed } from '@/components/ui/Themed';
 import { Toast } from '@/components/ui/Toast';
-import { useStartup } from '@/hooks/useStartup';
-import { queryClient } from '@/stores/queries';
+import { useStartup } from '@/hooks/device/useStartup';
+import { queryClient } from '@/stores/servers/queries';
 
 export { CrashScreen as ErrorBoundary } from '@/components/ui/Fallbacks';
 

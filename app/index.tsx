@@ -4,9 +4,9 @@ import { NoServers, UnreadableServers } from '@/components/servers/NoServers';
 import { ServerList } from '@/components/servers/ServerList';
 import { IconButton } from '@/components/ui/Button';
 import { Header, Screen } from '@/components/ui/Screen';
-import { useServerChecks } from '@/hooks/useServerChecks';
+import { useServerChecks } from '@/hooks/servers/useServerChecks';
 import { t } from '@/localization';
-import { useServers } from '@/stores/servers';
+import { useServers } from '@/stores/servers/servers';
 
 export default function ServersRoute(): ReactElement {
   const { state, servers } = useServers();

@@ -5,12 +5,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Choices } from '@/components/ui/Pill';
 import { Remark, Row, SwitchRow } from '@/components/ui/Row';
 import { Header, Screen, ScrollBody } from '@/components/ui/Screen';
-import { announceSuccess } from '@/hooks/feedback';
-import { useAction } from '@/hooks/useAction';
-import { useAppLockSetting } from '@/hooks/useAppLock';
+import { announceSuccess } from '@/stores/device/feedback';
+import { useAction } from '@/hooks/ui/useAction';
+import { useAppLockSetting } from '@/hooks/device/useAppLock';
 import { t } from '@/localization';
-import { clearCachedData } from '@/stores/queries';
-import { changeSettings, useSettings } from '@/stores/settings';
+import { clearCachedData } from '@/stores/servers/queries';
+import { changeSettings, useSettings } from '@/stores/device/settings';
 import { REFRESH_CHOICES, THEME_CHOICES } from '@/types/settings';
 
 const words = t.settings;

@@ -5,11 +5,11 @@ import { authenticateAsync } from 'expo-local-authentication';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
 import { AppState, Platform } from 'react-native';
 import { CrashScreen } from '@/components/ui/Fallbacks';
-import { addDemoServer } from '@/stores/connections';
-import { forgetClient } from '@/stores/clients';
-import { queryClient } from '@/stores/queries';
-import { loadServers } from '@/stores/servers';
-import { changeSettings, loadSettings } from '@/stores/settings';
+import { addDemoServer } from '@/stores/servers/connections';
+import { forgetClient } from '@/stores/servers/clients';
+import { queryClient } from '@/stores/servers/queries';
+import { loadServers } from '@/stores/servers/servers';
+import { changeSettings, loadSettings } from '@/stores/device/settings';
 import { resetDevice } from './support/device';
 
 // Every screen under each phone preset, on the demo server.

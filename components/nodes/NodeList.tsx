@@ -4,12 +4,12 @@ import { List } from '@/components/ui/List';
 import { Choice, Choices } from '@/components/ui/Pill';
 import { Pinned } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/useServer';
+import { useRefresh } from '@/hooks/servers/useRefresh';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { NODE_FILTERS, passesFilter, statusOf } from '@/services/nodes/status';
 import { search } from '@/services/typedText';
-import { changeNodeView, useNodeView, type NodeView } from '@/stores/nodeViews';
+import { changeNodeView, useNodeView, type NodeView } from '@/stores/nodes/nodeViews';
 import { lastSeenText } from './NodeBadge';
 import { NodeRow } from './NodeRow';
 

@@ -4,8 +4,8 @@ import { Pill, Wrap } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { t } from '@/localization';
-import { kindOf, type AliasKind } from '@/services/policy/aliases';
-import { splitPorts } from '@/services/policy/mentions';
+import { kindOf, type AliasKind } from '@/services/policy/names/aliases';
+import { splitPorts } from '@/services/policy/names/mentions';
 
 export const ALIAS_LOOKS: Record<AliasKind, { icon: IconName; tone: Tone }> = {
   any: { icon: 'globe-outline', tone: 'warning' },

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { t } from '@/localization';
-import type { PolicySummary } from '@/services/policy/summary';
+import type { PolicySummary } from '@/services/policy/review/summary';
 import type { Rule } from '@/types/policy';
 
 const MOST_LISTED = 10;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { PolicyUpload } from '@/hooks/usePolicyUpload';
-import { useAbilities } from '@/hooks/useServer';
+import type { PolicyUpload } from '@/hooks/policy/usePolicyUpload';
+import { useAbilities } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { summariseChange } from '@/services/policy/summary';
+import { summariseChange } from '@/services/policy/review/summary';
 import { ChangeSummary } from './ChangeSummary';
 
 export function ConflictDialog({

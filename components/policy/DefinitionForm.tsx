@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Field } from '@/components/ui/Field';
-import { useAbilities } from '@/hooks/useServer';
+import { useAbilities } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { isAddress, type AliasKind } from '@/services/policy/aliases';
-import { defineHost, setNamedList, type NamedListSection } from '@/services/policy/edits';
-import { aliasProblems } from '@/services/policy/validate';
+import { isAddress, type AliasKind } from '@/services/policy/names/aliases';
+import { defineHost, setNamedList, type NamedListSection } from '@/services/policy/edits/edits';
+import { aliasProblems } from '@/services/policy/checks/validate';
 import { cleanTyped } from '@/services/typedText';
 import { AliasList } from './AliasList';
 import { DraftForm, type DraftContext } from './DraftForm';

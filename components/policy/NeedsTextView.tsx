@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui/Hero';
 import { t } from '@/localization';
-import { describeProblem } from '@/services/policy/document';
+import { describeProblem } from '@/services/policy/text/document';
 import type { PolicyProblem } from '@/types/policy';
 
 export function NeedsTextView({ text, problem }: { text: string; problem?: PolicyProblem }): ReactElement {

@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
-import { useAbilities } from '@/hooks/useServer';
+import { useAbilities } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { addRule, updateRule } from '@/services/policy/edits';
+import { addRule, updateRule } from '@/services/policy/edits/edits';
 import {
   arePortsValid,
   destinationIn,
   tidyPorts,
   typedDestination,
   type Destination,
-} from '@/services/policy/ports';
-import { aliasProblems } from '@/services/policy/validate';
+} from '@/services/policy/names/ports';
+import { aliasProblems } from '@/services/policy/checks/validate';
 import { AliasList } from './AliasList';
 import { DraftForm, type DraftContext } from './DraftForm';
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { Button, ButtonRow, LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { copyText } from '@/hooks/feedback';
+import { copyText } from '@/stores/device/feedback';
 import { t } from '@/localization';
 import { reportOn, type ConnectionCheck } from '@/services/connection/check';
 import { Checklist } from './Checklist';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
-import { announceSuccess } from '@/hooks/feedback';
-import { useAction } from '@/hooks/useAction';
+import { announceSuccess } from '@/stores/device/feedback';
+import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
-import { deleteServer } from '@/stores/connections';
+import { deleteServer } from '@/stores/servers/connections';
 import type { Server } from '@/types/server';
 
 interface DeleteServerDialogProps {

@@ -4,10 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorLine } from '@/components/ui/Field';
 import { EmptyState } from '@/components/ui/Hero';
-import { useAction } from '@/hooks/useAction';
+import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
-import { addDemoServer } from '@/stores/connections';
-import { eraseServers, loadServers } from '@/stores/servers';
+import { addDemoServer } from '@/stores/servers/connections';
+import { eraseServers, loadServers } from '@/stores/servers/servers';
 
 export function NoServers(): ReactElement {
   const demo = useAction();

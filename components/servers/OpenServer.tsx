@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
-import { OpenServerContext } from '@/hooks/useServer';
-import { useServerSync } from '@/hooks/useServerSync';
+import { OpenServerContext } from '@/hooks/servers/useServer';
+import { useServerSync } from '@/hooks/servers/useServerSync';
 import { t } from '@/localization';
-import { useSession } from '@/stores/sessions';
+import { useSession } from '@/stores/servers/sessions';
 import type { Server } from '@/types/server';
 import { ReplaceKeyDialog } from './ReplaceKeyDialog';
 

@@ -6,13 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
 import { UnfinishedChanges } from '@/components/users/UnfinishedChanges';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
+import { useRefresh } from '@/hooks/servers/useRefresh';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { countTailnet, type NodeFilter } from '@/services/nodes/status';
 import { formatRecent } from '@/services/time';
-import { showNodes } from '@/stores/nodeViews';
-import { useSession } from '@/stores/sessions';
+import { showNodes } from '@/stores/nodes/nodeViews';
+import { useSession } from '@/stores/servers/sessions';
 import { LocalNetworkNotice } from './CheckResult';
 
 export function Overview({ view }: { view: TailnetView }): ReactElement {

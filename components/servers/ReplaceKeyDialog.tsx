@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
-import { announceSuccess } from '@/hooks/feedback';
-import { useServerForm } from '@/hooks/useServerForm';
+import { announceSuccess } from '@/stores/device/feedback';
+import { useServerForm } from '@/hooks/servers/useServerForm';
 import { t } from '@/localization';
 import { findInPaste } from '@/services/connection/apiKey';
 import type { Server } from '@/types/server';

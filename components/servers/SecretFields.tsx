@@ -6,10 +6,10 @@ import { Card } from '@/components/ui/Card';
 import { Field, secretInput } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { copyText } from '@/hooks/feedback';
-import type { ServerFormState } from '@/hooks/useServerForm';
+import { copyText } from '@/stores/device/feedback';
+import type { ServerFormState } from '@/hooks/servers/useServerForm';
 import { t } from '@/localization';
-import { showToast } from '@/stores/toast';
+import { showToast } from '@/stores/device/toast';
 import type { ExtraHeader } from '@/types/server';
 
 interface KeyFieldProps {

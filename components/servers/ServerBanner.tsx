@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
-import { useServer, useTailnet } from '@/hooks/useServer';
-import { useSettled } from '@/hooks/useSettled';
+import { useServer, useTailnet } from '@/hooks/servers/useServer';
+import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
 import { formatRecent } from '@/services/time';
-import { noteSession, useSession } from '@/stores/sessions';
+import { noteSession, useSession } from '@/stores/servers/sessions';
 import { AskForKeyContext } from './OpenServer';
 
 /** A check that ends sooner is over before a banner could be read. */

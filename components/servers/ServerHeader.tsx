@@ -8,11 +8,11 @@ import { Header } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useServer } from '@/hooks/useServer';
+import { useRefresh } from '@/hooks/servers/useRefresh';
+import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { withoutScheme } from '@/services/connection/address';
-import { useServers } from '@/stores/servers';
+import { useServers } from '@/stores/servers/servers';
 import { STATUS_TONE } from './ServerPills';
 
 function RefreshButton(): ReactElement {

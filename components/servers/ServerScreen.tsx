@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/Hero';
 import { Header, Screen } from '@/components/ui/Screen';
-import { useRefresh } from '@/hooks/useRefresh';
-import { useServer, useTailnet, type TailnetView } from '@/hooks/useServer';
+import { useRefresh } from '@/hooks/servers/useRefresh';
+import { useServer, useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { useSession } from '@/stores/sessions';
+import { useSession } from '@/stores/servers/sessions';
 import { LocalNetworkNotice } from './CheckResult';
 import { ServerBanner } from './ServerBanner';
 

@@ -5,10 +5,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
-import { useServer } from '@/hooks/useServer';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { drafts } from '@/stores/serverRecords';
+import { drafts } from '@/stores/servers/serverRecords';
 
 type TabName = keyof typeof t.server.tabs;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius } from '@/constants/layout';
-import { usePaints } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
 import { Text } from './Text';
 
 interface AvatarProps {

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { TextTone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePaints, usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { radius, space } from '@/constants/layout';
-import { usePaints, usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/ui/usePalette';
 import { Text } from './Text';
 
 /** For a row that is itself the card. */

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { radius, space, TOUCH_SIZE } from '@/constants/layout';
 import { font } from '@/constants/typography';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { Card } from './Card';
 import { Text } from './Text';

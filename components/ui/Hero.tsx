@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePaints, usePalette } from '@/hooks/usePalette';
+import { usePaints, usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

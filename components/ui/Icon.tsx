@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, View } from 'react-native';
 import type { TextTone, Tone } from '@/constants/colors';
 import { radius, TILE_SIZE } from '@/constants/layout';
-import { usePaints } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 

@@ -13,7 +13,7 @@ import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/constants/layout';
-import type { Refresh } from '@/hooks/useRefresh';
+import type { Refresh } from '@/hooks/servers/useRefresh';
 
 interface ListProps<T> extends Pick<
   FlashListProps<T>,

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppLock } from '@/hooks/useAppLock';
+import { useAppLock } from '@/hooks/device/useAppLock';
 import { t } from '@/localization';
 import { Button } from './Button';
 import { EmptyState } from './Hero';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/layout';
-import { usePaints } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

@@ -11,7 +11,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped, foldText, search } from '@/services/typedText';
 import { IconButton } from './Button';

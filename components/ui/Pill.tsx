@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
-import { usePaints } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { TextTone } from '@/constants/colors';
 import { space } from '@/constants/layout';
-import { usePalette } from '@/hooks/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

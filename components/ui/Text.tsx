@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { TextTone } from '@/constants/colors';
 import { typeScale } from '@/constants/typography';
-import { usePaints } from '@/hooks/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;

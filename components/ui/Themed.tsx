@@ -11,7 +11,7 @@ import {
 } from 'react-native-paper';
 import type { Palette } from '@/constants/colors';
 import { font } from '@/constants/typography';
-import { PaletteContext, useChosenPalette } from '@/hooks/usePalette';
+import { PaletteContext, useChosenPalette } from '@/hooks/ui/usePalette';
 
 function paperThemeOf(palette: Palette): MD3Theme {
   const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;

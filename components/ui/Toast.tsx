@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { space } from '@/constants/layout';
-import { hideToast, useToast } from '@/stores/toast';
+import { hideToast, useToast } from '@/stores/device/toast';
 
 const SHOWN_MS = 3500;
 

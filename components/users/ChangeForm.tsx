@@ -3,8 +3,8 @@ import { Button, type ButtonKind } from '@/components/ui/Button';
 import { LeaveDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
-import type { LeaveGuard } from '@/hooks/useLeaveGuard';
-import type { UserChangeRun } from '@/hooks/useUserChange';
+import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';
+import type { UserChangeRun } from '@/hooks/changes/useUserChange';
 import { RunProgress } from './ChangeProgress';
 
 interface ChangeFormProps {

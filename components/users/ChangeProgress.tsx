@@ -6,13 +6,13 @@ import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, Pinned } from '@/components/ui/Screen';
 import { StepLine } from '@/components/ui/StepLine';
-import { useAction } from '@/hooks/useAction';
-import { useServer } from '@/hooks/useServer';
-import type { UserChangeRun } from '@/hooks/useUserChange';
+import { useAction } from '@/hooks/ui/useAction';
+import { useServer } from '@/hooks/servers/useServer';
+import type { UserChangeRun } from '@/hooks/changes/useUserChange';
 import { t } from '@/localization';
 import { titleOf } from '@/services/users/plans';
 import type { StepReport } from '@/services/users/steps';
-import { forgetChange } from '@/stores/userChangeRuns';
+import { forgetChange } from '@/stores/changes/userChangeRuns';
 import type { UserChange } from '@/types/userChange';
 
 interface ChangeProgressProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
-import { useAbilities } from '@/hooks/useServer';
+import { useAbilities } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
 import { suggestUserName, userNameProblem } from '@/services/users/names';

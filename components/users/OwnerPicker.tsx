@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
-import type { TailnetView } from '@/hooks/useServer';
+import type { TailnetView } from '@/hooks/servers/useServer';
 import { listUsers } from '@/services/users/listing';
 import type { TailnetUser } from '@/types/tailnet';
 

@@ -5,8 +5,8 @@ import { Checkbox } from '@/components/ui/Field';
 import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Remark, SwitchRow } from '@/components/ui/Row';
-import type { PolicyImpact } from '@/hooks/usePolicyImpact';
-import { useRefresh } from '@/hooks/useRefresh';
+import type { PolicyImpact } from '@/hooks/users/usePolicyImpact';
+import { useRefresh } from '@/hooks/servers/useRefresh';
 import { t } from '@/localization';
 import { PolicyPlaces } from './PolicyPlaces';
 

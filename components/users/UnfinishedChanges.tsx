@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useAction } from '@/hooks/useAction';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/useServer';
+import { useAction } from '@/hooks/ui/useAction';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { isParked, titleOf } from '@/services/users/plans';
-import { userChanges } from '@/stores/serverRecords';
-import { changeKey, useRunningChanges } from '@/stores/userChangeRuns';
+import { userChanges } from '@/stores/servers/serverRecords';
+import { changeKey, useRunningChanges } from '@/stores/changes/userChangeRuns';
 
 /** Says that a change was cut short, and leads to it. With `userId`, only that user's. */
 export function UnfinishedChanges({

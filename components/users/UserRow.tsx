@@ -11,7 +11,7 @@ import { space } from '@/constants/layout';
 import { t } from '@/localization';
 import { formatDate } from '@/services/time';
 import { isOidc } from '@/services/users/names';
-import { showNodes } from '@/stores/nodeViews';
+import { showNodes } from '@/stores/nodes/nodeViews';
 import type { TailnetUser } from '@/types/tailnet';
 
 interface UserRowProps {

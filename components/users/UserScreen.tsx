@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { ServerScreen } from '@/components/servers/ServerScreen';
 import { EmptyState } from '@/components/ui/Hero';
-import { useLastKnown } from '@/hooks/useLastKnown';
-import { useTailnet, type TailnetView } from '@/hooks/useServer';
+import { useLastKnown } from '@/hooks/ui/useLastKnown';
+import { useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { TailnetUser } from '@/types/tailnet';
 

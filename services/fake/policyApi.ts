@@ -1,11 +1,11 @@
 import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
-import { identitiesOf, identityIn } from '@/services/policy/aliases';
-import { readyForUpload } from '@/services/policy/cleanText';
-import { openPolicy } from '@/services/policy/document';
-import { mentionsIn } from '@/services/policy/mentions';
-import { fatalReferences } from '@/services/policy/references';
-import { fieldId, fieldOf, itemsOf, textsOf } from '@/services/policy/tree';
-import { validatePolicy } from '@/services/policy/validate';
+import { identitiesOf, identityIn } from '@/services/policy/names/aliases';
+import { readyForUpload } from '@/services/policy/text/cleanText';
+import { openPolicy } from '@/services/policy/text/document';
+import { mentionsIn } from '@/services/policy/names/mentions';
+import { fatalReferences } from '@/services/policy/names/references';
+import { fieldId, fieldOf, itemsOf, textsOf } from '@/services/policy/text/tree';
+import { validatePolicy } from '@/services/policy/checks/validate';
 import { Refusal, type ApiRoute, type FakeState } from './state';
 
 const FIELDS_FROM_27 = ['ssh', 'autoapprovers'];

@@ -1,6 +1,6 @@
 import { inspect } from 'node:util';
 import { newState } from '@/services/fake/state';
-import { starterPolicy } from '@/services/policy/edits';
+import { starterPolicy } from '@/services/policy/edits/edits';
 import { API_KEY, inProcess, MINORS } from '@/tests/support/headscale';
 import { threeUsers } from '@/tests/support/policies';
 import { createHeadscaleClient } from './client';

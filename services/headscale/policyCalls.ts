@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { starterPolicy } from '@/services/policy/edits';
+import { starterPolicy } from '@/services/policy/edits/edits';
 import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
 import { HeadscaleError, reasonOf } from './errors';

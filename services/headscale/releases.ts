@@ -1,30 +1,10 @@
 import type { Release } from '@/types/server';
+import { policyDialect, type PolicyDialect } from './policyDialect';
 
 export const OLDEST_TESTED = 23;
 const NEWEST_TESTED = 28;
 /** The newest release whose replies can be told from its predecessor's. */
 export const NEWEST_KNOWN = 30;
-
-/** How a release reads its policy. */
-export interface PolicyDialect {
-  /** Users are written with an `@`, and every tag and host has to be defined. */
-  strictNames: boolean;
-  matchesEmail: boolean;
-  /** Group members are lower-cased and cut at the `@` before they are matched. */
-  normalisesMembers: boolean;
-  refusesDuplicateKeys: boolean;
-  refusesEmptyPolicy: boolean;
-  allowsAllWithoutRules: boolean;
-  actionIsOptional: boolean;
-  acceptsPortZero: boolean;
-  hasGrants: boolean;
-  /** An SSH rule that reaches a user must have that user as its only source. */
-  pairsSshUsers: boolean;
-  /** With `autogroup:self` in use, one unknown member takes the whole group out of the rules. */
-  dropsBrokenGroups: boolean;
-  /** An unknown user in `nodeAttrs` or a test is refused, and the former stops the server from starting. */
-  needsKnownUsers: boolean;
-}
 
 /** What a release can do. Screens ask these questions, and never for a version number. */
 export interface Abilities {
@@ -57,20 +37,7 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
     nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
-    policy: {
-      strictNames: within(26),
-      matchesEmail: within(24),
-      normalisesMembers: within(0, 23),
-      refusesDuplicateKeys: within(27),
-      refusesEmptyPolicy: within(0, 25),
-      allowsAllWithoutRules: within(27),
-      actionIsOptional: within(29),
-      acceptsPortZero: within(0, 26),
-      hasGrants: within(29),
-      pairsSshUsers: within(28),
-      dropsBrokenGroups: within(27, 27),
-      needsKnownUsers: within(29),
-    },
+    policy: policyDialect(within),
   };
 }
 

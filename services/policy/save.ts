@@ -1,7 +1,7 @@
 import { t } from '@/localization';
 import type { HeadscaleClient } from '@/services/headscale/HeadscaleClient';
 import type { StoredPolicy } from '@/types/policy';
-import { readyForUpload } from './cleanText';
+import { readyForUpload } from '@/services/policy/text/cleanText';
 
 export type PolicyBase = Pick<StoredPolicy, 'text' | 'updatedAt'>;
 

@@ -1,8 +1,8 @@
 import { directoryOf } from '@/services/directory';
 import { policyObjection } from '@/services/fake/policyApi';
-import { identitiesOf } from '@/services/policy/aliases';
-import { openPolicy } from '@/services/policy/document';
-import { referencesTo } from '@/services/policy/references';
+import { identitiesOf } from '@/services/policy/names/aliases';
+import { openPolicy } from '@/services/policy/text/document';
+import { referencesTo } from '@/services/policy/names/references';
 import { removalOf, renameOf, run } from '@/tests/support/changes';
 import { abilitiesFor, dialectOf, inProcess, MINORS } from '@/tests/support/headscale';
 import { policyNaming, threeUsers } from '@/tests/support/policies';

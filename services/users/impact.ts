@@ -1,11 +1,16 @@
 import { t } from '@/localization';
-import type { PolicyDialect } from '@/services/headscale/releases';
-import { identitiesOf } from '@/services/policy/aliases';
-import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/document';
-import { groupsOf } from '@/services/policy/groups';
-import { mentionsIn, type Mention } from '@/services/policy/mentions';
-import { fatalReferences, hostMentionsOf, referencesTo, withoutTwin } from '@/services/policy/references';
-import { fieldOf, textsOf } from '@/services/policy/tree';
+import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { identitiesOf } from '@/services/policy/names/aliases';
+import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
+import { groupsOf } from '@/services/policy/edits/groups';
+import { mentionsIn, type Mention } from '@/services/policy/names/mentions';
+import {
+  fatalReferences,
+  hostMentionsOf,
+  referencesTo,
+  withoutTwin,
+} from '@/services/policy/names/references';
+import { fieldOf, textsOf } from '@/services/policy/text/tree';
 import type { StoredPolicy } from '@/types/policy';
 import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
 

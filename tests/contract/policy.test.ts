@@ -1,4 +1,4 @@
-import { addRule, setNamedList, starterPolicy } from '@/services/policy/edits';
+import { addRule, setNamedList, starterPolicy } from '@/services/policy/edits/edits';
 import { PolicyConflict, savePolicy } from '@/services/policy/save';
 import { contract } from './suite';
 

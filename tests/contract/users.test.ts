@@ -1,6 +1,6 @@
 import { countTailnet } from '@/services/nodes/status';
-import { openPolicy } from '@/services/policy/document';
-import { referencesTo } from '@/services/policy/references';
+import { openPolicy } from '@/services/policy/text/document';
+import { referencesTo } from '@/services/policy/names/references';
 import { removalOf, renameOf, run } from '../support/changes';
 import { abilitiesFor, dialectOf, spelled } from '../support/headscale';
 import { policyNaming, threeUsers } from '../support/policies';

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ServerFormScreen } from '@/components/servers/ServerFormScreen';
 import { NotFoundScreen } from '@/components/ui/Fallbacks';
-import { useSavedServer } from '@/hooks/useServer';
+import { useSavedServer } from '@/hooks/servers/useServer';
 
 export default function EditServerRoute(): ReactElement {
   const server = useSavedServer(useLocalSearchParams<{ serverId: string }>().serverId);

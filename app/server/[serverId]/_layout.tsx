@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { OpenServer } from '@/components/servers/OpenServer';
 import { NotFoundScreen } from '@/components/ui/Fallbacks';
 import { ScreenStack } from '@/components/ui/Scene';
-import { useSavedServer } from '@/hooks/useServer';
+import { useSavedServer } from '@/hooks/servers/useServer';
 
 export const unstable_settings = { anchor: '(tabs)' };
 

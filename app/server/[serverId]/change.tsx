@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { ServerScreen } from '@/components/servers/ServerScreen';
 import { EmptyState } from '@/components/ui/Hero';
 import { ChangeReview } from '@/components/users/ChangeReview';
-import { useLastKnown } from '@/hooks/useLastKnown';
-import { useServer } from '@/hooks/useServer';
+import { useLastKnown } from '@/hooks/ui/useLastKnown';
+import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { userChanges } from '@/stores/serverRecords';
-import { changeKey } from '@/stores/userChangeRuns';
+import { userChanges } from '@/stores/servers/serverRecords';
+import { changeKey } from '@/stores/changes/userChangeRuns';
 
 export default function ChangeRoute(): ReactElement {
   const key = useLocalSearchParams<{ change: string }>().change;

@@ -1,0 +1,30 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { focusManager } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { hideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { FONT_FILES } from '@/constants/typography';
+import { loadServers } from '@/stores/servers/servers';
+import { loadSettings } from '@/stores/device/settings';
+
+/** True once the fonts, settings and servers are in. The splash screen stays until then. */
+export function useStartup(): boolean {
+  const [hasFonts, fontError] = useFonts({ ...FONT_FILES, ...Ionicons.font });
+  const [hasRecords, setHasRecords] = useState(false);
+  const isReady = hasRecords && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void Promise.all([loadSettings(), loadServers()]).then(() => setHasRecords(true));
+    // Polling stops while the app is not in front.
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (isReady) void hideAsync();
+  }, [isReady]);
+  return isReady;
+}

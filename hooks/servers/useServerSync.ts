@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { refreshDelay } from '@/services/connection/refreshDelay';
+import { reidentify, restoreCopies, tailnetQuery } from '@/stores/servers/queries';
+import { drafts, userChanges } from '@/stores/servers/serverRecords';
+import { useSession } from '@/stores/servers/sessions';
+import { useSettings } from '@/stores/device/settings';
+import type { Server } from '@/types/server';
+import { useOnReturn } from '@/hooks/device/useOnReturn';
+
+/** Keeps the open server's data coming: the cached copy first, then the server's, then auto-refresh. */
+export function useServerSync({ id, status }: Server): void {
+  const { failuresInARow } = useSession(id);
+  const refreshSeconds = useSettings((settings) => settings.refreshSeconds);
+  const [hasAsked, setHasAsked] = useState(false);
+
+  useEffect(() => {
+    void Promise.all([restoreCopies(id), drafts.load(id), userChanges.load(id)]);
+    void reidentify(id).then(() => setHasAsked(true));
+  }, [id]);
+  useOnReturn(() => void reidentify(id));
+
+  const refetchInterval = refreshDelay(status, refreshSeconds, failuresInARow);
+  useQuery({ ...tailnetQuery(id), enabled: hasAsked, refetchInterval, notifyOnChangeProps: [] });
+}

@@ -1,0 +1,62 @@
+import { isValid, isValidCIDR, IPv4 } from 'ipaddr.js';
+import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import type { TailnetUser } from '@/types/tailnet';
+import type { Mention } from './mentions';
+
+export type AliasKind = 'any' | 'group' | 'tag' | 'autogroup' | 'user' | 'address' | 'word';
+
+/** The library also reads "10" and "0x7f.1" as addresses; Headscale does not. */
+export function isAddress(value: string): boolean {
+  if (!value.includes(':'))
+    return IPv4.isValidFourPartDecimal(value) || IPv4.isValidCIDRFourPartDecimal(value);
+  const bare = value.replace(/^\[(.*)\]/, '$1');
+  return isValid(bare) || isValidCIDR(bare);
+}
+
+/** A `word` is a host, or up to 0.25 a user or a host. */
+export function kindOf(alias: string): AliasKind {
+  if (alias === '*') return 'any';
+  if (alias.includes('@')) return 'user';
+  const prefix = /^(group|tag|autogroup):/.exec(alias)?.[1];
+  if (prefix) return prefix as AliasKind;
+  return /^[\d[]|:/.test(alias) && isAddress(alias) ? 'address' : 'word';
+}
+
+/** The name, email or provider id that the server looks a user up by here, if it looks one up. */
+export function identityIn(
+  { alias, section }: Pick<Mention, 'alias' | 'section'>,
+  dialect: PolicyDialect,
+): string | null {
+  if (dialect.strictNames) return alias.includes('@') ? alias.replace(/@$/, '') || null : null;
+  const kind = kindOf(alias);
+  if (kind !== 'user' && kind !== 'word') return null;
+  return dialect.normalisesMembers && section === 'groups' ? alias.toLowerCase().replace(/@.*/s, '') : alias;
+}
+
+export function spellIdentity(identity: string, dialect: PolicyDialect): string {
+  const isSpelled = !dialect.strictNames || (identity.includes('@') && !identity.endsWith('@'));
+  return isSpelled ? identity : `${identity}@`;
+}
+
+export function identitiesOf(
+  user: Partial<Pick<TailnetUser, 'name' | 'email' | 'providerId'>>,
+  dialect: PolicyDialect,
+): string[] {
+  const identities = dialect.matchesEmail ? [user.name, user.email, user.providerId] : [user.name];
+  return [...new Set(identities)].filter((identity): identity is string => Boolean(identity));
+}
+
+/** Makes a function that spells a user so that only they match, or gives null when nothing does. */
+export function userSpeller(
+  users: TailnetUser[],
+  dialect: PolicyDialect,
+): (user: TailnetUser) => string | null {
+  const holders = new Map<string, number>();
+  for (const identity of users.flatMap((user) => identitiesOf(user, dialect))) {
+    holders.set(identity, (holders.get(identity) ?? 0) + 1);
+  }
+  return (user) => {
+    const own = identitiesOf(user, dialect).find((identity) => holders.get(identity) === 1);
+    return own === undefined ? null : spellIdentity(own, dialect);
+  };
+}

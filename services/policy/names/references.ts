@@ -1,0 +1,49 @@
+import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { identityIn } from './aliases';
+import type { PolicyDocument } from '@/services/policy/text/document';
+import { mentionsIn, type Mention } from './mentions';
+
+/** Up to 0.25 a bare word in a rule can be a user or a host. One that `hosts` defines is left alone. */
+function isHostMention({ alias, section }: Mention, { model }: PolicyDocument): boolean {
+  return section !== 'groups' && section !== 'tagOwners' && model.hosts.has(alias);
+}
+
+/** Every place where the policy names one of these names, emails or provider ids as a user. */
+export function referencesTo(
+  document: PolicyDocument,
+  identities: string[],
+  dialect: PolicyDialect,
+): Mention[] {
+  return mentionsIn(document).filter((mention) => {
+    const identity = identityIn(mention, dialect);
+    return identity !== null && identities.includes(identity) && !isHostMention(mention, document);
+  });
+}
+
+/** Rules that read this name as a host, or up to 0.25 as a user of that name who has nodes. */
+export function hostMentionsOf(document: PolicyDocument, name: string, dialect: PolicyDialect): Mention[] {
+  if (dialect.strictNames) return [];
+  return mentionsIn(document).filter((mention) => mention.alias === name && isHostMention(mention, document));
+}
+
+/** The references that stop a 0.29 server from starting once they match nobody. */
+export function fatalReferences(
+  document: PolicyDocument,
+  references: Mention[],
+  dialect: PolicyDialect,
+): Mention[] {
+  if (!dialect.needsKnownUsers) return [];
+  const targets = new Set(
+    mentionsIn(document).flatMap(({ section, alias }) => (section === 'nodeAttrs' ? [alias] : [])),
+  );
+  return references.filter(
+    ({ section, under }) => section === 'nodeAttrs' || (section === 'groups' && targets.has(under)),
+  );
+}
+
+/** The references in `references` that have no `others` beside them in their list, with the same ports. */
+export function withoutTwin(references: Mention[], others: Mention[]): Mention[] {
+  const placeOf = ({ node, ports }: Mention): string => `${node.parent?.offset}${ports}`;
+  const taken = new Set(others.map(placeOf));
+  return references.filter((reference) => !taken.has(placeOf(reference)));
+}

@@ -1,0 +1,174 @@
+import {
+  QueryClient,
+  queryOptions,
+  type DataTag,
+  type QueryKey,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+import { t } from '@/localization';
+import type { Findings } from '@/services/connection/check';
+import { diagnose } from '@/services/connection/diagnosis';
+import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/errors';
+import { isDifferentRelease } from '@/services/headscale/releases';
+import { countTailnet } from '@/services/nodes/status';
+import { policyCache, tailnetCache, type PerServer } from '@/services/storage/catalog';
+import {
+  isCacheKey,
+  readRecord,
+  removeRecord,
+  removeRecordsWhere,
+  writeRecord,
+} from '@/services/storage/records';
+import type { StoredPolicy } from '@/types/policy';
+import type { Server } from '@/types/server';
+import type { Tailnet } from '@/types/tailnet';
+import { clientOf } from './clients';
+import { noteServer, serverById } from './servers';
+import { noteSession, sessionOf } from './sessions';
+import { showToast } from '@/stores/device/toast';
+
+// By default the library retries, and holds writes while offline to replay them later.
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: Infinity,
+      gcTime: Infinity,
+      refetchOnWindowFocus: false,
+    },
+    mutations: { networkMode: 'always', retry: false },
+  },
+});
+
+function existing(serverId: string): Server {
+  const server = serverById(serverId);
+  if (!server) throw new Error(t.general.notFound);
+  return server;
+}
+
+function keepCopy<T>(cache: PerServer<T>, serverId: string, data: T): void {
+  // After the screen has drawn it. The demo starts afresh each time, so a copy of it would mislead.
+  setTimeout(() => {
+    if (serverById(serverId)?.isDemo === false)
+      writeRecord(cache(serverId), data).catch(() => showToast(t.failure.cacheNotSaved));
+  });
+}
+
+export function noteTailnet(
+  serverId: string,
+  { tailnet, release, responseMs }: Omit<Findings, 'policy'>,
+): void {
+  const before = existing(serverId).release;
+  const changedFrom = isDifferentRelease(before, release) ? before.version : sessionOf(serverId).changedFrom;
+  const onlineCount = countTailnet(tailnet, tailnet.fetchedAt).online;
+  noteServer(serverId, { status: 'ok', release, responseMs, lastSyncAt: Date.now(), onlineCount });
+  noteSession(serverId, { isIdentified: true, failure: null, failuresInARow: 0, changedFrom });
+  keepCopy(tailnetCache, serverId, tailnet);
+}
+
+/** The one place where a server's status is decided: every other failure leads to this read. */
+async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tailnet> {
+  const server = existing(serverId);
+  const startedAt = Date.now();
+  try {
+    const { tailnet, release } = await clientOf(server).readTailnet({
+      identify: !sessionOf(serverId).isIdentified,
+      signal,
+    });
+    if (signal.aborted) return tailnet;
+    noteTailnet(serverId, { tailnet, release, responseMs: Date.now() - startedAt });
+    return tailnet;
+  } catch (error) {
+    if (error instanceof HeadscaleError && !signal.aborted) {
+      noteServer(serverId, { status: statusAfter(error) });
+      // An outage is how an upgrade looks from here.
+      const failuresInARow = sessionOf(serverId).failuresInARow + 1;
+      noteSession(serverId, {
+        isIdentified: false,
+        failure: diagnose(error, server.baseUrl),
+        failuresInARow,
+      });
+    }
+    throw error;
+  }
+}
+
+/** The first part of every key is the server, so one server's reply can never show under another. */
+type Query<T> = UseQueryOptions<T, Error, T, string[]> & { queryKey: DataTag<string[], T, Error> };
+
+export const tailnetQuery = (serverId: string): Query<Tailnet> =>
+  queryOptions({ queryKey: [serverId, 'tailnet'], queryFn: ({ signal }) => fetchTailnet(serverId, signal) });
+
+export const policyQuery = (serverId: string): Query<StoredPolicy> =>
+  queryOptions({
+    queryKey: [serverId, 'policy'],
+    queryFn: async ({ signal }) => {
+      const policy = await clientOf(existing(serverId))
+        .readPolicy(signal)
+        .catch((error: unknown) => {
+          if (lostContact(error)) void refreshTailnet(serverId);
+          throw error;
+        });
+      if (!signal.aborted) notePolicy(serverId, policy);
+      return policy;
+    },
+  });
+
+export function notePolicy(serverId: string, policy: StoredPolicy): void {
+  queryClient.setQueryData(policyQuery(serverId).queryKey, policy);
+  if (serverById(serverId)?.policyMode !== policy.mode) noteServer(serverId, { policyMode: policy.mode });
+  keepCopy(policyCache, serverId, policy);
+}
+
+/** Joins a read that is under way, so that refreshes never overlap. */
+export const refreshTailnet = (serverId: string): Promise<void> =>
+  queryClient.prefetchQuery({ ...tailnetQuery(serverId), staleTime: 0 });
+
+export const refreshPolicy = (serverId: string): Promise<void> =>
+  queryClient.prefetchQuery({ ...policyQuery(serverId), staleTime: 0 });
+
+const newestReread = new Map<string, Promise<void>>();
+
+/** Starts over, as a read under way may predate a write. Null when the server did not answer. */
+export async function rereadTailnet(serverId: string): Promise<Tailnet | null> {
+  const { queryKey } = tailnetQuery(serverId);
+  newestReread.set(
+    serverId,
+    queryClient.cancelQueries({ queryKey }).then(() => refreshTailnet(serverId)),
+  );
+  // A later reread cancels this one, and its answer serves both.
+  for (let awaited; awaited !== newestReread.get(serverId);) await (awaited = newestReread.get(serverId));
+  return serverById(serverId)?.status === 'ok' ? (queryClient.getQueryData(queryKey) ?? null) : null;
+}
+
+export async function rereadPolicy(serverId: string): Promise<StoredPolicy | null> {
+  await queryClient.cancelQueries(policyQuery(serverId));
+  return queryClient.fetchQuery({ ...policyQuery(serverId), staleTime: 0 }).catch(() => null);
+}
+
+/** No write goes out until this read has confirmed the release. */
+export function reidentify(serverId: string): Promise<Tailnet | null> {
+  noteSession(serverId, { isIdentified: false });
+  return rereadTailnet(serverId);
+}
+
+async function restoreCopy<T>(cache: PerServer<T>, serverId: string, queryKey: QueryKey): Promise<void> {
+  if (queryClient.getQueryData(queryKey)) return;
+  const record = cache(serverId);
+  const { state, data } = await readRecord(record);
+  if (state === 'unreadable') await removeRecord(record).catch(() => undefined);
+  // The server may have answered in the meantime.
+  if (data && !queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, data);
+}
+
+export async function restoreCopies(serverId: string): Promise<void> {
+  await restoreCopy(tailnetCache, serverId, tailnetQuery(serverId).queryKey);
+  await restoreCopy(policyCache, serverId, policyQuery(serverId).queryKey);
+}
+
+export async function clearCachedData(): Promise<void> {
+  await queryClient.cancelQueries();
+  queryClient.clear();
+  await removeRecordsWhere(isCacheKey);
+}
