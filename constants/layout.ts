@@ -4,5 +4,6 @@ export const radius = { tile: 10, field: 14, card: 16, sheet: 20, round: 999 } a
 
 export const TOUCH_SIZE = 44;
 export const TILE_SIZE = 36;
+export const TAB_BAR_HEIGHT = 64;
 export const PRESSED = { opacity: 0.6 } as const;
 export const DISABLED = { opacity: 0.45 } as const;

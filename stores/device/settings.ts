@@ -21,6 +21,6 @@ export async function changeSettings(change: Partial<Settings>): Promise<void> {
   useSettings.setState(change);
   await writeRecord(settingsRecord, useSettings.getState()).catch((error: unknown) => {
     useSettings.setState(before);
-    showToast(t.failure.storage(messageOf(error)));
+    showToast(t.failure.storage(messageOf(error)), { tone: 'danger' });
   });
 }

@@ -1,11 +1,34 @@
 import { create } from 'zustand';
 
-export const useToast = create<{ message: string | null; shown: number }>(() => ({
-  message: null,
-  shown: 0,
-}));
+export interface ToastOptions {
+  /** A failure, which stays until it is dismissed. */
+  tone?: 'danger';
+  action?: { label: string; onPress: () => void };
+}
 
-export const showToast = (message: string): void =>
-  useToast.setState(({ shown }) => ({ message, shown: shown + 1 }));
+export interface ToastMessage extends ToastOptions {
+  id: number;
+  message: string;
+}
 
-export const hideToast = (): void => useToast.setState({ message: null });
+interface Toasts {
+  /** Oldest first: every failure not yet dismissed, and the latest other message. */
+  toasts: ToastMessage[];
+}
+
+export const useToast = create<Toasts>(() => ({ toasts: [] }));
+
+let lastId = 0;
+
+export function showToast(message: string, options: ToastOptions = {}): void {
+  const id = ++lastId;
+  useToast.setState(({ toasts }) => ({
+    toasts: [
+      ...toasts.filter((toast) => toast.tone === 'danger' && toast.message !== message),
+      { ...options, id, message },
+    ],
+  }));
+}
+
+export const hideToast = (id: number): void =>
+  useToast.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
