@@ -1,6 +1,15 @@
 /** Milliseconds since 1970, or null for "never" and "not known". */
 export type Moment = number | null;
 
+/** The pre-auth key that a node joined with. Its secret is never kept. */
+export interface JoinKey {
+  id: string;
+  ownerId: string | null;
+  isReusable: boolean;
+  isEphemeral: boolean;
+  expiry: Moment;
+}
+
 export interface TailnetNode {
   id: string;
   givenName: string;
@@ -10,12 +19,18 @@ export interface TailnetNode {
   ipAddresses: string[];
   machineKey: string;
   tags: string[];
+  /** Those of `tags` that the device asked for, which it has only while its owner may hand them out. */
+  advertisedTags: string[];
   online: boolean;
   lastSeen: Moment;
   expiry: Moment;
   createdAt: Moment;
   availableRoutes: string[];
   approvedRoutes: string[];
+  /** The routes that the server sends through this node, and not through a standby. */
+  servedRoutes: string[];
+  joinedBy: 'key' | 'approval' | 'oidc' | 'unknown';
+  preAuthKey: JoinKey | null;
 }
 
 export interface TailnetUser {
@@ -32,7 +47,10 @@ export interface TailnetUser {
 export interface Tailnet {
   nodes: TailnetNode[];
   users: TailnetUser[];
+  /** By this device's clock. */
   fetchedAt: number;
+  /** The same moment by the server's clock, which is the one that expiries go by. */
+  serverTime: number;
 }
 
 export interface NewUser {

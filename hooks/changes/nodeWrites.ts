@@ -21,7 +21,7 @@ export async function renameNode(server: Server, node: TailnetNode, name: string
 
 export async function expireNode(server: Server, node: TailnetNode): Promise<void> {
   const isExpired = (after: Tailnet): boolean =>
-    statusOf(find(after, node) ?? node, after.fetchedAt) === 'expired';
+    statusOf(find(after, node) ?? node, after.serverTime) === 'expired';
   await writeAndReread(server, (client) => client.expireNode(node.id), isExpired);
   announceSuccess(t.nodes.expired(node.givenName));
 }

@@ -26,6 +26,7 @@ export const useAbilities = (): Abilities => abilitiesOf(useServer().release);
 export interface TailnetView {
   tailnet: Tailnet;
   directory: Directory;
+  /** By the server's clock. */
   now: number;
 }
 
@@ -42,5 +43,5 @@ const viewOf = (tailnet: Tailnet, now: number): TailnetView => ({
 export function useTailnet(): TailnetView | null {
   const { data: tailnet } = useQuery({ ...tailnetQuery(useServer().id), enabled: false });
   const now = useNow(tailnet?.fetchedAt);
-  return tailnet ? viewOf(tailnet, now) : null;
+  return tailnet ? viewOf(tailnet, tailnet.serverTime + (now - tailnet.fetchedAt)) : null;
 }

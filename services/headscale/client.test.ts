@@ -86,14 +86,19 @@ test('keeps approvals that a node no longer advertises', async () => {
   expect(fake.state.nodes[0].approved).toEqual(['10.0.0.0/24', '10.9.0.0/24']);
 });
 
-test('a node just expired reads as expired on a phone whose clock is behind', async () => {
-  const { client } = inProcess(28, threeUsers);
-  await client.expireNode('1');
-  const behind = Date.now() - 60_000;
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(behind);
-  const { nodes, fetchedAt } = (await client.readTailnet()).tailnet;
-  clock.mockRestore();
-  expect(nodes[0].expiry).toBeLessThan(fetchedAt);
+test('expiry goes by the server’s clock, wherever the phone’s stands', async () => {
+  const nodes = ['11:59:00', '12:00:00.900', '12:01:00'].map((time) => ({
+    name: 'a',
+    owner: 1,
+    expiry: `2001-01-01T${time}Z`,
+  }));
+  const { endpoint } = inProcess(28, { ...threeUsers, nodes });
+  const adapter = async (config) => ({
+    ...(await endpoint.adapter(config)),
+    headers: { date: 'Mon, 01 Jan 2001 12:00:00 GMT' },
+  });
+  const { tailnet } = await createHeadscaleClient({ ...endpoint, adapter }).readTailnet();
+  expect(tailnet.nodes.map(({ expiry }) => expiry < tailnet.serverTime)).toEqual([true, true, false]);
 });
 
 test('drops pre-auth keys, and takes unknown fields, null owners and odd dates', async () => {

@@ -8,19 +8,21 @@ import { nodesReply, routesReply, toNodes, toUser, usersReply, type WireRoute } 
 import { api, createTransport, type Endpoint } from './transport';
 import { userCalls } from './userCalls';
 
+/** The header is cut to the second. Its end is taken, so that a node expired within it reads as expired. */
+const serverTimeFrom = (date: string | undefined): number => (Date.parse(date ?? '') || Date.now()) + 1000;
+
 /** `lastKnown` saves a round trip on the first refresh; replies that contradict it overrule it. */
 export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): HeadscaleClient {
   const call = createTransport(endpoint);
   let known = lastKnown;
-  // A node that was just expired has to read as expired, even on a phone whose clock is behind.
-  let serverClock = 0;
 
   const readTailnet: HeadscaleClient['readTailnet'] = async ({ identify = false, signal } = {}) => {
     const listRoutes = async (): Promise<WireRoute[]> =>
       (await call({ path: api`/routes`, signal }, routesReply)).routes;
     const expected = known;
-    const [{ nodes }, { users }, reported, earlyRoutes] = await Promise.all([
-      call({ path: api`/node`, signal }, nodesReply),
+    let serverTime = 0;
+    const [{ nodes }, { users: wireUsers }, reported, earlyRoutes] = await Promise.all([
+      call({ path: api`/node`, signal, onDate: (date) => (serverTime = serverTimeFrom(date)) }, nodesReply),
       call({ path: api`/user`, signal }, usersReply),
       identify || !expected ? reportedRelease(call, signal) : undefined,
       // Its failure matters only if the server turns out to still have this resource.
@@ -29,7 +31,7 @@ export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): 
         : undefined,
     ]);
 
-    const shapes = rangeFromShapes(nodes[0], users[0]);
+    const shapes = rangeFromShapes(nodes[0], wireUsers[0]);
     let release = expected;
     if (!release || identify || !fitsShapes(release, shapes)) {
       const claimed = reported === undefined ? await reportedRelease(call, signal) : reported;
@@ -39,8 +41,11 @@ export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): 
     const routes = abilitiesOf(release).routesInNodes ? [] : (earlyRoutes ?? (await listRoutes()));
     if (routes instanceof Error) throw routes;
     known = release;
-    const fetchedAt = Math.max(Date.now(), serverClock + 1);
-    return { release, tailnet: { nodes: toNodes(nodes, routes), users: users.map(toUser), fetchedAt } };
+    const users = wireUsers.map(toUser);
+    return {
+      release,
+      tailnet: { nodes: toNodes(nodes, routes, users), users, fetchedAt: Date.now(), serverTime },
+    };
   };
 
   const release = async (): Promise<Release> => known ?? (await readTailnet()).release;
@@ -48,7 +53,7 @@ export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): 
   return {
     readTailnet,
     ...users.calls,
-    ...nodeCalls(call, release, users.confirm, (time) => (serverClock = time)),
+    ...nodeCalls(call, release, users.confirm),
     ...policyCalls(call, release),
   };
 }

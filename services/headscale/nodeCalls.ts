@@ -3,7 +3,7 @@ import { t } from '@/localization';
 import type { Release } from '@/types/server';
 import type { HeadscaleClient } from './HeadscaleClient';
 import { abilitiesOf } from './releases';
-import { anyObjectReply, nodeReply, routesReply, toMoment } from './replies';
+import { anyObjectReply, nodeReply, routesReply } from './replies';
 import { api, type Transport } from './transport';
 import type { ConfirmUser } from './userCalls';
 
@@ -16,7 +16,6 @@ export function nodeCalls(
   call: Transport,
   release: () => Promise<Release>,
   confirmUser: ConfirmUser,
-  onServerTime: (time: number) => void,
 ): NodeCalls {
   // Approval reads the set and writes it back whole, so two at once would undo each other.
   const oneApprovalAtATime = pLimit(1);
@@ -47,8 +46,7 @@ export function nodeCalls(
     },
 
     async expireNode(nodeId) {
-      const { node } = await call({ method: 'POST', path: api`/node/${nodeId}/expire` }, nodeReply);
-      onServerTime(toMoment(node.expiry) ?? 0);
+      await call({ method: 'POST', path: api`/node/${nodeId}/expire` }, nodeReply);
     },
 
     async moveNode(nodeId, owner) {

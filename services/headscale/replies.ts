@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
 
 /** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
 export const TAGGED_DEVICES_ID = '2147455555';
@@ -27,7 +27,15 @@ const wireUser = z.object({
   createdAt: time,
 });
 
-// Only the fields named here get past this point, which drops the pre-auth key that a node can carry.
+// Only the fields named here get past this point, which drops the key's secret.
+const wirePreAuthKey = z.object({
+  id: text,
+  user: z.union([z.string(), z.object({ id: z.string() })]).nullish(),
+  reusable: z.boolean().nullish(),
+  ephemeral: z.boolean().nullish(),
+  expiration: time,
+});
+
 const wireNode = z.object({
   id,
   name: text,
@@ -44,6 +52,9 @@ const wireNode = z.object({
   validTags: texts,
   availableRoutes: texts,
   approvedRoutes: texts,
+  subnetRoutes: texts,
+  registerMethod: text,
+  preAuthKey: wirePreAuthKey.nullish(),
 });
 
 const wireRoute = z.object({
@@ -52,6 +63,7 @@ const wireRoute = z.object({
   prefix: z.string(),
   advertised: z.boolean(),
   enabled: z.boolean(),
+  isPrimary: z.boolean().nullish(),
 });
 
 export type WireUser = z.infer<typeof wireUser>;
@@ -79,8 +91,30 @@ export function toUser(user: WireUser): TailnetUser {
   };
 }
 
-function toNode(node: WireNode): TailnetNode {
+const JOINED_BY: Partial<Record<string, TailnetNode['joinedBy']>> = {
+  REGISTER_METHOD_AUTH_KEY: 'key',
+  REGISTER_METHOD_CLI: 'approval',
+  REGISTER_METHOD_OIDC: 'oidc',
+};
+
+/** Up to 0.25 a key names its owner, by the first of these that they have. */
+const keyOwnerName = ({ email, name, providerId, id }: TailnetUser): string =>
+  email || name || providerId || id;
+
+function toJoinKey(key: z.infer<typeof wirePreAuthKey>, userIds: Map<string, string>): JoinKey {
+  return {
+    id: key.id ?? '',
+    ownerId: (typeof key.user === 'string' ? userIds.get(key.user) : key.user?.id) ?? null,
+    isReusable: key.reusable ?? false,
+    isEphemeral: key.ephemeral ?? false,
+    expiry: toMoment(key.expiration),
+  };
+}
+
+function toNode(node: WireNode, userIds: Map<string, string>): TailnetNode {
   const ownerId = node.user?.id;
+  const forcedTags = node.forcedTags ?? [];
+  const advertisedTags = (node.validTags ?? []).filter((tag) => !forcedTags.includes(tag));
   return {
     id: node.id,
     givenName: node.givenName || node.name || node.id,
@@ -88,25 +122,33 @@ function toNode(node: WireNode): TailnetNode {
     userId: !ownerId || ownerId === '0' || ownerId === TAGGED_DEVICES_ID ? null : ownerId,
     ipAddresses: node.ipAddresses ?? [],
     machineKey: node.machineKey ?? '',
-    tags: node.tags ?? [...new Set([...(node.forcedTags ?? []), ...(node.validTags ?? [])])],
+    tags: node.tags ?? [...forcedTags, ...advertisedTags],
+    advertisedTags,
     online: node.online ?? false,
     lastSeen: toMoment(node.lastSeen),
     expiry: toMoment(node.expiry),
     createdAt: toMoment(node.createdAt),
     availableRoutes: node.availableRoutes ?? [],
     approvedRoutes: node.approvedRoutes ?? [],
+    servedRoutes: node.subnetRoutes ?? [],
+    joinedBy: JOINED_BY[node.registerMethod ?? ''] ?? 'unknown',
+    preAuthKey: node.preAuthKey ? toJoinKey(node.preAuthKey, userIds) : null,
   };
 }
 
 /** Puts the separate routes resource of 0.23-0.25 into the nodes, where later releases keep it. */
-export function toNodes(wireNodes: WireNode[], routes: WireRoute[]): TailnetNode[] {
-  const nodes = wireNodes.map(toNode);
+export function toNodes(wireNodes: WireNode[], routes: WireRoute[], users: TailnetUser[]): TailnetNode[] {
+  const userIds = new Map(users.map((user) => [keyOwnerName(user), user.id]));
+  const nodes = wireNodes.map((node) => toNode(node, userIds));
   if (routes.length === 0) return nodes;
   const byId = new Map(nodes.map((node) => [node.id, node]));
   for (const route of routes) {
     const node = byId.get(route.node?.id ?? '');
     if (route.advertised) node?.availableRoutes.push(route.prefix);
     if (route.enabled) node?.approvedRoutes.push(route.prefix);
+    // Exit routes are never primary, and disabling a route can leave it so.
+    if (route.enabled && (route.isPrimary || route.prefix.endsWith('/0')))
+      node?.servedRoutes.push(route.prefix);
   }
   return nodes;
 }

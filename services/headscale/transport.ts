@@ -22,6 +22,8 @@ interface Call {
   signal?: AbortSignal;
   /** A read made for a write: Headscale's error to it is a refusal, and no outage. */
   preparesWrite?: boolean;
+  /** Given the reply's `Date` header. */
+  onDate?: (date: string | undefined) => void;
 }
 
 export type Transport = <T>(call: Call, schema: z.ZodType<T>) => Promise<T>;
@@ -89,7 +91,7 @@ export function createTransport({
     headers: { Accept: 'application/json', 'Cache-Control': 'no-store' },
   });
 
-  return async ({ method = 'GET', path, body, signal, preparesWrite = false }, schema) => {
+  return async ({ method = 'GET', path, body, signal, preparesWrite = false, onDate }, schema) => {
     const secrets = await credentials();
     if (!secrets) throw new HeadscaleError('unauthorized', { keyMissing: true });
     const blankSecrets = secretBlanker(secrets);
@@ -104,6 +106,7 @@ export function createTransport({
       .catch((error: unknown) => Promise.reject(toFailure(error, blankSecrets)));
     const response = await withDeadline(request, timeoutMs);
     const header = (name: string): string | undefined => response.headers[name]?.toString();
+    onDate?.(header('date'));
     return readReply(
       { status: response.status, body: response.data ?? '', header },
       schema,

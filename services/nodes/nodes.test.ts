@@ -23,7 +23,7 @@ const read = async () => (await inProcess(28, seed).client.readTailnet()).tailne
 
 test('counts and filters agree with the badge, and an exit node is one route', async () => {
   const tailnet = await read();
-  const now = tailnet.fetchedAt;
+  const now = tailnet.serverTime;
   expect(countTailnet(tailnet, now)).toMatchObject({ online: 1, offline: 1, expired: 1, pendingRoutes: 2 });
   const ids = NODE_FILTERS.map((filter) =>
     tailnet.nodes

@@ -4,10 +4,10 @@ import type { Server } from '@/types/server';
 import { REFRESH_CHOICES, THEME_CHOICES, type Settings } from '@/types/settings';
 import type { Tailnet } from '@/types/tailnet';
 import type { UserChange } from '@/types/userChange';
-import type { StoredRecord } from './records';
+import type { Migration, StoredRecord } from './records';
 
-// Everything that the app keeps outside the keystore. A change to these shapes needs a new
-// FORMAT_VERSION and a migration.
+// Everything that the app keeps outside the keystore. A change to a record's shape needs one more
+// migration in that record.
 
 const text = z.string();
 const texts = z.array(text);
@@ -53,12 +53,24 @@ const node = z.object({
   ipAddresses: texts,
   machineKey: text,
   tags: texts,
+  advertisedTags: texts,
   online: z.boolean(),
   lastSeen: moment,
   expiry: moment,
   createdAt: moment,
   availableRoutes: texts,
   approvedRoutes: texts,
+  servedRoutes: texts,
+  joinedBy: z.enum(['key', 'approval', 'oidc', 'unknown']),
+  preAuthKey: z
+    .object({
+      id: text,
+      ownerId: text.nullable(),
+      isReusable: z.boolean(),
+      isEphemeral: z.boolean(),
+      expiry: moment,
+    })
+    .nullable(),
 });
 
 const namedNodes = z.array(z.object({ id: text, name: text }));
@@ -104,8 +116,8 @@ export const settingsRecord: StoredRecord<Settings> = {
 export type PerServer<T> = (serverId: string) => StoredRecord<T>;
 
 const perServer =
-  <T>(name: string, schema: z.ZodType<T>): PerServer<T> =>
-  (serverId) => ({ key: `server/${serverId}/${name}`, schema });
+  <T>(name: string, schema: z.ZodType<T>, ...migrations: Migration[]): PerServer<T> =>
+  (serverId) => ({ key: `server/${serverId}/${name}`, schema, migrations });
 
 /** The server that a storage key belongs to, if it belongs to one. */
 export const serverIdIn = (key: string): string | undefined => /^server\/([^/]+)\//.exec(key)?.[1];
@@ -119,7 +131,18 @@ export const userChangesRecord = perServer<UserChange[]>('user-changes', userCha
 
 export const tailnetCache = perServer<Tailnet>(
   'cache/tailnet',
-  z.object({ nodes: z.array(node), users: z.array(user), fetchedAt: z.number() }),
+  z.object({ nodes: z.array(node), users: z.array(user), fetchedAt: z.number(), serverTime: z.number() }),
+  (tailnet: { nodes: object[]; fetchedAt: number }) => ({
+    ...tailnet,
+    serverTime: tailnet.fetchedAt,
+    nodes: tailnet.nodes.map((node) => ({
+      ...node,
+      advertisedTags: [],
+      servedRoutes: [],
+      joinedBy: 'unknown',
+      preAuthKey: null,
+    })),
+  }),
 );
 
 export const policyCache = perServer<StoredPolicy>(

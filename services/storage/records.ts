@@ -2,21 +2,25 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 
-const FORMAT_VERSION = 1;
-
 /** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
 const PART_LENGTH = 500_000;
 
 export interface StoredRecord<T> {
   key: string;
   schema: z.ZodType<T>;
+  /** The first turns format 1 into format 2, and so on. The schema checks what comes out of the last. */
+  migrations?: Migration[];
 }
+
+export type Migration = (stored: never) => unknown;
+
+const formatOf = ({ migrations = [] }: StoredRecord<unknown>): number => migrations.length + 1;
 
 export type Reading<T> = { state: 'found'; data: T } | { state: 'missing' | 'unreadable'; data?: never };
 
 /** A small record is its own head. A large one is in parts, which a new head switches to in one write. */
 const head = z.object({
-  format: z.literal(FORMAT_VERSION),
+  format: z.int().min(1),
   data: z.unknown().optional(),
   parts: z.array(z.string()).optional(),
 });
@@ -45,15 +49,19 @@ export const removeRecord = ({ key }: { key: string }): Promise<void> =>
     await removeWhere(belongsTo(key));
   });
 
-export const readRecord = <T>({ key, schema }: StoredRecord<T>): Promise<Reading<T>> =>
+export const readRecord = <T>(record: StoredRecord<T>): Promise<Reading<T>> =>
   inOrder(async () => {
+    const { key, schema, migrations = [] } = record;
     try {
       const stored = await AsyncStorage.getItem(key);
       if (stored === null) return { state: 'missing' };
-      const { data, parts } = head.parse(JSON.parse(stored));
+      const { format, data, parts } = head.parse(JSON.parse(stored));
       const texts = await Promise.all((parts ?? []).map((part) => AsyncStorage.getItem(part)));
-      if (texts.includes(null)) return { state: 'unreadable' };
-      return { state: 'found', data: schema.parse(parts ? JSON.parse(texts.join('')) : data) };
+      if (texts.includes(null) || format > formatOf(record)) return { state: 'unreadable' };
+      const current = migrations
+        .slice(format - 1)
+        .reduce((older, migrate) => migrate(older as never), parts ? JSON.parse(texts.join('')) : data);
+      return { state: 'found', data: schema.parse(current) };
     } catch {
       return { state: 'unreadable' };
     }
@@ -73,7 +81,7 @@ function split(text: string): string[] {
 
 let writeCount = 0;
 
-async function write(key: string, json: string): Promise<void> {
+async function write(key: string, format: number, json: string): Promise<void> {
   const prefix = `${key}#${Date.now()}.${(writeCount += 1)}.`;
   const parts =
     json.length > PART_LENGTH ? split(json).map((text, index) => ({ name: prefix + index, text })) : [];
@@ -81,7 +89,7 @@ async function write(key: string, json: string): Promise<void> {
   try {
     for (const { name, text } of parts) await AsyncStorage.setItem(name, text);
     const content = parts.length > 0 ? `"parts":${JSON.stringify(names)}` : `"data":${json}`;
-    await AsyncStorage.setItem(key, `{"format":${FORMAT_VERSION},${content}}`);
+    await AsyncStorage.setItem(key, `{"format":${format},${content}}`);
   } catch (error) {
     await removeWhere((other) => other.startsWith(prefix));
     throw error;
@@ -90,11 +98,12 @@ async function write(key: string, json: string): Promise<void> {
 }
 
 /** When storage is full, caches make way: a cache for its own successor, and all of them for anything else. */
-export const writeRecord = <T>({ key }: StoredRecord<T>, data: T): Promise<void> =>
+export const writeRecord = <T>(record: StoredRecord<T>, data: T): Promise<void> =>
   inOrder(async () => {
+    const { key } = record;
     const json = JSON.stringify(data);
-    await write(key, json).catch(async () => {
+    await write(key, formatOf(record), json).catch(async () => {
       await removeWhere(isCacheKey(key) ? belongsTo(key) : isCacheKey);
-      await write(key, json);
+      await write(key, formatOf(record), json);
     });
   });

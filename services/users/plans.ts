@@ -187,7 +187,7 @@ function planRemove(change: RemoveUser, context: PlanContext): Step[] {
 function planExpire({ user, nodes }: ExpireNodes, { client, tailnet }: PlanContext): Step[] {
   const live = new Set(
     tailnet.nodes
-      .filter((node) => node.userId === user.id && statusOf(node, tailnet.fetchedAt) !== 'expired')
+      .filter((node) => node.userId === user.id && statusOf(node, tailnet.serverTime) !== 'expired')
       .map(({ id }) => id),
   );
   return nodes.map(({ id, name }) => ({

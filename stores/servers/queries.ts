@@ -61,7 +61,7 @@ export function noteTailnet(
 ): void {
   const before = existing(serverId).release;
   const changedFrom = isDifferentRelease(before, release) ? before.version : sessionOf(serverId).changedFrom;
-  const onlineCount = countTailnet(tailnet, tailnet.fetchedAt).online;
+  const onlineCount = countTailnet(tailnet, tailnet.serverTime).online;
   noteServer(serverId, { status: 'ok', release, responseMs, lastSyncAt: Date.now(), onlineCount });
   noteSession(serverId, { isIdentified: true, failure: null, failuresInARow: 0, changedFrom });
   keepCopy(tailnetCache, serverId, tailnet);
@@ -128,17 +128,21 @@ export const refreshTailnet = (serverId: string): Promise<void> =>
 export const refreshPolicy = (serverId: string): Promise<void> =>
   queryClient.prefetchQuery({ ...policyQuery(serverId), staleTime: 0 });
 
-const newestReread = new Map<string, Promise<void>>();
+const newestReread = new Map<string, Promise<unknown>>();
 
 /** Starts over, as a read under way may predate a write. Null when the server did not answer. */
 export async function rereadTailnet(serverId: string): Promise<Tailnet | null> {
   const { queryKey } = tailnetQuery(serverId);
-  newestReread.set(
-    serverId,
-    queryClient.cancelQueries({ queryKey }).then(() => refreshTailnet(serverId)),
-  );
+  let reread: Promise<unknown> | undefined = queryClient
+    .cancelQueries({ queryKey })
+    .then(() => refreshTailnet(serverId));
+  newestReread.set(serverId, reread);
+  await reread;
   // A later reread cancels this one, and its answer serves both.
-  for (let awaited; awaited !== newestReread.get(serverId);) await (awaited = newestReread.get(serverId));
+  while (reread !== newestReread.get(serverId)) {
+    reread = newestReread.get(serverId);
+    await reread;
+  }
   return serverById(serverId)?.status === 'ok' ? (queryClient.getQueryData(queryKey) ?? null) : null;
 }
 

@@ -22,7 +22,7 @@ contract('nodes', (start) => {
   test('are listed in one form', async () => {
     const server = await start(seed);
     const tailnet = await server.tailnet();
-    expect(countTailnet(tailnet, tailnet.fetchedAt)).toEqual({
+    expect(countTailnet(tailnet, tailnet.serverTime)).toEqual({
       nodes: 4,
       users: 2,
       online: 0,
@@ -46,8 +46,8 @@ contract('nodes', (start) => {
     const { client, node, tailnet } = await start(seed);
     await client.renameNode('1', 'work-laptop');
     await client.expireNode('1');
-    const { nodes, fetchedAt } = await tailnet();
-    expect([nodes[0].givenName, statusOf(nodes[0], fetchedAt)]).toEqual(['work-laptop', 'expired']);
+    const { nodes, serverTime } = await tailnet();
+    expect([nodes[0].givenName, statusOf(nodes[0], serverTime)]).toEqual(['work-laptop', 'expired']);
     await expect(client.renameNode('1', 'router')).rejects.toMatchObject({
       kind: 'refused',
       message: expect.stringContaining('name is not unique: router'),

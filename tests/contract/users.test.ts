@@ -125,6 +125,6 @@ contract('users', (start) => {
     const { client, user, tailnet } = await start(threeUsers);
     await run(client, { kind: 'expire', user: await user('1'), nodes: removalOf(null, ['1', '2']).nodes });
     const after = await tailnet();
-    expect(countTailnet(after, after.fetchedAt)).toMatchObject({ expired: 2, offline: 1 });
+    expect(countTailnet(after, after.serverTime)).toMatchObject({ expired: 2, offline: 1 });
   });
 });
