@@ -3,7 +3,8 @@ export const font = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
-  mono: 'JetBrainsMono_400Regular',
+  // The cut without ligatures, which would draw the "//" and "--" of policies and keys as other signs.
+  mono: 'JetBrainsMonoNL_400Regular',
 } as const;
 
 export const FONT_FILES = {
@@ -11,7 +12,7 @@ export const FONT_FILES = {
   [font.medium]: require('@/assets/fonts/Inter_500Medium.ttf'),
   [font.semibold]: require('@/assets/fonts/Inter_600SemiBold.ttf'),
   [font.bold]: require('@/assets/fonts/Inter_700Bold.ttf'),
-  [font.mono]: require('@/assets/fonts/JetBrainsMono_400Regular.ttf'),
+  [font.mono]: require('@/assets/fonts/JetBrainsMonoNL_400Regular.ttf'),
 };
 
 export const typeScale = {
@@ -30,11 +31,5 @@ export const typeScale = {
     letterSpacing: 1.4,
     textTransform: 'uppercase',
   },
-  // Without ligatures, which would draw the "//" and "--" of policies and keys as other signs.
-  mono: {
-    fontFamily: font.mono,
-    fontSize: 13,
-    lineHeight: 19,
-    fontVariant: ['no-contextual'] as ['no-contextual'],
-  },
+  mono: { fontFamily: font.mono, fontSize: 13, lineHeight: 19 },
 } as const;

@@ -39,6 +39,23 @@ test('iOS explains the local network and Face ID, asks for nothing else, and all
   expect(plist).not.toContain('NSAllowsLocalNetworking');
 });
 
+test('iOS starts through a scene, without which a build by Xcode 27 crashes at launch', () => {
+  expect(readIos('Info.plist')).toMatch(
+    /<key>UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+  );
+  expect(readIos('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider');
+  expect(readIos('AppDelegate.swift')).not.toContain('UIWindow(frame:');
+});
+
+test('iOS declares that it uses only the system’s encryption', () => {
+  expect(readIos('Info.plist')).toMatch(/<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/);
+});
+
+test('Reanimated is 4.5.3 or later, as earlier ones can reset a settled sheet', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  expect(version.localeCompare('4.5.3', 'en', { numeric: true })).toBeGreaterThanOrEqual(0);
+});
+
 test('iOS keeps no HTTP cache, which would hold the key', () => {
   expect(readIos('AppDelegate.swift')).toMatch(
     /-> Bool \{\s*URLCache.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\)/,
@@ -62,4 +79,10 @@ test('Android asks for no needless permission, makes no backup, and has room for
   expect(asked.sort()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
   expect(manifest).toContain('android:allowBackup="false"');
   expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
+});
+
+test('the monospaced font has no ligatures, which a phone would draw in keys and policies', () => {
+  const files = readdirSync('assets/fonts').filter((name) => /Mono.*\.ttf$/.test(name));
+  expect(files).toHaveLength(1);
+  expect(read(`assets/fonts/${files[0]}`)).not.toMatch(/calt|liga(?!t)/);
 });

@@ -147,7 +147,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  mono: { fontFamily: font.mono, fontSize: 14, fontVariant: ['no-contextual'] },
+  mono: { fontFamily: font.mono, fontSize: 14 },
   error: { flexDirection: 'row', gap: 6 },
   spaced: { paddingBottom: space.md },
   fill: { flex: 1 },
