@@ -1,13 +1,18 @@
+import { reaches, restart, tellEngine } from './engine';
 import { nodeApi } from './nodeApi';
 import { policyApi, storePolicy } from './policyApi';
 import {
   FAKE_VERSIONS,
+  newNode,
   newState,
+  nowOn,
   Refusal,
   type ApiRoute,
   type FakeMinor,
+  type FakeNode,
   type FakeState,
   type Seed,
+  type SeedNode,
 } from './state';
 import { userApi } from './userApi';
 
@@ -66,6 +71,8 @@ export interface Fault {
   times?: number;
   /** The server does the work, and only its answer is lost. */
   afterActing?: boolean;
+  /** The server does the work only at `landLateRequests`. */
+  late?: boolean;
 }
 
 const API: (ApiRoute & { method: string; pattern: RegExp })[] = [
@@ -84,6 +91,7 @@ export class FakeHeadscale {
   fault: Fault | null = null;
   /** Told of each request before it is answered. */
   onRequest: (line: string) => void = () => undefined;
+  private readonly lateRequests: FakeRequest[] = [];
 
   constructor(
     minor: FakeMinor,
@@ -98,6 +106,36 @@ export class FakeHeadscale {
     storePolicy(this.state, text);
   }
 
+  /** Throws if the server would not come up again. */
+  restart(): void {
+    restart(this.state);
+  }
+
+  /** As if a device had signed in. Throws if it would be turned away. */
+  join(seed: SeedNode): void {
+    const { minor, nodes, users } = this.state;
+    nodes.push(newNode(minor, (nodes.at(-1)?.id ?? 0) + 1, { online: true, ...seed }, users));
+    tellEngine(this.state, 'nodeJoined');
+  }
+
+  /** Whether the node of one name may open a TCP port on the other, by what is in force. */
+  reaches(from: string, to: string, port: number): boolean {
+    const named = (name: string): FakeNode => {
+      const node = this.state.nodes.find((candidate) => candidate.name === name);
+      if (!node) throw new Error(`No node is named ${name}.`);
+      return node;
+    };
+    return reaches(this.state, named(from), named(to), port);
+  }
+
+  landLateRequests(): void {
+    for (const request of this.lateRequests.splice(0)) this.answer(request);
+  }
+
+  headersOf({ contentType }: FakeReply): Record<string, string> {
+    return { 'content-type': contentType, date: new Date(nowOn(this.state)).toUTCString() };
+  }
+
   handle(request: FakeRequest): FakeOutcome {
     const line = `${request.method} ${request.url}`;
     this.onRequest(line);
@@ -109,6 +147,7 @@ export class FakeHeadscale {
     }
     if (fault.times) fault.times -= 1;
     if (fault.afterActing) this.answer(request);
+    if (fault.late) this.lateRequests.push(request);
     return FAULTS[fault.kind];
   }
 

@@ -26,7 +26,7 @@ export function adapterFor(fake: FakeHeadscale): AxiosAdapter {
     return {
       status: outcome.status,
       statusText: '',
-      headers: { 'content-type': outcome.contentType },
+      headers: fake.headersOf(outcome),
       data: outcome.body,
       config,
     };

@@ -1,7 +1,8 @@
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
-import { numericId, Refusal, type ApiRoute, type FakeNode, type FakeState } from './state';
+import { restoreAtRestart, tellEngine } from './engine';
+import { nowOn, numericId, Refusal, type ApiRoute, type FakeNode, type FakeState } from './state';
 import { userNamed, userWithId } from './userApi';
-import { nodeOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
+import { nodeOnWire, nodesOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
 
 function nodeWithId({ minor, nodes }: FakeState, segment: unknown, isUpdate = false): FakeNode {
   const id = numericId(segment, 'node_id');
@@ -22,6 +23,9 @@ function checkName({ minor, nodes }: FakeState, node: FakeNode, name: string): v
     throw new Refusal(`${minor >= 28 ? 'node ' : ''}name is not unique: ${name}`);
   }
 }
+
+/** These releases save neither an expiry nor an emptied list. */
+const savesPartly = ({ minor }: FakeState): boolean => minor === 27 || minor === 28;
 
 const withExitPair = (prefixes: string[]): string[] =>
   [
@@ -78,8 +82,7 @@ export const nodeApi: ApiRoute[] = [
       const nodes = state.nodes.filter(
         ({ owner, tags }) => !filter || (owner === filter.id && (state.minor <= 28 || tags.length === 0)),
       );
-      const owners = new Map(state.users.map((user) => [user.id, user]));
-      return { nodes: nodes.map((node) => nodeOnWire(state, node, owners)) };
+      return { nodes: nodesOnWire(state, nodes) };
     },
   },
   {
@@ -90,6 +93,7 @@ export const nodeApi: ApiRoute[] = [
     route: 'DELETE /node/:',
     answer(state, { params }) {
       state.nodes.splice(state.nodes.indexOf(nodeWithId(state, params[0])), 1);
+      tellEngine(state, 'nodeDeleted');
       return {};
     },
   },
@@ -97,8 +101,9 @@ export const nodeApi: ApiRoute[] = [
     checkName(state, node, name);
     node.name = name;
   }),
-  update('POST /node/:/expire', (node) => {
-    node.expiry = new Date().toISOString();
+  update('POST /node/:/expire', (node, state) => {
+    if (savesPartly(state)) restoreAtRestart(state, node, { expiry: node.expiry });
+    node.expiry = new Date(nowOn(state)).toISOString();
   }),
   {
     ...update('POST /node/:/user', (node, state, { query, body }) => {
@@ -112,8 +117,11 @@ export const nodeApi: ApiRoute[] = [
   },
   {
     ...asBadRequest(
-      update('POST /node/:/approve_routes', (node, _state, { body }) => {
-        node.approved = withExitPair((body.routes as string[] | undefined) ?? []);
+      update('POST /node/:/approve_routes', (node, state, { body }) => {
+        const approved = withExitPair((body.routes as string[] | undefined) ?? []);
+        if (approved.length > 0) delete state.onDisk[node.id]?.approved;
+        else if (savesPartly(state)) restoreAtRestart(state, node, { approved: node.approved });
+        node.approved = approved;
       }),
     ),
     since: 26,

@@ -19,13 +19,25 @@ export interface SeedUser {
   createdAt?: string;
 }
 
-interface SeedNode {
+interface SeedKey {
+  /** The id of the user whom the key was made for. */
+  owner: number;
+  reusable?: boolean;
+  ephemeral?: boolean;
+  expiration?: string;
+}
+
+export interface SeedNode {
   name: string;
   /** The owner's place in the seed's users, from 1, which is also their id. */
   owner: number;
   hostname?: string;
   online?: boolean;
   tags?: string[];
+  /** The tags that the device advertises itself. */
+  requestTags?: string[];
+  /** The key that it joined with. Without one, it was approved. */
+  preAuthKey?: SeedKey | null;
   routes?: string[];
   approved?: string[];
   lastSeen?: string;
@@ -50,6 +62,12 @@ export interface FakeState {
   nextUserId: number;
   policyMode: 'database' | 'file';
   policy: { text: string; updatedAt: string } | null;
+  /** What the policy engine last loaded, and so what devices are held to. `owners` goes by node id. */
+  inForce: { policy: string; users: FakeUser[]; owners: Record<number, number> };
+  /** By node id, the values that the database still holds and a restart brings back. */
+  onDisk: Record<number, Partial<FakeNode>>;
+  /** How far the server's clock is ahead of this one. */
+  clockAheadMs: number;
 }
 
 export const UNSET_TIME = '0001-01-01T00:00:00Z';
@@ -59,34 +77,52 @@ export function newUser(id: number, seed: SeedUser): FakeUser {
   return { id, displayName: '', email: '', provider: '', providerId: '', createdAt: SEED_TIME, ...seed };
 }
 
-export function newState(
-  minor: FakeMinor,
-  { users = [], nodes = [], policy, policyMode = 'database' }: Seed,
-): FakeState {
-  const unset = {
+export function newNode(minor: FakeMinor, id: number, seed: SeedNode, users: FakeUser[]): FakeNode {
+  const { tags = [], requestTags = [] } = seed;
+  return {
     online: false,
-    tags: [],
     routes: [],
     approved: [],
+    preAuthKey: null,
     lastSeen: SEED_TIME,
     expiry: UNSET_TIME,
     createdAt: SEED_TIME,
+    hostname: seed.name,
+    ...seed,
+    id,
+    requestTags,
+    tags: minor >= 28 ? [...tags, ...requestTags] : tags,
+    ownerName: users.find((user) => user.id === seed.owner)?.name ?? '',
   };
+}
+
+export const loadedUsers = (users: FakeUser[]): FakeUser[] => users.map((user) => ({ ...user }));
+
+export const loadedOwners = (nodes: FakeNode[]): Record<number, number> =>
+  Object.fromEntries(nodes.map(({ id, owner }) => [id, owner]));
+
+export function newState(minor: FakeMinor, { policy, policyMode = 'database', ...seed }: Seed): FakeState {
+  const users = (seed.users ?? []).map((user, index) => newUser(index + 1, user));
+  const nodes = (seed.nodes ?? []).map((node, index) => newNode(minor, index + 1, node, users));
   return {
     minor,
-    users: users.map((user, index) => newUser(index + 1, user)),
-    nodes: nodes.map((node, index) => ({
-      ...unset,
-      hostname: node.name,
-      ...node,
-      id: index + 1,
-      ownerName: users[node.owner - 1]?.name ?? '',
-    })),
+    users,
+    nodes,
     nextUserId: users.length + 1,
     policyMode,
     policy: policy === undefined ? null : { text: policy, updatedAt: SEED_TIME },
+    inForce: { policy: policy ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) },
+    onDisk: {},
+    clockAheadMs: 0,
   };
 }
+
+export const nowOn = ({ clockAheadMs }: FakeState): number => Date.now() + clockAheadMs;
+
+export const addressesOf = ({ id }: FakeNode): string[] => [
+  `100.64.${id >> 8}.${id & 255}`,
+  `fd7a:115c:a1e0::${id.toString(16)}`,
+];
 
 /** An error in Headscale's own form. */
 export class Refusal extends Error {

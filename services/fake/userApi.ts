@@ -1,4 +1,5 @@
-import { newUser, numericId, Refusal, type ApiRoute, type FakeState, type FakeUser } from './state';
+import { restoreAtRestart, tellEngine } from './engine';
+import { newUser, nowOn, numericId, Refusal, type ApiRoute, type FakeState, type FakeUser } from './state';
 import { userOnWire } from './wire';
 
 const UNIQUE_FAILURE = 'constraint failed: UNIQUE constraint failed: users.name (2067)';
@@ -39,6 +40,20 @@ function checkName({ minor, users }: FakeState, name: string, action: 'creating'
   }
 }
 
+function deletePreAuthKeys(state: FakeState, user: FakeUser): void {
+  const { minor, nodes } = state;
+  // 0.28 deletes everyone's keys.
+  const joined = nodes.filter(
+    ({ preAuthKey }) => preAuthKey && (minor === 28 || preAuthKey.owner === user.id),
+  );
+  if (joined.length > 0 && minor >= 24 && minor <= 27)
+    throw new Refusal('constraint failed: FOREIGN KEY constraint failed (787)');
+  for (const node of joined) {
+    if (minor === 23) node.preAuthKey = null;
+    else restoreAtRestart(state, node, { preAuthKey: null });
+  }
+}
+
 export const userApi: ApiRoute[] = [
   {
     route: 'GET /user',
@@ -55,9 +70,10 @@ export const userApi: ApiRoute[] = [
       const user = newUser(state.nextUserId++, {
         name: String(name),
         ...profile,
-        createdAt: new Date().toISOString(),
+        createdAt: new Date(nowOn(state)).toISOString(),
       });
       state.users.push(user);
+      tellEngine(state, 'userCreated');
       return { user: userOnWire(state, user) };
     },
   },
@@ -69,6 +85,7 @@ export const userApi: ApiRoute[] = [
         throw new Refusal('cannot edit OIDC user');
       checkName(state, name, 'updating');
       user.name = name;
+      tellEngine(state, 'userRenamed');
       // The lookup comes after the save, so a name that an OIDC user has is kept and then refused.
       return { user: userOnWire(state, userNamed(state, name)) };
     },
@@ -81,7 +98,9 @@ export const userApi: ApiRoute[] = [
         ({ owner, tags }) => owner === user.id && (state.minor <= 28 || tags.length === 0),
       );
       if (owned.length > 0) throw new Refusal('user not empty: node(s) found');
+      deletePreAuthKeys(state, user);
       state.users = state.users.filter((other) => other !== user);
+      tellEngine(state, 'userDeleted');
       return {};
     },
   },

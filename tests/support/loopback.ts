@@ -30,6 +30,7 @@ export const fakeHandler =
         'Access-Control-Allow-Headers',
         request.headers['access-control-request-headers'] ?? '*',
       );
+      response.setHeader('Access-Control-Expose-Headers', 'Date');
       response.setHeader('Access-Control-Max-Age', '600');
       if (request.method === 'OPTIONS') return response.end();
     }
@@ -42,7 +43,7 @@ export const fakeHandler =
     });
     if (outcome === 'silence') return;
     if (outcome !== 'cut')
-      return response.writeHead(outcome.status, { 'Content-Type': outcome.contentType }).end(outcome.body);
+      return response.writeHead(outcome.status, fake.headersOf(outcome)).end(outcome.body);
     // Cut after the first bytes: a browser repeats a request that got none on a reused connection.
     response.writeHead(200, { 'Content-Length': 100 }).write('{', () => request.socket.destroy());
   };

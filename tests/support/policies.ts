@@ -37,6 +37,6 @@ export const threeUsers = {
   nodes: [
     { name: 'laptop', owner: 1 },
     { name: 'phone', owner: 1 },
-    { name: 'desktop', owner: 2 },
+    { name: 'desktop', owner: 2, preAuthKey: { owner: 2 } },
   ],
 };

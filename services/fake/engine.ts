@@ -1,0 +1,60 @@
+import { policyAllows } from './access';
+import { policyInForce } from './matching';
+import { objectionTo } from './policyChecks';
+import { loadedOwners, loadedUsers, Refusal, type FakeNode, type FakeState } from './state';
+
+// Headscale's policy engine works from its own copies of the policy, the users and the nodes.
+
+export type EngineEvent =
+  'userCreated' | 'userRenamed' | 'userDeleted' | 'nodeDeleted' | 'nodeJoined' | 'policyUploaded';
+
+/** The releases in which each event has the engine read the users again, and the nodes' owners. A move is no such event. */
+const RELOADS: Record<EngineEvent, Record<'users' | 'owners', (minor: number) => boolean>> = {
+  userCreated: { users: () => true, owners: (minor) => minor >= 27 },
+  userRenamed: { users: (minor) => minor === 23 || minor >= 27, owners: (minor) => minor >= 27 },
+  userDeleted: { users: (minor) => minor !== 27, owners: (minor) => minor >= 28 },
+  nodeDeleted: { users: () => false, owners: (minor) => minor >= 27 },
+  nodeJoined: { users: (minor) => minor === 23 || minor >= 27, owners: () => true },
+  policyUploaded: { users: (minor) => minor === 23, owners: (minor) => minor === 23 || minor >= 27 },
+};
+
+/** Why the policy in memory does not compile. Until it does, no device can join. */
+export function engineFault(state: FakeState): string | null {
+  const { policy } = state.inForce;
+  const objection = policy === '' ? null : objectionTo(state, policy, []);
+  return objection?.stage === 'compile' ? objection.reason : null;
+}
+
+/** Comes after the write, which therefore stands even when this refuses. */
+export function tellEngine(state: FakeState, event: EngineEvent): void {
+  const { minor, inForce } = state;
+  const { users, owners } = RELOADS[event];
+  if (users(minor)) inForce.users = loadedUsers(state.users);
+  if (owners(minor)) inForce.owners = loadedOwners(state.nodes);
+  const fault = minor >= 24 && (users(minor) || owners(minor)) && engineFault(state);
+  if (fault) throw new Refusal(`updating resources: ${fault}`);
+}
+
+/** Keeps what 0.27 and 0.28 fail to save, to bring it back at a restart. */
+export function restoreAtRestart({ onDisk }: FakeState, node: FakeNode, saved: Partial<FakeNode>): void {
+  onDisk[node.id] = { ...saved, ...onDisk[node.id] };
+}
+
+export function restart(state: FakeState): void {
+  const { users, nodes, onDisk, policy } = state;
+  const names = new Map(users.map(({ id, name }) => [id, name]));
+  for (const node of nodes) Object.assign(node, onDisk[node.id], { ownerName: names.get(node.owner) ?? '' });
+  state.onDisk = {};
+  state.inForce = { policy: policy?.text ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) };
+  const objection = policy?.text && objectionTo(state, policy.text, []);
+  if (objection) throw new Error(`Headscale did not start: ${objection.reason}`);
+}
+
+/** Whether the filter that devices hold now lets one open a TCP port on another. */
+export function reaches(state: FakeState, from: FakeNode, to: FakeNode, port: number): boolean {
+  // Rules that do not compile leave the last filter in place.
+  const inForce = engineFault(state) ? { ...state.inForce, policy: state.policy?.text ?? '' } : state.inForce;
+  const compiled = { ...state, inForce };
+  const policy = policyInForce(compiled);
+  return !policy || policyAllows(compiled, policy, from, to, port);
+}
