@@ -3,8 +3,10 @@ export interface PolicyDialect {
   /** Users are written with an `@`, and every tag and host has to be defined. */
   strictNames: boolean;
   matchesEmail: boolean;
-  /** Group members are lower-cased and cut at the `@` before they are matched. */
+  /** Group members are cut at the `@` and turned into host-name form before they are matched. */
   normalisesMembers: boolean;
+  /** Spaces around a name are ignored in sources, SSH rules, grants and node attributes. */
+  trimsAliases: boolean;
   refusesDuplicateKeys: boolean;
   refusesEmptyPolicy: boolean;
   allowsAllWithoutRules: boolean;
@@ -25,6 +27,7 @@ export function policyDialect(within: (first: number, last?: number) => boolean)
     strictNames: within(26),
     matchesEmail: within(24),
     normalisesMembers: within(0, 23),
+    trimsAliases: within(29),
     refusesDuplicateKeys: within(27),
     refusesEmptyPolicy: within(0, 25),
     allowsAllWithoutRules: within(27),

@@ -53,7 +53,8 @@ describe.each(MINORS)('on 0.%i', (minor) => {
       for (let skip = 0; skip < writeCount; skip += 1) {
         for (const fault of faults) {
           const { client, fake, users, text } = await start(minor);
-          const before = accessByUser(fake.state);
+          // bo has group:ops's attribute, and stands in for the group while that is paused.
+          const before = [...accessByUser(fake.state), '2 nodeAttrs target'];
           const change = CHANGES[name](users);
           fake.onRequest = () => {
             expect(policyObjection(fake.state, text())).toBeNull();
@@ -101,7 +102,7 @@ test('a refused rename takes the new name back out of the policy', async () => {
 test('on 0.24-0.26 the policy carries both names until the old one is dropped', async () => {
   const { client, users, text } = await start(25);
   expect((await run(client, renameOf(users[0], 'bea'))).outcome).toBe('parked');
-  expect(text()).toContain('"group:dev": ["ana", "bea", "ana-maria"]');
+  expect(text()).toMatch(/"group:dev": \["bea".*, "ana", "ana-maria"\]/);
 });
 
 test('dropping the old name leaves a new user of that name their own places', async () => {

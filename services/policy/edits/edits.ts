@@ -1,4 +1,4 @@
-import { applyEdits, type Node } from 'jsonc-parser';
+import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
 import type { Rule } from '@/types/policy';
 import { lineEndOf } from '@/services/policy/text/cleanText';
@@ -6,11 +6,11 @@ import { openPolicy } from '@/services/policy/text/document';
 import {
   appendItem,
   removalEdits,
-  replaceNode,
   separateNeighbours,
   swapNeighbours,
 } from '@/services/policy/text/listEdits';
 import { indentUnitOf } from '@/services/policy/text/slots';
+import { applyEdits, replaceNode } from '@/services/policy/text/splices';
 import { fieldOf, fieldsNamed, itemsOf, membersOf, textOf, textsOf } from '@/services/policy/text/tree';
 
 // Each edit takes the policy's text and gives it back with only the bytes changed that must.

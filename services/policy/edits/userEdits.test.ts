@@ -1,14 +1,23 @@
 import * as fc from 'fast-check';
+import { parse } from 'jsonc-parser';
 import { newState } from '@/services/fake/state';
 import { policyObjection } from '@/services/fake/policyApi';
 import { generatedPolicy, notesIn } from '@/tests/support/generatedPolicies';
 import { dialectOf, MINORS } from '@/tests/support/headscale';
 import { policyNaming } from '@/tests/support/policies';
 import { openPolicy } from '@/services/policy/text/document';
+import { setNamedList } from './edits';
 import { joinGroups, leaveGroup } from './groups';
-import { mentionsIn } from '@/services/policy/names/mentions';
-import { referencesTo } from '@/services/policy/names/references';
-import { bridgeRename, dropTwins, finishRename, removeUser } from './userEdits';
+import { fatalReferences, referencesTo } from '@/services/policy/names/references';
+import {
+  bridgeRename,
+  dropTwins,
+  finishRename,
+  hasBridge,
+  removeUser,
+  rulesLostWith,
+  undoBridge,
+} from './userEdits';
 
 const there = { from: 'ana', to: 'bea', shared: false };
 const back = { from: 'bea', to: 'ana', shared: false };
@@ -35,7 +44,26 @@ describe.each([23, 25, 28, 29])('on any policy of 0.%i', (minor) => {
       expect([objection(minor, ['ana'], bridge), objection(minor, ['bea'], bridge)]).toEqual([null, null]);
       expect(bridgeRename(bridge, there, dialect)).toBe(bridge);
       expect(notesIn(bridge)).toEqual(notesIn(text));
-      expect(dropTwins(bridge, 'bea', 'ana', dialect).replace(/\s/g, '')).toBe(text.replace(/\s/g, ''));
+      expect([hasBridge(text), hasBridge(bridge)]).toEqual([false, bridge !== text]);
+      expect(undoBridge(bridge, there, dialect)).toBe(text);
+    }));
+
+  test('undoing keeps a new name that was there before, and what another admin has changed since', () =>
+    holds((text, shared) => {
+      const rename = { from: 'ana', to: 'bo', shared };
+      const bridge = bridgeRename(text, rename, dialect);
+      expect([undoBridge(bridge, rename, dialect), undoBridge(text, rename, dialect)]).toEqual([text, text]);
+      const members = (policy) => openPolicy(policy).model.groups.get('group:dev');
+      const edited = setNamedList(bridge, 'groups', 'group:dev', [...members(bridge), 'cy@']);
+      expect(members(undoBridge(edited, rename, dialect)).sort()).toEqual([...members(text), 'cy@'].sort());
+    }));
+
+  test("one rename leaves another's bridge standing", () =>
+    holds((text, shared) => {
+      const first = bridgeRename(text, { ...there, shared }, dialect);
+      const second = { from: 'ana-maria', to: 'c*/y', shared: !shared };
+      expect(undoBridge(bridgeRename(first, second, dialect), second, dialect)).toBe(first);
+      expect(hasBridge(renamed(first, second, dialect))).toBe(hasBridge(first));
     }));
 
   test('removing a user keeps every comment, and only takes names away', () =>
@@ -74,11 +102,77 @@ test('the only rule stays, emptied, where a policy without rules is refused', ()
   expect(removeUser(text, ['ana'], dialectOf(25))).toBe(text.replace('"ana"', ''));
 });
 
-test('on 0.27 with autogroup:self, no group ever has a missing member', () => {
-  const text =
-    '{"groups": {"group:a": ["ana@", "bo@"]}, "acls": [{"src": ["group:a"], "dst": ["autogroup:self:*"]}]}';
-  const aliases = mentionsIn(openPolicy(bridgeRename(text, there, dialectOf(27)))).map(({ alias }) => alias);
-  expect(aliases).toEqual(['bo@', 'group:a', 'autogroup:self']);
+const read = (text) => parse(text, [], { allowTrailingComma: true });
+
+test('on 0.27 with autogroup:self, no group in a rule has a missing member, and the user keeps its access', () => {
+  const text = `{"groups": {"group:a": ["ana@", "bo@"], "group:b": ["ana@"]}, "tagOwners": {"tag:a": ["group:a"]},
+    "acls": [{"src": ["group:a"], "dst": ["autogroup:self:*", "group:a:22"]}]}`;
+  const bridge = bridgeRename(text, there, dialectOf(27));
+  expect(read(bridge)).toEqual({
+    groups: { 'group:a': ['bo@'], 'group:b': ['bea@', 'ana@'] },
+    tagOwners: { 'tag:a': ['ana@', 'bea@', 'group:a'] },
+    acls: [
+      { src: ['ana@', 'bea@', 'group:a'], dst: ['autogroup:self:*', 'ana@:22', 'bea@:22', 'group:a:22'] },
+    ],
+  });
+  expect(undoBridge(bridge, there, dialectOf(27))).toBe(text);
+  expect(finishRename(bridge, there, dialectOf(27))).toBe(text.replaceAll('ana', 'bea'));
+});
+
+test('on 0.29 the user stays in a group that nodeAttrs name, and its other members keep the attribute', () => {
+  const text = '{"groups": {"group:a": ["ana@", "bo@"]}, "nodeAttrs": [{"target": [" group:a"]}]}';
+  expect(read(bridgeRename(text, there, dialectOf(29)))).toEqual({
+    groups: { 'group:a': ['bea@', 'ana@', 'bo@'] },
+    nodeAttrs: [{ target: ['bo@'] }],
+  });
+  const document = openPolicy(text);
+  const references = referencesTo(document, ['ana'], dialectOf(29));
+  expect(fatalReferences(document, references, dialectOf(29))).toHaveLength(1);
+});
+
+test('0.29 ignores spaces around a name in some places, and only there is it the user', () => {
+  const policy = (name) => `{"groups": {"group:a": ["ana@ "]}, "tagOwners": {"tag:a": [" ana@"]},
+    "autoApprovers": {"exitNode": ["ana@ "]}, "tests": [{"src": "ana@ ", "accept": [" ana@:1"]}],
+    "acls": [{"src": [" ${name}@"], "dst": [" ana@:22"]}], "ssh": [{"src": ["${name}@\\t"], "dst": ["${name}@ "]}],
+    "grants": [{"src": ["${name}@\u00a0"], "dst": ["\u0085${name}@"]}], "nodeAttrs": [{"target": ["${name}@ "]}],
+    "sshTests": [{"src": " ${name}@ ", "dst": ["${name}@ "]}]}`;
+  expect(renamed(policy('ana'), there, dialectOf(29))).toBe(policy('bea'));
+  expect(renamed(policy('ana'), there, dialectOf(28))).toBe(policy('ana'));
+});
+
+test.each(['ana_silva@example.com', 'Ana Silva', "an'a+_silva@x@y", 'ANA:SILVA'])(
+  '0.23 reads the member %s as ana-silva',
+  (member) => {
+    const document = openPolicy(
+      JSON.stringify({ groups: { 'group:a': [member] }, acls: [{ src: [member] }] }),
+    );
+    const sections = (minor) =>
+      referencesTo(document, ['ana-silva'], dialectOf(minor)).map((at) => at.section);
+    expect([sections(23), sections(24)]).toEqual([['groups'], []]);
+  },
+);
+
+test('a bridge that 1.0.0 left finishes, and is undone', () => {
+  const policy = (a, b) =>
+    `{"groups": {"group:a": [${a}"bo@"], "group:b": [${b}], "group:c": ["bea@", "ana@"]}}`;
+  const left = policy('/* paused for a rename: "ana@", */ ', '"ana@", "bea@"');
+  expect(hasBridge(left)).toBe(true);
+  expect(undoBridge(left, { ...there, unmarked: true }, dialectOf(29))).toBe(policy('"ana@", ', '"ana@"'));
+  expect(finishRename(left, there, dialectOf(29))).toBe(policy('"bea@", ', '"bea@"').replace(', "ana@"', ''));
+});
+
+test('once the old name has a new holder, only the places of the bridge are renamed', () => {
+  const text = '{"groups": {"group:a": ["ana@"], "group:b": []}, "nodeAttrs": [{"target": ["ana@"]}]}';
+  const theirs = (policy) => policy.replace('[]', '["ana@"]');
+  expect(dropTwins(theirs(bridgeRename(text, there, dialectOf(29))), 'ana', 'bea', dialectOf(29))).toBe(
+    theirs(text.replaceAll('ana', 'bea')),
+  );
+});
+
+test('the rules that go with a user are named', () => {
+  expect(rulesLostWith(openPolicy(policyNaming(29, 'ana')), ['ana'], dialectOf(29))).toEqual(
+    ['acls', 'ssh', 'grants', 'nodeAttrs', 'tests'].map((section) => ({ section, index: 0 })),
+  );
 });
 
 test('joining a group and leaving it restores the bytes, and a member is not added twice', () => {

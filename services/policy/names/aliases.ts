@@ -1,7 +1,7 @@
 import { isValid, isValidCIDR, IPv4 } from 'ipaddr.js';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import type { TailnetUser } from '@/types/tailnet';
-import type { Mention } from './mentions';
+import type { Mention, Section } from './mentions';
 
 export type AliasKind = 'any' | 'group' | 'tag' | 'autogroup' | 'user' | 'address' | 'word';
 
@@ -22,15 +22,40 @@ export function kindOf(alias: string): AliasKind {
   return /^[\d[]|:/.test(alias) && isAddress(alias) ? 'address' : 'word';
 }
 
+type Place = Pick<Mention, 'alias' | 'section'> & Partial<Pick<Mention, 'under'>>;
+
+const TRIMMED_SECTIONS = new Set<Section>(['ssh', 'grants', 'nodeAttrs', 'sshTests']);
+/** From the first to the last character that Go does not count as a space. */
+const UNPADDED = /(?:[^\s\u0085]|\uFEFF)(?:[^]*(?:[^\s\u0085]|\uFEFF))?/;
+
+/** The alias without the spaces that this release ignores in this place. */
+export function aliasAsRead({ alias, section, under }: Place, dialect: PolicyDialect): string {
+  const isTrimmed = TRIMMED_SECTIONS.has(section) || (section === 'acls' && under === 'src');
+  return dialect.trimsAliases && isTrimmed ? (UNPADDED.exec(alias)?.[0] ?? '') : alias;
+}
+
+/** The `@example.com` that a release which normalises group members drops, as it does by default. */
+export function ignoredDomain({ alias, section }: Place, dialect: PolicyDialect): string {
+  const at = alias.indexOf('@');
+  return dialect.normalisesMembers && section === 'groups' && at > 0 ? alias.slice(at) : '';
+}
+
+const inHostNameForm = (member: string): string =>
+  member
+    .replaceAll('İ', 'i')
+    .toLowerCase()
+    .replaceAll("'", '')
+    .replaceAll('@', '.')
+    .replace(/[^a-z0-9.-]+/g, '-');
+
 /** The name, email or provider id that the server looks a user up by here, if it looks one up. */
-export function identityIn(
-  { alias, section }: Pick<Mention, 'alias' | 'section'>,
-  dialect: PolicyDialect,
-): string | null {
+export function identityIn(place: Place, dialect: PolicyDialect): string | null {
+  const alias = aliasAsRead(place, dialect);
   if (dialect.strictNames) return alias.includes('@') ? alias.replace(/@$/, '') || null : null;
+  if (dialect.normalisesMembers && place.section === 'groups' && !alias.startsWith('group:'))
+    return inHostNameForm(alias.slice(0, alias.length - ignoredDomain(place, dialect).length));
   const kind = kindOf(alias);
-  if (kind !== 'user' && kind !== 'word') return null;
-  return dialect.normalisesMembers && section === 'groups' ? alias.toLowerCase().replace(/@.*/s, '') : alias;
+  return kind === 'user' || kind === 'word' ? alias : null;
 }
 
 export function spellIdentity(identity: string, dialect: PolicyDialect): string {

@@ -1,5 +1,5 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
-import { identityIn } from './aliases';
+import { aliasAsRead, identityIn } from './aliases';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { mentionsIn, type Mention } from './mentions';
 
@@ -34,7 +34,9 @@ export function fatalReferences(
 ): Mention[] {
   if (!dialect.needsKnownUsers) return [];
   const targets = new Set(
-    mentionsIn(document).flatMap(({ section, alias }) => (section === 'nodeAttrs' ? [alias] : [])),
+    mentionsIn(document).flatMap((mention) =>
+      mention.section === 'nodeAttrs' ? [aliasAsRead(mention, dialect)] : [],
+    ),
   );
   return references.filter(
     ({ section, under }) => section === 'nodeAttrs' || (section === 'groups' && targets.has(under)),

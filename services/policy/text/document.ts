@@ -27,7 +27,7 @@ function tooDeepAt(text: string): number | null {
   return null;
 }
 
-function isTooLarge(text: string): boolean {
+export function exceedsSizeLimit(text: string): boolean {
   if (text.length > MAX_POLICY_BYTES) return true;
   // A UTF-16 unit is at most three bytes.
   return text.length * 3 > MAX_POLICY_BYTES && new TextEncoder().encode(text).length > MAX_POLICY_BYTES;
@@ -75,7 +75,7 @@ function toModel(root: Node): PolicyModel {
 }
 
 function parseAfresh(text: string): ParsedPolicy {
-  if (isTooLarge(text)) return { problem: { message: t.policyProblem.tooLarge, offset: 0 } };
+  if (exceedsSizeLimit(text)) return { problem: { message: t.policyProblem.tooLarge, offset: 0 } };
   const deepAt = tooDeepAt(text);
   if (deepAt !== null) return { problem: { message: t.policyProblem.tooDeep, offset: deepAt } };
 

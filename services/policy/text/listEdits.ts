@@ -1,20 +1,12 @@
-import { applyEdits, type Edit, type Node } from 'jsonc-parser';
+import type { Edit, Node } from 'jsonc-parser';
 import { lineEndOf, STRING_OR_COMMENT } from './cleanText';
 import { indentAt, indentUnitOf, piecesBetween, slotOf, type Slot } from './slots';
+import { applyEdits, cut, insertAt, replaceRange } from './splices';
 import { endOf } from './tree';
 
 // jsonc-parser's own modify() corrupts deletes and hands comments to the wrong item, so these
 // edits of an array's or object's items are worked out from its tree.
 
-export const replaceRange = (start: number, end: number, content: string): Edit => ({
-  offset: start,
-  length: end - start,
-  content,
-});
-export const insertAt = (offset: number, content: string): Edit => replaceRange(offset, offset, content);
-export const replaceNode = (node: Node, content: string): Edit =>
-  replaceRange(node.offset, endOf(node), content);
-const cut = (start: number, end: number): Edit => replaceRange(start, end, '');
 const isSpace = (character: string | undefined): boolean => character === ' ' || character === '\t';
 
 /** Adds an item at the end, laid out like the one before it. `ownLine` is for a list that has none. */
