@@ -41,7 +41,7 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/setup/storage.ts'],
-      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}|expo/src)/)`],
     },
     phone('ios'),
     phone('android'),

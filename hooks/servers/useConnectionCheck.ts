@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { checkConnection, type ConnectionCheck, type Findings } from '@/services/connection/check';
-import type { Endpoint } from '@/services/headscale/transport';
+import type { Endpoint } from '@/services/headscale/http';
 import { buzz } from '@/stores/device/feedback';
 
 export interface Checker {

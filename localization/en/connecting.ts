@@ -89,6 +89,7 @@ export const connecting = {
       warning: 'passed with a warning',
       failed: 'failed',
     },
+    keystoreFailed: 'Cannot read the saved key',
     copyDetails: 'Copy details',
     localNetworkTitle: 'This address is on a local network',
     localNetworkBody:
@@ -101,8 +102,8 @@ export const connecting = {
       fix: 'Check its spelling. A private name needs the DNS or VPN that knows it.',
     },
     refused: {
-      what: 'The host refused the connection.',
-      fix: 'Check the port, and that Headscale or its proxy is running.',
+      what: 'The host refused the connection, or this phone has no route to it.',
+      fix: 'Check the port, that Headscale or its proxy is running, and which network this phone is on.',
     },
     timeout: {
       what: 'There was no answer within 15 seconds.',
@@ -138,8 +139,12 @@ export const connecting = {
       what: 'The certificate does not lead to a trusted CA: its chain is incomplete, or the CA is private.',
       fix: `Serve the full chain (fullchain.pem). For a private CA: ${INSTALL_CA}`,
     },
+    handshake: {
+      what: 'No secure connection could be set up.',
+      fix: 'This port may speak only plain http. If it does speak https, check its TLS settings and that it serves this name.',
+    },
     certificate: {
-      what: 'The secure connection failed.',
+      what: 'The certificate was not accepted.',
       fix: 'Likely causes: a private CA, an incomplete chain, an expired certificate, or one for another name.',
     },
     redirect: {
@@ -165,6 +170,18 @@ export const connecting = {
     keyMissing: {
       what: 'The key is not in this device’s keystore.',
       fix: 'Keys are left out of backups. Enter it again.',
+    },
+    keystore: {
+      what: 'This device’s keystore gave an error, so nothing was sent.',
+      fix: 'Unlock the device and try again. If it goes on, enter the key again.',
+    },
+    cut: {
+      what: 'The reply broke off before its end.',
+      fix: 'Try again on a steadier connection.',
+    },
+    rateLimited: {
+      what: 'A proxy is limiting how often this phone may ask.',
+      fix: 'Wait a moment. If it goes on, choose a slower auto-refresh or raise the proxy’s limit for /api/.',
     },
     gateway: {
       what: 'A proxy answered, but Headscale behind it did not.',

@@ -1,4 +1,5 @@
 import { IPv6, isValid, parse as parseIp } from 'ipaddr.js';
+import { toASCII } from 'punycode.js';
 import { MAX_ADDRESS_LENGTH } from '@/constants/limits';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
@@ -54,7 +55,9 @@ export function parseAddress(typed: string): Parsed<string> {
     .replace(/\/+/g, '/')
     .replace(/\/api\/v1(\/.*)?$/i, '')
     .replace(/\/$/, '');
-  return { value: url.origin + path };
+  // A phone's URL leaves other alphabets in a host name, where they can pass for Latin letters.
+  const host = toASCII(url.hostname.toLowerCase());
+  return { value: `${url.protocol}//${host}${url.port && `:${url.port}`}${path}` };
 }
 
 export const isPlainHttp = (baseUrl: string): boolean => baseUrl.startsWith('http://');

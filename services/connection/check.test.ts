@@ -133,6 +133,8 @@ test.each([
   ['basicChallenge', 'Key rejected', 401, { 'WWW-Authenticate': 'Basic realm="home"' }, 'Unauthorized'],
   ['proxyRefused', 'Key rejected', 403, HTML, '<html><title>403 Forbidden</title></html>'],
   ['gateway', 'Cannot reach server', 502, HTML, '<html><title>502 Bad Gateway</title></html>'],
+  ['rateLimited', 'Cannot reach server', 429, HTML, '<html><title>Too Many Requests</title></html>'],
+  ['notHeadscale', 'Not a compatible server API', 200, { 'Content-Type': 'application/json' }, 'OK'],
   ['serverError', 'Cannot reach server', 500, {}, '{"code":2,"message":"database is locked"}'],
   ['grpcPort', 'Not a compatible server API', 415, { 'Content-Type': 'application/grpc' }, ''],
   ['needsTls', 'Not a compatible server API', 400, {}, 'Client sent an HTTP request to an HTTPS server.\n'],
@@ -184,13 +186,31 @@ test.each([
     'certificateName',
   ],
   ['fetch failed: The certificate for this server is invalid.', 'certificate'],
-  ['fetch failed: java.net.ConnectException: Failed to connect to ssl.example.com', 'network'],
+  ['fetch failed: java.net.ConnectException: Failed to connect to ssl.example.com/192.0.2.1:443', 'refused'],
+  ['fetch failed: Could not connect to the server.', 'refused'],
+  ['fetch failed: failed to connect to /192.0.2.1 (port 443): connect failed: ENETUNREACH', 'network'],
+  ['fetch failed: java.net.SocketTimeoutException: failed to connect to /192.0.2.1 after 10000ms', 'timeout'],
+  [
+    'fetch failed: An SSL error has occurred and a secure connection to the server cannot be made.',
+    'handshake',
+  ],
+  ['fetch failed: A TLS error caused the secure connection to fail.', 'handshake'],
   ['fetch failed: Die Internetverbindung scheint offline zu sein.', 'network'],
 ])('reads %j as %s', (text, cause) => {
   expect(diagnose(new HeadscaleError('unreachable', { text }), 'https://ssl.example.com')).toMatchObject({
     cause,
     detail: text,
   });
+});
+
+test('a failed handshake offers http only on a port that was spelled out', () => {
+  const error = new HeadscaleError('unreachable', {
+    text: 'A TLS error caused the secure connection to fail.',
+  });
+  expect(['https://nas:8080', 'https://nas'].map((url) => diagnose(error, url).suggestion)).toEqual([
+    'http://nas:8080',
+    null,
+  ]);
 });
 
 test('gives the local-network guidance only when a local address stays silent', () => {

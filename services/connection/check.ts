@@ -1,9 +1,10 @@
 import { t } from '@/localization';
 import { createHeadscaleClient } from '@/services/headscale/client';
 import { HeadscaleError } from '@/services/headscale/errors';
+import type { Endpoint } from '@/services/headscale/http';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { anyObjectReply } from '@/services/headscale/replies';
-import { createTransport, type Endpoint } from '@/services/headscale/transport';
+import { createTransport } from '@/services/headscale/transport';
 import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
@@ -50,7 +51,7 @@ async function servesMetrics(endpoint: Endpoint, signal: AbortSignal): Promise<b
   return error instanceof HeadscaleError && /^# (HELP|TYPE) /.test(error.evidence.text ?? '');
 }
 
-/** Rejects only when `signal` cancels it, or the keystore fails. */
+/** Rejects only when `signal` cancels it. */
 export async function checkConnection(
   endpoint: Endpoint,
   signal: AbortSignal,

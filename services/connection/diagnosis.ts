@@ -2,7 +2,7 @@ import { t } from '@/localization';
 import type { Evidence, HeadscaleError } from '@/services/headscale/errors';
 import { isLocalNetwork, isPlainHttp, parseAddress, withoutPagePath } from './address';
 
-type Cause = keyof typeof t.cause;
+export type Cause = keyof typeof t.cause;
 
 export interface Diagnosis {
   step: 'reach' | 'headscale' | 'key';
@@ -20,15 +20,18 @@ const GRPC_PORT = '50443';
 // Failures below HTTP reach the app only as text, from Android, iOS or Node. First match wins.
 const SYSTEM_WORDS: [Cause, RegExp][] = [
   ['nameNotFound', /UnknownHostException|unable to resolve host|hostname could not be found|ENOTFOUND/i],
-  ['refused', /ECONNREFUSED|connection refused/i],
   ['timeout', /timed? ?out|ETIMEDOUT/i],
+  ['network', /E(NET|HOST)UNREACH|NoRouteToHost/],
+  ['refused', /ECONNREFUSED|connection refused|Failed to connect to|Could not connect to the server/i],
   ['notTls', /wrong version number|WRONG_VERSION_NUMBER|packet length too long|parse TLS packet header/i],
   ['notHttp', /does not match the HTTP\/1.1 protocol|Unexpected status line|cannot parse response/i],
   ['certificateName', /Hostname \S+ not verified|does not match certificate/i],
   ['certificateExpired', /certificate has expired|CertificateExpired/i],
   ['certificatePrivate', /self.signed certificate/i],
   ['certificateChain', /trust anchor|unable to verify the first|local issuer certificate/i],
-  ['certificate', /certificate|SSL|TLS|secure connection/i],
+  ['certificate', /certificate/i],
+  // iOS words a failed handshake alike whatever its cause, and names the certificate when that is at fault.
+  ['handshake', /SSL|TLS|secure connection/i],
   ['browser', /^Failed to fetch$|^Load failed$|^NetworkError when/],
 ];
 
@@ -49,6 +52,7 @@ function replyCause({ kind, evidence }: HeadscaleError): Cause {
   if (/^basic\b/i.test(challenge)) return 'basicChallenge';
   if (kind === 'unauthorized') return fromHeadscale ? 'keyRejected' : 'proxyRefused';
   if (contentType.startsWith('application/grpc') || /invalid gRPC request/.test(text)) return 'grpcPort';
+  if (status === 429) return 'rateLimited';
   if (kind === 'unreachable')
     return fromHeadscale ? 'serverError' : status >= 502 && status <= 504 ? 'gateway' : 'otherError';
   if (/HTTP request (was sent )?to (an )?HTTPS/i.test(text)) return 'needsTls';
@@ -60,6 +64,8 @@ function replyCause({ kind, evidence }: HeadscaleError): Cause {
 function causeOf(error: HeadscaleError, baseUrl: string): Cause {
   const { evidence } = error;
   if (evidence.keyMissing) return 'keyMissing';
+  if (evidence.keystoreFailed) return 'keystore';
+  if (evidence.cut) return 'cut';
   if (evidence.tooLarge) return 'tooLarge';
   return evidence.status === undefined && error.kind === 'unreachable'
     ? networkCause(evidence, baseUrl)
@@ -71,7 +77,8 @@ function suggestionFor(cause: Cause, { kind, evidence }: HeadscaleError, baseUrl
     return parseAddress(evidence.location.replace(/^\/(?!\/)/, `${new URL(baseUrl).origin}/`)).value ?? null;
   }
   if (cause === 'needsTls' && isPlainHttp(baseUrl)) return baseUrl.replace('http:', 'https:');
-  if (cause === 'notTls' && !isPlainHttp(baseUrl)) return baseUrl.replace('https:', 'http:');
+  const mayBePlainPort = cause === 'notTls' || (cause === 'handshake' && new URL(baseUrl).port !== '');
+  if (mayBePlainPort && !isPlainHttp(baseUrl)) return baseUrl.replace('https:', 'http:');
   return kind === 'unreachable' || cause === 'keyRejected' ? null : withoutPagePath(baseUrl);
 }
 
@@ -81,7 +88,7 @@ export function diagnose(error: HeadscaleError, baseUrl: string): Diagnosis {
   const cause = causeOf(error, baseUrl);
   const answered = evidence.status !== undefined;
   const suggestion = suggestionFor(cause, error, baseUrl);
-  const isKeyAtFault = cause === 'keyRejected' || cause === 'keyMissing';
+  const isKeyAtFault = cause === 'keyRejected' || cause === 'keyMissing' || cause === 'keystore';
   return {
     step: isKeyAtFault ? 'key' : kind === 'unreachable' ? 'reach' : 'headscale',
     headline: kind === 'refused' ? t.failure.incompatible : error.message,

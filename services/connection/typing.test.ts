@@ -1,3 +1,4 @@
+import { URL as PhoneUrl } from 'expo/src/winter/url';
 import * as fc from 'fast-check';
 import { API_KEY } from '@/tests/support/headscale';
 import { isLocalNetwork, parseAddress, withoutPagePath } from './address';
@@ -9,8 +10,10 @@ import { formFor, readForm, withTyped } from './serverForm';
 const HOST = 'https://hs.example.com';
 const OLD_KEY = 'Ab3dEf7.0123456789abcdef_-0123456789ABCD';
 
-test.each([
+const ADDRESSES = [
   ['hs.example.com', HOST],
+  ['Bücher.example:8443', 'https://xn--bcher-kva.example:8443'],
+  ['\u0430pple.com', 'https://xn--pple-43d.com'],
   ['HS.Example.COM', HOST],
   ['HTTPS://hs.example.com', HOST],
   ['  hs.example.com \n', HOST],
@@ -40,7 +43,18 @@ test.each([
   ['[FD00::1]:8080', 'https://[fd00::1]:8080'],
   ['fd00::1', 'https://[fd00::1]'],
   ['http://[::1]/', 'http://[::1]'],
-])('the address %j is %s', (typed, baseUrl) => expect(parseAddress(typed)).toEqual({ value: baseUrl }));
+];
+
+test.each(ADDRESSES)('the address %j is %s', (typed, baseUrl) =>
+  expect(parseAddress(typed)).toEqual({ value: baseUrl }),
+);
+
+test('addresses read the same with the URL class that phones have', () => {
+  const phoneUrl = jest.spyOn(globalThis, 'URL').mockImplementation((text) => new PhoneUrl(text));
+  const read = ADDRESSES.map(([typed]) => [typed, parseAddress(typed).value]);
+  phoneUrl.mockRestore();
+  expect(read).toEqual(ADDRESSES);
+});
 
 test.each([
   ['', /Enter/],

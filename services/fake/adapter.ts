@@ -10,17 +10,10 @@ export function adapterFor(fake: FakeHeadscale): AxiosAdapter {
       authorization: config.headers.get('Authorization')?.toString(),
       body: config.data ?? '',
     });
-    if (outcome === 'cut') throw new Error('Connection reset');
+    if (outcome === 'cut') throw new AxiosError('Connection reset', AxiosError.ERR_NETWORK, config);
     if (outcome === 'silence') {
       return new Promise((_resolve, reject) => {
-        const timer = setTimeout(
-          () => reject(new AxiosError('Timeout', AxiosError.ETIMEDOUT)),
-          config.timeout,
-        );
-        config.signal?.addEventListener?.('abort', () => {
-          clearTimeout(timer);
-          reject(new CanceledError());
-        });
+        config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
       });
     }
     return {

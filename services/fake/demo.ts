@@ -1,4 +1,4 @@
-import type { Endpoint } from '@/services/headscale/transport';
+import type { Endpoint } from '@/services/headscale/http';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { adapterFor } from './adapter';
 import { FakeHeadscale } from './FakeHeadscale';

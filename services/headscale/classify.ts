@@ -40,12 +40,24 @@ function excerpt(body: string): string {
   return (title ?? (/^\s*</.test(body) ? '' : body)).trim();
 }
 
+/** Android hands over a download that broke off as if it were whole. */
+function isCutShort({ status, body, header }: Reply): boolean {
+  const hasItsLength = Number(header('content-length')) <= body.length;
+  return (
+    status === 200 &&
+    !hasItsLength &&
+    !!header('content-type')?.includes('json') &&
+    /^(\{\s*("|$)|$)/.test(body)
+  );
+}
+
 function failureKind({ status, body }: Reply, isWrite: boolean, fromHeadscale: boolean): FailureKind {
   // Up to 0.26 a wrong key is a 500 with this body.
   if (status === 401 || status === 403 || (status === 500 && body.trim() === 'Unauthorized'))
     return 'unauthorized';
   if (fromHeadscale && (isWrite || status < 500)) return 'refused';
-  if (status >= 500) return 'unreachable';
+  // A proxy's "too slow" and "too many" pass, like an outage.
+  if (status >= 500 || status === 408 || status === 429) return 'unreachable';
   // Browsers hide a redirect that is not followed behind status 0.
   return status === 0 || (status >= 300 && status < 400) ? 'redirect' : 'incompatible';
 }
@@ -58,6 +70,7 @@ export function readReply<T>(
   blankSecrets: (text: string) => string,
 ): T {
   const json = parseJson(reply.body);
+  if (json === undefined && isCutShort(reply)) throw new HeadscaleError('unreachable', { cut: true });
   if (reply.status === 200) {
     const decoded = schema.safeParse(json);
     if (decoded.success) return decoded.data;

@@ -4,6 +4,7 @@ import { starterPolicy } from '@/services/policy/edits/edits';
 import { API_KEY, inProcess, MINORS } from '@/tests/support/headscale';
 import { threeUsers } from '@/tests/support/policies';
 import { createHeadscaleClient } from './client';
+import { mayHaveLanded } from './errors';
 import { toMoment } from './replies';
 import { api } from './transport';
 
@@ -206,6 +207,16 @@ test('a missing key is "Key rejected", and nothing is sent', async () => {
   expect(requests).toEqual([]);
 });
 
+test('a keystore error is no missing key, and no write that may have landed', async () => {
+  const { endpoint, requests } = inProcess(28);
+  const credentials = () => Promise.reject(new Error('User interaction is not allowed.'));
+  const error = await createHeadscaleClient({ ...endpoint, credentials })
+    .deleteNode('1')
+    .catch((failure) => failure);
+  expect(error).toMatchObject({ kind: 'unreachable', message: 'Cannot read the saved key' });
+  expect([mayHaveLanded(error), requests]).toEqual([false, []]);
+});
+
 describe.each([25, 27])('every call on 0.%i', (minor) => {
   const seed = {
     ...threeUsers,
@@ -231,7 +242,7 @@ describe.each([25, 27])('every call on 0.%i', (minor) => {
     ['timeout', 'unreachable'],
     ['cut', 'unreachable'],
     ['serverError', 'unreachable'],
-    ['truncated', 'incompatible'],
+    ['truncated', 'unreachable'],
     ['wrongShape', 'incompatible'],
     ['notJson', 'incompatible'],
     ['unauthorized', 'unauthorized'],

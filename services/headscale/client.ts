@@ -1,11 +1,12 @@
 import type { Release } from '@/types/server';
 import type { HeadscaleClient } from './HeadscaleClient';
+import type { Endpoint } from './http';
 import { fitsShapes, inferRelease, rangeFromShapes, reportedRelease } from './identify';
 import { nodeCalls } from './nodeCalls';
 import { policyCalls } from './policyCalls';
 import { abilitiesOf } from './releases';
 import { nodesReply, routesReply, toNodes, toUser, usersReply, type WireRoute } from './replies';
-import { api, createTransport, type Endpoint } from './transport';
+import { api, createTransport } from './transport';
 import { userCalls } from './userCalls';
 
 /** The header is cut to the second. Its end is taken, so that a node expired within it reads as expired. */

@@ -15,7 +15,16 @@ export interface Evidence {
   location?: string;
   timedOut?: boolean;
   tooLarge?: boolean;
+  /** The reply broke off before its end. */
+  cut?: boolean;
   keyMissing?: boolean;
+  /** The keystore gave an error, which says nothing of whether it holds the key. */
+  keystoreFailed?: boolean;
+}
+
+function headlineOf(kind: FailureKind, { text, keystoreFailed }: Evidence): string | undefined {
+  if (keystoreFailed) return t.check.keystoreFailed;
+  return kind === 'refused' ? text : t.failure[kind];
 }
 
 export class HeadscaleError extends Error {
@@ -23,7 +32,7 @@ export class HeadscaleError extends Error {
     readonly kind: FailureKind,
     readonly evidence: Evidence = {},
   ) {
-    super(kind === 'refused' ? evidence.text : t.failure[kind]);
+    super(headlineOf(kind, evidence));
     this.name = 'HeadscaleError';
   }
 }
@@ -46,7 +55,9 @@ export const lostContact = (error: unknown): error is HeadscaleError =>
 
 /** A write that failed this way may still have been carried out. */
 export const mayHaveLanded = (error: unknown): boolean =>
-  lostContact(error) && (error.kind === 'unreachable' || error.kind === 'incompatible');
+  lostContact(error) &&
+  !error.evidence.keystoreFailed &&
+  (error.kind === 'unreachable' || error.kind === 'incompatible');
 
 /** Headscale's own explanation, or "" when something else answered. */
 export const reasonOf = (error: unknown): string =>

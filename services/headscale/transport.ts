@@ -1,19 +1,8 @@
-import { create, isAxiosError, isCancel, type AxiosAdapter } from 'axios';
 import type { z } from 'zod';
-import { MAX_REPLY_BYTES, REQUEST_TIMEOUT_MS } from '@/constants/limits';
+import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { t } from '@/localization';
-import type { Credentials } from '@/types/server';
-import { readReply } from './classify';
-import { HeadscaleError, messageOf } from './errors';
-
-export interface Endpoint {
-  baseUrl: string;
-  /** Asked before each request, so that nothing outside the keystore holds on to the key. */
-  credentials: () => Promise<Credentials | null>;
-  /** Stands in for the network, for the demo server and tests. */
-  adapter?: AxiosAdapter;
-  timeoutMs?: number;
-}
+import { HeadscaleError } from './errors';
+import { createHttp, type Endpoint } from './http';
 
 interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -38,80 +27,53 @@ export function api(parts: TemplateStringsArray, ...values: string[]): string {
   return `/api/v1${String.raw(parts, ...segments)}`;
 }
 
-/** Shorter values would blank ordinary words and digits out of messages. */
-const SHORTEST_SECRET = 4;
-
-function secretBlanker({ apiKey, headers }: Credentials): (text: string) => string {
-  const secrets = [apiKey, ...headers.map(({ value }) => value)]
-    .filter((secret) => secret.length >= SHORTEST_SECRET)
-    .flatMap((secret) => [secret, encodeURIComponent(secret)]);
-  return (text) => secrets.reduce((rest, secret) => rest.replaceAll(secret, '•••'), text);
-}
-
-/** The system puts the useful words in the innermost cause. */
-function systemText(error: unknown): string {
-  return error instanceof Error && error.cause ? systemText(error.cause) || error.message : messageOf(error);
-}
-
-/** Replaces axios's error, which holds the request's headers. */
-function toFailure(error: unknown, blankSecrets: (text: string) => string): Error {
-  if (isCancel(error)) return new Error(t.failure.cancelled);
-  if (messageOf(error).startsWith('maxContentLength'))
-    return new HeadscaleError('incompatible', { tooLarge: true });
-  if (isAxiosError(error) && error.code === 'ETIMEDOUT')
-    return new HeadscaleError('unreachable', { timedOut: true });
-  return new HeadscaleError('unreachable', { text: blankSecrets(systemText(error)) });
-}
-
-/** On Android, reading a body that is cut off or aborted never ends, so axios's own timeout is not enough. */
-function withDeadline<T>(request: Promise<T>, timeoutMs: number): Promise<T> {
+/**
+ * The request's only timer. axios's own would not do: a phone's abort carries no reason, so a
+ * timeout would read as cancelled, and on Android reading an aborted body can go on for ever.
+ */
+function withDeadline<T>(
+  send: (signal: AbortSignal) => Promise<T>,
+  timeoutMs: number,
+  signal: AbortSignal | undefined,
+): Promise<T> {
+  const request = new AbortController();
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new HeadscaleError('unreachable', { timedOut: true })), timeoutMs);
-    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+    const timer = setTimeout(() => stop(new HeadscaleError('unreachable', { timedOut: true })), timeoutMs);
+    const cancel = (): void => stop(new Error(t.failure.cancelled));
+    function release(): void {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', cancel);
+    }
+    function stop(reason: Error): void {
+      reject(reason);
+      release();
+      request.abort();
+    }
+    if (signal?.aborted) return cancel();
+    signal?.addEventListener('abort', cancel);
+    void send(request.signal).then(resolve, reject).finally(release);
   });
 }
 
-export function createTransport({
-  baseUrl,
-  credentials,
-  adapter,
-  timeoutMs = REQUEST_TIMEOUT_MS,
-}: Endpoint): Transport {
-  const http = create({
-    baseURL: baseUrl,
-    timeout: timeoutMs,
-    maxContentLength: MAX_REPLY_BYTES,
-    // React Native's XHR always follows redirects, and its Request drops `maxRedirects`.
-    adapter: adapter ?? 'fetch',
-    fetchOptions: { redirect: 'manual' },
-    responseType: 'text',
-    transformResponse: [],
-    validateStatus: null,
-    // Phones keep an HTTP cache on disk, and node records can hold pre-auth keys.
-    headers: { Accept: 'application/json', 'Cache-Control': 'no-store' },
-  });
-
-  return async ({ method = 'GET', path, body, signal, preparesWrite = false, onDate }, schema) => {
-    const secrets = await credentials();
-    if (!secrets) throw new HeadscaleError('unauthorized', { keyMissing: true });
-    const blankSecrets = secretBlanker(secrets);
-    const headers = {
-      ...Object.fromEntries(secrets.headers.map(({ name, value }) => [name, value])),
-      ...(method !== 'GET' && { 'Content-Type': 'application/json' }),
-      Authorization: `Bearer ${secrets.apiKey}`,
+export function createTransport(endpoint: Endpoint): Transport {
+  const http = createHttp(endpoint);
+  return async <T>(
+    { method = 'GET', path, body, signal, preparesWrite = false, onDate }: Call,
+    schema: z.ZodType<T>,
+  ) => {
+    const request = {
+      method,
+      url: path,
+      data: method === 'POST' ? (body ?? {}) : body,
+      headers: method === 'GET' ? {} : { 'Content-Type': 'application/json' },
+      expects: { schema, isWrite: preparesWrite || method !== 'GET' },
     };
-    const data = method === 'POST' ? (body ?? {}) : body;
-    const request = http
-      .request<string | undefined>({ method, url: path, data, headers, signal })
-      .catch((error: unknown) => Promise.reject(toFailure(error, blankSecrets)));
-    const response = await withDeadline(request, timeoutMs);
-    const header = (name: string): string | undefined => response.headers[name]?.toString();
-    onDate?.(header('date'));
-    return readReply(
-      { status: response.status, body: response.data ?? '', header },
-      schema,
-      preparesWrite || method !== 'GET',
-      blankSecrets,
+    const { data, headers } = await withDeadline(
+      (deadline) => http.request<T>({ ...request, signal: deadline }),
+      endpoint.timeoutMs ?? REQUEST_TIMEOUT_MS,
+      signal,
     );
+    onDate?.(headers.date?.toString());
+    return data;
   };
 }

@@ -1,8 +1,7 @@
 import { createDemoEndpoint } from '@/services/fake/demo';
 import { createHeadscaleClient } from '@/services/headscale/client';
-import { HeadscaleError } from '@/services/headscale/errors';
 import type { HeadscaleClient } from '@/services/headscale/HeadscaleClient';
-import type { Endpoint } from '@/services/headscale/transport';
+import type { Endpoint } from '@/services/headscale/http';
 import { readCredentials } from '@/services/storage/secrets';
 import type { Server } from '@/types/server';
 
@@ -12,10 +11,7 @@ export const demoEndpoint = (): Endpoint => (demo ??= createDemoEndpoint());
 
 export function endpointOf(server: Server): Endpoint {
   if (server.isDemo) return demoEndpoint();
-  const keystoreFailed = (error: Error): never => {
-    throw new HeadscaleError('unauthorized', { keyMissing: true, text: error.message });
-  };
-  return { baseUrl: server.baseUrl, credentials: () => readCredentials(server).catch(keystoreFailed) };
+  return { baseUrl: server.baseUrl, credentials: () => readCredentials(server) };
 }
 
 const clients = new Map<string, HeadscaleClient>();
