@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { LockGate } from '@/components/ui/LockGate';
 import { ScreenStack } from '@/components/ui/Scene';
+import { TapShield } from '@/components/ui/TapGuard';
 import { Themed } from '@/components/ui/Themed';
 import { Toast } from '@/components/ui/Toast';
 import { useStartup } from '@/hooks/device/useStartup';
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement | null {
                 <ScreenStack />
               </Portal.Host>
               <Toast />
+              <TapShield />
             </LockGate>
           </Themed>
         </QueryClientProvider>

@@ -7,9 +7,10 @@ import { Remark, Row, SwitchRow } from '@/components/ui/Row';
 import { Header, Screen, ScrollBody } from '@/components/ui/Screen';
 import { announceSuccess } from '@/stores/device/feedback';
 import { useAction } from '@/hooks/ui/useAction';
-import { useAppLockSetting } from '@/hooks/device/useAppLock';
+import { useHasPasscode } from '@/hooks/device/useAppLock';
 import { t } from '@/localization';
 import { clearCachedData } from '@/stores/servers/queries';
+import { setAppLock } from '@/stores/device/lock';
 import { changeSettings, useSettings } from '@/stores/device/settings';
 import { REFRESH_CHOICES, THEME_CHOICES } from '@/types/settings';
 
@@ -17,7 +18,7 @@ const words = t.settings;
 
 export default function SettingsRoute(): ReactElement {
   const settings = useSettings();
-  const lock = useAppLockSetting();
+  const hasPasscode = useHasPasscode();
   const clearing = useAction();
   const clear = (): void =>
     void clearing.run(() => clearCachedData().then(() => announceSuccess(words.cacheCleared)));
@@ -54,10 +55,10 @@ export default function SettingsRoute(): ReactElement {
             icon="lock-closed-outline"
             tone="good"
             label={words.appLock}
-            detail={lock.isAvailable ? words.appLockHint : words.appLockUnavailable}
+            detail={hasPasscode ? words.appLockHint : words.appLockUnavailable}
             isOn={settings.appLock}
-            disabled={!lock.isAvailable && !settings.appLock}
-            onChange={(isOn) => void lock.setEnabled(isOn)}
+            disabled={!hasPasscode && !settings.appLock}
+            onChange={(isOn) => void setAppLock(isOn)}
           />
           <Row
             icon="trash-outline"

@@ -11,6 +11,8 @@ export interface Palette extends Record<Tone, string> {
   field: string;
   hairline: string;
   scrim: string;
+  /** Laid over what is pressed. */
+  ripple: string;
   strong: string;
   faint: string;
   accentFade: string;
@@ -27,6 +29,7 @@ export const darkPalette: Palette = {
   field: '#0A0F1C',
   hairline: '#1A2540',
   scrim: '#000000B3',
+  ripple: '#FFFFFF24',
   strong: '#FFFFFF',
   quiet: '#8B9CC8',
   faint: '#7686AD',
@@ -55,6 +58,7 @@ export const lightPalette: Palette = {
   field: '#FFFFFF',
   hairline: '#DCE3F0',
   scrim: '#0B122080',
+  ripple: '#0B12201F',
   strong: '#0B1220',
   quiet: '#44527A',
   faint: '#5A6788',

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { notificationAsync } from 'expo-haptics';
 import { authenticateAsync } from 'expo-local-authentication';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import { AppState, Platform } from 'react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
 import { CrashScreen } from '@/components/ui/Fallbacks';
 import { addDemoServer } from '@/stores/servers/connections';
 import { forgetClient } from '@/stores/servers/clients';
@@ -138,6 +138,37 @@ describe('the app lock', () => {
     await becomes('active');
     expect(await find('Locked')).toBeOnTheScreen();
     expect(authenticateAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    [false, 'Locked'],
+    [true, 'Haptics'],
+  ])('leaving during the prompt in Settings locks, unless it is passed: %s', async (success, shown) => {
+    open('/settings');
+    await find('Haptics');
+    let answer;
+    authenticateAsync.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+    await press(/App lock/, 'switch');
+    await becomes('background');
+    await act(async () => answer({ success }));
+    await becomes('active');
+    expect(await find(shown)).toBeOnTheScreen();
+  });
+
+  test('keeps the back button from what it covers', async () => {
+    const handlers = [];
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+      handlers.push(handler);
+      return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+    });
+    const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
+    open('/server/ID/node/3');
+    await press('Delete');
+    await becomes('background');
+    await act(async () => void handlers.findLast((handler) => handler()));
+    await becomes('active');
+    expect(await find('Delete home-router?')).toBeOnTheScreen();
+    expect(exitApp).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('hides the app in the switcher, and asks again only after the background', async () => {

@@ -1,12 +1,14 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
 import type { TextTone } from '@/constants/colors';
-import { radius, space } from '@/constants/layout';
+import { DISABLED, radius, space, TOUCH_SIZE } from '@/constants/layout';
 import { usePaints, usePalette } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
+import { guarded, Steady } from './TapGuard';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Ripple, Touchable } from './Touchable';
 
 export type ButtonKind = 'main' | 'plain' | 'danger' | 'link';
 
@@ -28,6 +30,7 @@ const LABEL_TONE: Record<ButtonKind, TextTone> = {
   link: 'accent',
 };
 
+/** Paper's own Button holds its label to one line, which cuts it short at large text sizes. */
 export function Button({
   label,
   onPress,
@@ -44,34 +47,35 @@ export function Button({
     main: [styles.solid, { backgroundColor: palette.accent, borderWidth: 0 }],
     plain: [styles.solid, paints.card],
     danger: [styles.solid, paints.tint.danger],
-    link: null,
+    link: styles.link,
   }[kind];
   return (
-    <Touchable
-      onPress={onPress}
-      disabled={disabled || busy}
-      aria-busy={busy}
-      style={[styles.button, surface, grows && styles.grows]}
+    <Steady
+      look={label}
+      isNew={kind === 'main' || kind === 'danger'}
+      style={[styles.place, grows && styles.grows]}
     >
-      {kind === 'main' && (
-        <LinearGradient
-          colors={[palette.accent, palette.accentFade]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      <View style={styles.content}>
-        {busy ? (
-          <ActivityIndicator size="small" color={palette[tone]} aria-hidden />
-        ) : (
-          icon && <Icon name={icon} tone={tone} />
-        )}
-        <Text variant={kind === 'link' ? 'label' : 'name'} tone={tone} centered style={styles.label}>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
+      <Ripple onPress={onPress} disabled={disabled || busy} aria-busy={busy} style={[styles.grows, surface]}>
+        <View style={[styles.content, kind !== 'link' && styles.padded]}>
+          {kind === 'main' && (
+            <LinearGradient
+              colors={[palette.accent, palette.accentFade]}
+              start={{ x: 0, y: 0 }}
+              end={{ x: 1, y: 0 }}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+          {busy ? (
+            <ActivityIndicator size="small" color={palette[tone]} aria-hidden />
+          ) : (
+            icon && <Icon name={icon} tone={tone} />
+          )}
+          <Text variant={kind === 'link' ? 'label' : 'name'} tone={tone} centered style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      </Ripple>
+    </Steady>
   );
 }
 
@@ -86,6 +90,8 @@ interface IconButtonProps {
   filled?: boolean;
   disabled?: boolean;
   busy?: boolean;
+  /** Takes taps in quick succession. Never for a control that writes. */
+  repeats?: boolean;
 }
 
 export function IconButton({
@@ -97,24 +103,37 @@ export function IconButton({
   filled,
   disabled,
   busy,
+  repeats,
 }: IconButtonProps): ReactElement {
   const palette = usePalette();
   const paints = usePaints();
-  const frame = framed && [styles.frame, paints.card];
+  const face = busy ? (
+    <ActivityIndicator size="small" color={palette.accent} aria-hidden />
+  ) : (
+    <Icon name={icon} tone={filled ? 'onAccent' : tone} size={20} />
+  );
+  const control = { 'aria-label': label, 'aria-busy': busy, disabled };
+  // The bare kind stands in every row of a long list.
+  if (!framed && !filled)
+    return (
+      <Touchable {...control} onPress={onPress} repeats={repeats} style={styles.bare}>
+        {face}
+      </Touchable>
+    );
   return (
-    <Touchable
-      onPress={onPress}
-      aria-label={label}
-      aria-busy={busy}
-      disabled={disabled}
-      style={[styles.iconButton, frame, filled && [styles.filled, { backgroundColor: palette.accent }]]}
-    >
-      {busy ? (
-        <ActivityIndicator size="small" color={palette.accent} aria-hidden />
-      ) : (
-        <Icon name={icon} tone={filled ? 'onAccent' : tone} size={20} />
-      )}
-    </Touchable>
+    <PaperIconButton
+      {...control}
+      icon={() => face}
+      onPress={repeats ? onPress : guarded(onPress)}
+      rippleColor={palette.ripple}
+      hitSlop={0}
+      contentStyle={styles.target}
+      style={[
+        styles.raised,
+        filled ? [styles.filled, { backgroundColor: palette.accent }] : [styles.frame, paints.card],
+        disabled && DISABLED,
+      ]}
+    />
   );
 }
 
@@ -133,19 +152,22 @@ export function LinkButton(props: Omit<ButtonProps, 'kind'>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', maxWidth: '100%' },
-  solid: {
-    minHeight: 50,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderRadius: radius.field,
-    overflow: 'hidden',
-  },
+  place: { maxWidth: '100%' },
+  solid: { minHeight: 50, borderWidth: 1, borderRadius: radius.field },
+  link: { borderRadius: radius.tile },
   grows: { flexGrow: 1 },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
+  content: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
+  padded: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   label: { flexShrink: 1 },
-  iconButton: { alignItems: 'center', justifyContent: 'center' },
+  bare: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.field },
+  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  raised: { margin: 0, width: 'auto', height: 'auto' },
   frame: { borderWidth: 1, borderRadius: radius.round },
   filled: { minWidth: 50, borderRadius: radius.field },
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.sm },

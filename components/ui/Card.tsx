@@ -1,7 +1,9 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { radius, space } from '@/constants/layout';
-import { usePaints, usePalette } from '@/hooks/ui/usePalette';
+import { usePaints } from '@/hooks/ui/usePalette';
+import { Steady } from './TapGuard';
 import { Text } from './Text';
 
 /** For a row that is itself the card. */
@@ -31,21 +33,19 @@ export function Labelled({ title, children }: { title?: string; children: ReactN
   );
 }
 
-/** A labelled card of rows, with hairlines between them. */
+/** A labelled card of rows, with hairlines between them. Rows that have just closed up take no tap. */
 export function Section({ title, children }: { title?: string; children: ReactNode }): ReactElement {
-  const { hairline } = usePalette();
+  const rows = Children.toArray(children) as ReactElement[];
   return (
     <Labelled title={title}>
-      <Card padded={false} style={styles.rows}>
-        {Children.toArray(children).map((row, index) => (
-          <View
-            key={(row as ReactElement).key}
-            style={index > 0 && { borderTopWidth: 1, borderTopColor: hairline }}
-          >
+      <Steady look={rows.map(({ key }) => key).join()} style={[useCardStyle(), styles.rows]}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider bold />}
             {row}
-          </View>
+          </Fragment>
         ))}
-      </Card>
+      </Steady>
     </Labelled>
   );
 }

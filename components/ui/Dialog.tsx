@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
@@ -8,8 +8,10 @@ import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
+import { useIsLocked } from '@/stores/device/lock';
 import { Button, ButtonRow, type ButtonKind } from './Button';
-import { ErrorLine, Field } from './Field';
+import { EditContext, ErrorLine, Field } from './Field';
+import { Steady } from './TapGuard';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -28,7 +30,7 @@ interface DialogProps {
   typedName?: string;
 }
 
-/** Open for as long as it is rendered. It stays open while its work runs, so that the result is seen. */
+/** Open for as long as it is rendered. It stays open while its work runs, unless the admin leaves. */
 export function Dialog({
   title,
   body,
@@ -43,28 +45,46 @@ export function Dialog({
   const { card, hairline } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const isLocked = useIsLocked();
+  const scroller = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
+  const [height, setHeight] = useState(0);
   const isBusy = action?.isBusy ?? false;
+  // An outcome is about what was sent, so the next edit puts it away.
+  const [stage, setStage] = useState<'opened' | 'sent' | 'edited'>('opened');
+  if (isBusy && stage !== 'sent') setStage('sent');
   const isOff =
     confirm.disabled || !!action?.blockedBy || (typedName !== undefined && cleanTyped(typed) !== typedName);
-  const problem = action?.error ?? action?.blockedBy;
+  const problem = (stage === 'edited' ? null : action?.error) ?? action?.blockedBy;
   return (
     <Portal>
       <Modal
         visible
         dismissable={false}
-        dismissableBackButton={!isBusy}
-        onDismiss={onClose}
+        dismissableBackButton
+        onDismiss={() => !isLocked && onClose()}
         style={[styles.place, { marginBottom: Math.max(bottom, keyboardHeight) }]}
         contentContainerStyle={[styles.dialog, { backgroundColor: card, borderColor: hairline }]}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.frame}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          style={styles.frame}
+        >
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+            // A result that the children show comes last.
+            onContentSizeChange={() => stage === 'sent' && scroller.current?.scrollToEnd()}
+          >
             <Text variant="heading" role="heading">
               {title}
             </Text>
             {body !== undefined && <Text tone="quiet">{body}</Text>}
-            {children}
+            <EditContext value={() => setStage('edited')}>{children}</EditContext>
             {typedName !== undefined && (
               <Field
                 label={t.general.typeToConfirm(typedName)}
@@ -74,13 +94,26 @@ export function Dialog({
                 autoFocus
               />
             )}
-            {!!problem && <ErrorLine>{problem}</ErrorLine>}
           </ScrollView>
-          <ButtonRow>
-            <Button grows label={cancelLabel ?? t.action.cancel} onPress={onClose} disabled={isBusy} />
-            {alternative && <Button grows {...alternative} disabled={isBusy} />}
-            <Button grows kind="main" {...confirm} disabled={isOff} busy={isBusy} />
-          </ButtonRow>
+          {!!problem && (
+            <ScrollView style={styles.problem}>
+              <ErrorLine>{problem}</ErrorLine>
+            </ScrollView>
+          )}
+          <Steady isNew look={`${title} ${height}`}>
+            <ButtonRow>
+              <Button grows label={cancelLabel ?? t.action.cancel} onPress={onClose} />
+              {alternative && <Button grows {...alternative} disabled={isBusy} />}
+              <Button
+                grows
+                kind="main"
+                {...confirm}
+                onPress={() => (setStage('opened'), confirm.onPress())}
+                disabled={isOff}
+                busy={isBusy}
+              />
+            </ButtonRow>
+          </Steady>
         </View>
       </Modal>
     </Portal>
@@ -104,5 +137,6 @@ const styles = StyleSheet.create({
   place: { padding: space.edge, alignItems: 'center' },
   dialog: { width: '100%', maxWidth: 440, maxHeight: '100%', borderWidth: 1, borderRadius: radius.sheet },
   frame: { flexShrink: 1, padding: space.edge, gap: space.lg },
+  problem: { flexGrow: 0, flexShrink: 0, maxHeight: 120 },
   content: { gap: space.md },
 });

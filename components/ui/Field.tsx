@@ -1,11 +1,14 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
 import { radius, space, TOUCH_SIZE } from '@/constants/layout';
 import { font } from '@/constants/typography';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { usePalette } from '@/hooks/ui/usePalette';
+import { useTypedValue } from '@/hooks/ui/useTypedValue';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Ripple } from './Touchable';
 
 /** Names, addresses, keys and policies are typed exactly, so the keyboard must not help. */
 export const VERBATIM = {
@@ -33,42 +36,66 @@ interface InputProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
+/** Hears of every edit in the fields beneath it. */
+export const EditContext = createContext<() => void>(() => undefined);
+
 export function Input({
   label,
   error,
   mono,
   icon,
   trailing,
+  value: given,
+  onChangeText,
   onFocus,
   onBlur,
   ...input
 }: InputProps): ReactElement {
   const palette = usePalette();
-  const [isFocused, setFocused] = useState(false);
-  const borderColor = error ? palette.danger : isFocused ? palette.accent : palette.hairline;
+  const onEdit = use(EditContext);
+  const [value, showTyped] = useTypedValue(given);
+  const change = (text: string): void => {
+    showTyped(text);
+    onEdit();
+    onChangeText?.(text);
+  };
   return (
-    <View style={[styles.box, { backgroundColor: palette.field, borderColor }]}>
-      {icon && <Icon name={icon} tone="faint" />}
-      <TextInput
-        {...VERBATIM}
-        aria-label={label}
-        aria-invalid={!!error}
-        placeholderTextColor={palette.faint}
-        selectionColor={palette.accent}
-        keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
-        {...input}
-        onFocus={(event) => (setFocused(true), onFocus?.(event))}
-        onBlur={(event) => (setFocused(false), onBlur?.(event))}
-        style={[styles.input, mono && !!input.value && styles.mono, { color: palette.strong }]}
-      />
-      {trailing}
-    </View>
+    <PaperTextInput
+      mode="outlined"
+      dense
+      error={!!error}
+      onFocus={onFocus}
+      onBlur={onBlur}
+      outlineStyle={[styles.outline, { backgroundColor: palette.field }]}
+      // Paper's own layout has a fixed height, and room for one icon at each end.
+      render={(paper) => (
+        <View style={styles.box}>
+          {icon && <Icon name={icon} tone="faint" />}
+          <TextInput
+            {...VERBATIM}
+            aria-label={label}
+            aria-invalid={!!error}
+            placeholderTextColor={palette.faint}
+            selectionColor={palette.accent}
+            keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={2}
+            {...input}
+            value={value}
+            onChangeText={change}
+            onFocus={paper.onFocus}
+            onBlur={paper.onBlur}
+            style={[styles.input, mono && !!value && styles.mono, { color: palette.strong }]}
+          />
+          {trailing}
+        </View>
+      )}
+    />
   );
 }
 
 /** `spaced` is for under a row of a section. */
 export function ErrorLine({ children, spaced }: { children: string; spaced?: boolean }): ReactElement {
+  useAnnouncement(children);
   return (
     <View role="alert" style={[styles.error, spaced && styles.spaced]}>
       <Icon name="alert-circle" tone="danger" size={16} />
@@ -105,23 +132,25 @@ interface CheckboxProps {
 
 export function Checkbox({ label, isChecked, onChange, trailing }: CheckboxProps): ReactElement {
   return (
-    <Touchable
+    <Ripple
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={styles.checkbox}
+      style={styles.pressable}
     >
-      <Icon
-        name={isChecked ? 'checkbox' : 'square-outline'}
-        tone={isChecked ? 'accent' : 'quiet'}
-        size={24}
-      />
-      <Text variant="label" style={styles.fill}>
-        {label}
-      </Text>
-      {trailing}
-    </Touchable>
+      <View style={styles.checkbox}>
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          tone={isChecked ? 'accent' : 'quiet'}
+          size={24}
+        />
+        <Text variant="label" style={styles.fill}>
+          {label}
+        </Text>
+        {trailing}
+      </View>
+    </Ripple>
   );
 }
 
@@ -133,14 +162,13 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingLeft: space.gap,
     paddingRight: 2,
-    borderWidth: 1.5,
-    borderRadius: radius.field,
   },
-  // The box's border shows the focus.
+  outline: { borderWidth: 1.5, borderRadius: radius.field },
+  // The outline shows the focus.
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_SIZE + 2,
+    minHeight: TOUCH_SIZE + 5,
     paddingRight: space.sm,
     fontFamily: font.regular,
     fontSize: 15,
@@ -151,5 +179,6 @@ const styles = StyleSheet.create({
   error: { flexDirection: 'row', gap: 6 },
   spaced: { paddingBottom: space.md },
   fill: { flex: 1 },
+  pressable: { justifyContent: 'center', borderRadius: radius.tile },
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
 });

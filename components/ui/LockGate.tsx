@@ -1,29 +1,37 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { useAppLock } from '@/hooks/device/useAppLock';
+import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 import { t } from '@/localization';
+import { confirmOwner } from '@/stores/device/lock';
 import { Button } from './Button';
 import { EmptyState } from './Hero';
 import { inert } from './inert';
 import { Screen } from './Screen';
 
+function Cover({ isLocked }: { isLocked: boolean }): ReactElement {
+  useBackButton(() => BackHandler.exitApp());
+  return (
+    <View aria-modal style={StyleSheet.absoluteFill}>
+      <Screen>
+        <EmptyState icon="lock-closed" title={t.lock.title} hint={t.lock.hint}>
+          {isLocked && <Button kind="main" label={t.lock.unlock} onPress={() => void confirmOwner()} />}
+        </EmptyState>
+      </Screen>
+    </View>
+  );
+}
+
 /** Covers every route, dialog and sheet. They stay mounted beneath, so nothing typed is lost. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
-  const { isLocked, isCovered, unlock } = useAppLock();
+  const { isLocked, isCovered } = useAppLock();
   return (
     <>
       <View {...inert(isCovered)} style={[styles.content, isCovered && styles.hidden]}>
-        {children}
+        <OutOfViewContext value={isCovered}>{children}</OutOfViewContext>
       </View>
-      {isCovered && (
-        <View aria-modal style={StyleSheet.absoluteFill}>
-          <Screen>
-            <EmptyState icon="lock-closed" title={t.lock.title} hint={t.lock.hint}>
-              {isLocked && <Button kind="main" label={t.lock.unlock} onPress={unlock} />}
-            </EmptyState>
-          </Screen>
-        </View>
-      )}
+      {isCovered && <Cover isLocked={isLocked} />}
     </>
   );
 }

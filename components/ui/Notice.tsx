@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -23,6 +24,7 @@ const ICONS: Record<NoticeTone, IconName> = {
 };
 
 export function Notice({ tone, title, body, icon, children }: NoticeProps): ReactElement {
+  useAnnouncement(title);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,16 +1,18 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetFlatList,
+  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped, foldText, search } from '@/services/typedText';
@@ -18,6 +20,7 @@ import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { Remark, Row } from './Row';
 import { SearchField } from './SearchField';
+import { guarded, Steady } from './TapGuard';
 import { Text } from './Text';
 
 export interface PickerOption {
@@ -39,14 +42,28 @@ interface PickerSheetProps {
 
 const SEARCH_FROM = 8;
 
-const Backdrop = (props: BottomSheetBackdropProps): ReactElement => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    accessibilityLabel={t.action.dismiss}
-  />
-);
+// The tap that opened the sheet may have been half of a double tap.
+const Backdrop = (props: BottomSheetBackdropProps): ReactElement => {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+    >
+      <Pressable
+        role="button"
+        aria-label={t.action.dismiss}
+        onPress={guarded(() => close())}
+        style={styles.sheet}
+      />
+    </BottomSheetBackdrop>
+  );
+};
 
 // The library's own ground and handle tell screen readers that they are sliders.
 const Ground = ({ style }: BottomSheetBackgroundProps): ReactElement => (
@@ -63,11 +80,7 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true));
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   const hasSearch = fromTyped !== undefined || options.length >= SEARCH_FROM;
   const texts = new Map(
@@ -100,7 +113,7 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
         backgroundComponent={Ground}
         handleComponent={Handle}
       >
-        <View role="dialog" aria-modal aria-label={title} style={styles.sheet}>
+        <Steady isNew look={title} role="dialog" aria-modal aria-label={title} style={styles.sheet}>
           <View style={styles.top}>
             <View style={styles.titleRow}>
               <Text variant="heading" role="heading" style={styles.sheet}>
@@ -130,7 +143,7 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
               paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
             }}
           />
-        </View>
+        </Steady>
       </BottomSheet>
     </Portal>
   );

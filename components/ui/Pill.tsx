@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutRectangle,
+  type ViewProps,
+} from 'react-native';
 import type { Tone } from '@/constants/colors';
 import { radius, space } from '@/constants/layout';
 import { usePaints } from '@/hooks/ui/usePalette';
@@ -37,10 +44,19 @@ interface ChoiceProps {
   role?: 'button' | 'checkbox';
   icon?: IconName;
   name?: string;
+  onLayout?: ViewProps['onLayout'];
 }
 
 /** A pill that can be tapped. It is drawn smaller than the area that takes the tap. */
-export function Choice({ label, isChosen, onPress, role = 'button', icon, name }: ChoiceProps): ReactElement {
+export function Choice({
+  label,
+  isChosen,
+  onPress,
+  role = 'button',
+  icon,
+  name,
+  onLayout,
+}: ChoiceProps): ReactElement {
   const paints = usePaints();
   const tone = isChosen ? 'accent' : 'quiet';
   const surface = isChosen ? paints.tint.accent : paints.card;
@@ -49,7 +65,14 @@ export function Choice({ label, isChosen, onPress, role = 'button', icon, name }
       ? { 'aria-checked': isChosen }
       : !icon && { 'aria-pressed': isChosen, accessibilityState: { selected: isChosen } };
   return (
-    <Touchable role={role} aria-label={name} {...state} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={name}
+      {...state}
+      onPress={onPress}
+      onLayout={onLayout}
+      style={styles.target}
+    >
       <View style={[styles.choice, surface]}>
         {isChosen && !icon && <Icon name="checkmark" tone={tone} size={14} />}
         <Text variant="pill" tone={tone} style={styles.label}>
@@ -81,6 +104,14 @@ export function Choices<T extends string | number>({
   scrolls,
   before,
 }: ChoicesProps<T>): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  // The chosen option gains a tick, and so is laid out anew.
+  const reveal = (option: T, { x, width: own }: LayoutRectangle): void => {
+    // What stands before the options is a chosen filter too, and the first option narrows nothing.
+    if (option === chosen)
+      scroller.current?.scrollTo({ x: option === options[0] ? 0 : Math.max(0, x + (own - width) / 2) });
+  };
   const row = (
     <View role="group" aria-label={label} style={[styles.choices, scrolls ? styles.inset : styles.wrapping]}>
       {before}
@@ -90,6 +121,7 @@ export function Choices<T extends string | number>({
           label={labels[option]}
           isChosen={option === chosen}
           onPress={() => onChoose(option)}
+          onLayout={scrolls ? ({ nativeEvent }) => reveal(option, nativeEvent.layout) : undefined}
         />
       ))}
     </View>
@@ -97,6 +129,7 @@ export function Choices<T extends string | number>({
   if (!scrolls) return row;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -121,7 +154,7 @@ const styles = StyleSheet.create({
   dot: { width: 6, height: 6, borderRadius: 3 },
   label: { flexShrink: 1 },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.sheet },
   choice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Tone } from '@/constants/colors';
-import { space } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import { copyText } from '@/stores/device/feedback';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { Icon, IconTile, type IconName } from './Icon';
 import { SwitchFace } from './SwitchFace';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Ripple } from './Touchable';
 
 interface RowProps {
   label: string;
@@ -55,10 +55,12 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.row}>
-      {content}
-      {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
-    </Touchable>
+    <Ripple onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.pressable}>
+      <View style={styles.row}>
+        {content}
+        {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
+      </View>
+    </Ripple>
   );
 }
 
@@ -71,12 +73,13 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'icon' | 'tone' | 'det
 export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowProps): ReactElement {
   const { accent } = usePalette();
   return (
-    <Touchable
+    <Ripple
       role="switch"
       aria-checked={isOn}
       disabled={disabled || busy}
       dimsWhenDisabled={false}
       onPress={() => onChange(!isOn)}
+      style={styles.pressable}
     >
       <Row
         {...row}
@@ -88,7 +91,7 @@ export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowP
           )
         }
       />
-    </Touchable>
+    </Ripple>
   );
 }
 
@@ -144,6 +147,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: space.sm + 2,
   },
+  // The press shows a little beyond the row's content.
+  pressable: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.tile },
   texts: { flex: 1, gap: 2 },
   value: { maxWidth: '50%', textAlign: 'right' },
 });

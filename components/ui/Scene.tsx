@@ -1,13 +1,15 @@
 import { Stack, useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
 import { inert } from './inert';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const isBehind = !useIsFocused();
+  const isOutOfView = use(OutOfViewContext) || isBehind;
   return (
     <View {...inert(isBehind)} style={[styles.scene, isBehind && styles.behind]}>
-      {children}
+      <OutOfViewContext value={isOutOfView}>{children}</OutOfViewContext>
     </View>
   );
 }

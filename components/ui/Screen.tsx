@@ -1,13 +1,15 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { createContext, use, useRef, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { createContext, use, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { space } from '@/constants/layout';
+import { space, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { goBack } from '@/hooks/ui/useLeaveGuard';
 import { usePalette } from '@/hooks/ui/usePalette';
 import type { Refresh } from '@/hooks/servers/useRefresh';
 import { t } from '@/localization';
+import { useBottomBar } from '@/stores/device/bottomBar';
 import { ButtonRow, IconButton } from './Button';
 import { Text } from './Text';
 
@@ -40,7 +42,7 @@ interface HeaderProps {
 export function Header({ title, isRoot, onBack = goBack, children }: HeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      {!isRoot && <IconButton framed icon="chevron-back" label={t.action.back} onPress={onBack} />}
+      {!isRoot && <IconButton framed repeats icon="chevron-back" label={t.action.back} onPress={onBack} />}
       {typeof title === 'string' ? (
         <Text variant={isRoot ? 'title' : 'heading'} role="heading" numberOfLines={1} style={styles.fill}>
           {title}
@@ -81,8 +83,17 @@ export function ScrollTarget({ children }: { children: ReactNode }): ReactElemen
 export function Footer({ children, overTabs }: { children: ReactNode; overTabs?: boolean }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { hairline } = usePalette();
+  const [height, setHeight] = useState(0);
+  const room = height + (overTabs ? TAB_BAR_HEIGHT : -bottom);
+  useFocusEffect(
+    useCallback(() => {
+      useBottomBar.setState({ height: room });
+      return () => useBottomBar.setState({ height: 0 });
+    }, [room]),
+  );
   return (
     <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[styles.footer, { borderTopColor: hairline, paddingBottom: space.md + (overTabs ? 0 : bottom) }]}
     >
       <ButtonRow>{children}</ButtonRow>

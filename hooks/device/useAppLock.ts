@@ -1,58 +1,39 @@
-import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState, Keyboard, Platform } from 'react-native';
-import { t } from '@/localization';
-import { changeSettings, useSettings } from '@/stores/device/settings';
-
-const hasPasscode = async (): Promise<boolean> => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE;
-
-// Android's passcode screen sends the app to the background, which must not lock it again.
-let isPrompting = false;
-
-async function confirmOwner(): Promise<boolean> {
-  if (isPrompting) return false;
-  isPrompting = true;
-  try {
-    // Removing a passcode takes knowing it, and without one there is nothing to ask for.
-    return !(await hasPasscode()) || (await authenticateAsync({ promptMessage: t.lock.prompt })).success;
-  } catch {
-    return false;
-  } finally {
-    isPrompting = false;
-  }
-}
+import { confirmOwner, hasPasscode, isAskingOwner, lock, useIsLocked } from '@/stores/device/lock';
+import { useSettings } from '@/stores/device/settings';
 
 export interface AppLock {
   isLocked: boolean;
   /** Locked, or about to be photographed for the app switcher. */
   isCovered: boolean;
-  unlock: () => void;
 }
 
 export function useAppLock(): AppLock {
   const isEnabled = useSettings((settings) => settings.appLock);
-  const [isLocked, setLocked] = useState(isEnabled);
+  const isLocked = useIsLocked();
   const [isInFront, setInFront] = useState(true);
-  const unlock = (): void => void confirmOwner().then((isOwner) => isOwner && setLocked(false));
-  const askOwner = useEffectEvent(unlock);
 
   useEffect(() => {
-    if (useSettings.getState().appLock) askOwner();
+    if (useSettings.getState().appLock) void confirmOwner();
     // Only a real absence asks by itself: asking on the way back from a cancelled prompt would never end.
     let wasLeft = false;
     const subscription = AppState.addEventListener('change', (state) => {
       setInFront(state === 'active');
-      if (state === 'background' && !isPrompting && useSettings.getState().appLock) {
-        wasLeft = true;
+      if (state === 'background' && useSettings.getState().appLock) {
+        wasLeft = !isAskingOwner();
         Keyboard.dismiss();
-        setLocked(true);
+        lock();
       } else if (state === 'active' && wasLeft) {
         wasLeft = false;
-        askOwner();
+        void confirmOwner();
       }
     });
-    return () => subscription.remove();
+    return () => {
+      subscription.remove();
+      lock();
+    };
   }, []);
 
   useEffect(() => {
@@ -62,19 +43,11 @@ export function useAppLock(): AppLock {
     return () => void allowScreenCaptureAsync();
   }, [isEnabled]);
 
-  return { isLocked, isCovered: isLocked || (isEnabled && !isInFront), unlock };
+  return { isLocked, isCovered: isLocked || (isEnabled && !isInFront) };
 }
 
-export function useAppLockSetting(): {
-  isAvailable: boolean;
-  setEnabled: (enabled: boolean) => Promise<void>;
-} {
-  const [isAvailable, setAvailable] = useState(false);
-  useEffect(() => void hasPasscode().then(setAvailable, () => setAvailable(false)), []);
-  return {
-    isAvailable,
-    async setEnabled(appLock) {
-      if (await confirmOwner()) await changeSettings({ appLock });
-    },
-  };
+export function useHasPasscode(): boolean {
+  const [isSet, setIsSet] = useState(false);
+  useEffect(() => void hasPasscode().then(setIsSet, () => setIsSet(false)), []);
+  return isSet;
 }

@@ -1,10 +1,16 @@
-import { useEffect } from 'react';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+
+/** True in a screen or tab behind the open one, and beneath the lock. */
+export const OutOfViewContext = createContext(false);
 
 /** Has VoiceOver read out a message as it appears. Elsewhere a live region does that; iOS has none. */
 export function useAnnouncement(message: string): void {
+  const isOutOfView = use(OutOfViewContext);
+  const announce = useEffectEvent(() => {
+    if (!isOutOfView) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  });
   useEffect(() => {
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    if (Platform.OS === 'ios') announce();
   }, [message]);
 }

@@ -27,3 +27,6 @@ jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => {}),
   allowScreenCaptureAsync: jest.fn(async () => {}),
 }));
+
+// A test presses at once what a person would first have read. The guard has tests of its own.
+jest.mock('@/hooks/ui/useIsSteady', () => ({ useIsSteady: () => true }));
