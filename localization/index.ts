@@ -2,8 +2,9 @@ import { common } from './en/common';
 import { connecting } from './en/connecting';
 import { nodes } from './en/nodes';
 import { policy } from './en/policy';
+import { policyText } from './en/policyText';
 import { servers } from './en/servers';
 import { users } from './en/users';
 
 /** Every text that a person reads. Another language is another object of this type. */
-export const t = { ...common, ...connecting, ...servers, ...nodes, ...users, ...policy };
+export const t = { ...common, ...connecting, ...servers, ...nodes, ...users, ...policy, ...policyText };

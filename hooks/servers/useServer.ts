@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { t } from '@/localization';
 import { directoryOf, type Directory } from '@/services/directory';
 import { abilitiesOf, type Abilities } from '@/services/headscale/releases';
@@ -21,7 +21,10 @@ export function useServer(): Server {
 export const useSavedServer = (serverId: string | undefined): Server | undefined =>
   useServers(({ servers }) => servers.find(({ id }) => id === serverId));
 
-export const useAbilities = (): Abilities => abilitiesOf(useServer().release);
+export function useAbilities(): Abilities {
+  const { release } = useServer();
+  return useMemo(() => abilitiesOf(release), [release]);
+}
 
 export interface TailnetView {
   tailnet: Tailnet;
