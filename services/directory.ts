@@ -42,18 +42,20 @@ function build({ nodes, users }: Tailnet): Directory {
     const owner = usersById.get(userId);
     return owner ? labelOf(owner) : t.users.byId(userId);
   };
+  // With the "@" that a policy puts after a name, so that a name copied from there is found.
+  const namesById = new Map<string | null, string>(
+    users.map(({ id, name, displayName, email }) => [id, foldText(`${name}@ ${displayName} ${email}`)]),
+  );
   const nodeTexts = new Map(
-    nodes.map((node) => [
-      node,
-      foldText(`${node.givenName} ${node.hostname} ${ownerLabel(node)} ${node.ipAddresses} ${node.tags}`),
-    ]),
+    nodes.map((node) => {
+      const own = `${node.givenName} ${node.hostname} ${ownerLabel(node)} ${node.ipAddresses} ${node.tags}`;
+      return [node, `${foldText(own)} ${namesById.get(node.userId) ?? ''}`];
+    }),
   );
   const userTexts = new Map(
     users.map((user) => [
       user,
-      foldText(
-        `${user.name} ${user.displayName} ${user.email} ${user.provider} ${user.providerId} #${user.id}`,
-      ),
+      `${namesById.get(user.id)} ${foldText(`${user.provider} ${user.providerId}@ #${user.id}`)}`,
     ]),
   );
   return {

@@ -5,6 +5,12 @@ import type { Moment } from '@/types/tailnet';
 /** For things that have happened: a server whose clock is ahead must not put them in the future. */
 export const timeAgo = (time: number, now: number): string => moment(Math.min(time, now)).from(now);
 
+/** A little over the slowest auto-refresh. */
+const STALE_AFTER_MS = 6 * 60_000;
+
+/** What was read that long ago is told in the past tense. */
+export const isStale = (readAt: number, now: number): boolean => now - readAt > STALE_AFTER_MS;
+
 export const formatDate = (time: Moment): string =>
   time === null ? t.time.unknown : moment(time).format(t.time.dateFormat);
 

@@ -20,11 +20,15 @@ export interface Server {
   /** Names the keystore entry that holds the key and the extra headers' values. */
   keyRef: string;
   keyAddedAt: number;
+  /** As the admin noted it. The app makes no call that could read it. */
+  keyExpiresAt: Moment;
   headerNames: string[];
   release: Release;
   policyMode: PolicyMode;
   status: ServerStatus;
   lastSyncAt: Moment;
+  /** When the cached policy was read, which is not at every sync. */
+  policyReadAt: Moment;
   onlineCount: number | null;
   responseMs: number | null;
   createdAt: number;

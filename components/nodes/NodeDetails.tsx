@@ -64,7 +64,7 @@ export function NodeDetails({ nodeId, view }: { nodeId: string; view: TailnetVie
       </Section>
       <NodeRoutes node={node} />
       <Section title={t.nodes.activity}>
-        <Fact label={t.nodes.lastSeen} value={lastSeenText(node, status, now)} note={seenAt} />
+        <Fact label={t.nodes.lastSeen} value={lastSeenText(node, status, view)} note={seenAt} />
         <Fact label={t.nodes.created} value={formatDateTime(node.createdAt)} />
         <Fact label={t.nodes.expiry} value={formatDateTime(node.expiry, t.time.never)} />
       </Section>

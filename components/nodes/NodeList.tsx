@@ -13,7 +13,8 @@ import { changeNodeView, useNodeView, type NodeView } from '@/stores/nodes/nodeV
 import { lastSeenText } from './NodeBadge';
 import { NodeRow } from './NodeRow';
 
-export function NodeList({ view: { tailnet, directory, now } }: { view: TailnetView }): ReactElement {
+export function NodeList({ view }: { view: TailnetView }): ReactElement {
+  const { tailnet, directory, now } = view;
   const { id } = useServer();
   const { filter, ownerId, query, visit } = useNodeView(id);
   const change = (patch: Partial<NodeView>): void => changeNodeView(id, patch);
@@ -81,7 +82,7 @@ export function NodeList({ view: { tailnet, directory, now } }: { view: TailnetV
               owner={directory.ownerLabel(node)}
               address={node.ipAddresses[0]}
               status={status}
-              lastSeen={lastSeenText(node, status, now)}
+              lastSeen={lastSeenText(node, status, view)}
             />
           );
         }}

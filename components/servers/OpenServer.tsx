@@ -1,6 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
-import { OpenServerContext } from '@/hooks/servers/useServer';
+import { IsStaleContext } from '@/hooks/servers/useIsStale';
+import { useRefresh } from '@/hooks/servers/useRefresh';
+import { OpenServerContext, useServer, useTailnet } from '@/hooks/servers/useServer';
 import { useServerSync } from '@/hooks/servers/useServerSync';
 import { t } from '@/localization';
 import { useSession } from '@/stores/servers/sessions';
@@ -9,26 +11,47 @@ import { ReplaceKeyDialog } from './ReplaceKeyDialog';
 
 export const AskForKeyContext = createContext<() => void>(() => undefined);
 
-/** Holds every screen of one server: keeps its data fresh, and asks in place for a key that is rejected. */
-export function OpenServer({ server, children }: { server: Server; children: ReactNode }): ReactElement {
-  useServerSync(server);
-  const { failure } = useSession(server.id);
+/** Asks in place for a key that is rejected. */
+function KeyPrompt({ children }: { children: ReactNode }): ReactElement {
+  const server = useServer();
+  const { failure, failuresInARow } = useSession(server.id);
+  const { refresh } = useRefresh();
   const isInFront = useIsFocused();
-  const isRejected = server.status === 'unauthorized';
+  const isProxy = failure?.cause === 'proxyRefused';
+  // One refusal that is not Headscale's own says little about the key, and is tried again first.
+  const isRejected = server.status === 'unauthorized' && !(isProxy && failuresInARow === 1);
   const [prompt, setPrompt] = useState({ isRejected, isOpen: isRejected });
   // It opens once for each rejection.
   if (prompt.isRejected !== isRejected) setPrompt({ isRejected, isOpen: isRejected });
+  const close = (): void => setPrompt((current) => ({ ...current, isOpen: false }));
 
   return (
-    <OpenServerContext value={server}>
+    <>
       <AskForKeyContext value={() => setPrompt({ isRejected, isOpen: true })}>{children}</AskForKeyContext>
       {prompt.isOpen && isInFront && (
         <ReplaceKeyDialog
           server={server}
           reason={failure ? t.cause[failure.cause].what : undefined}
-          onClose={() => setPrompt((current) => ({ ...current, isOpen: false }))}
+          onRetry={isProxy ? () => (close(), refresh()) : undefined}
+          onClose={close}
         />
       )}
+    </>
+  );
+}
+
+function Staleness({ children }: { children: ReactNode }): ReactElement {
+  return <IsStaleContext value={useTailnet()?.isStale ?? false}>{children}</IsStaleContext>;
+}
+
+/** Holds every screen of one server, and keeps its data fresh. */
+export function OpenServer({ server, children }: { server: Server; children: ReactNode }): ReactElement {
+  useServerSync(server);
+  return (
+    <OpenServerContext value={server}>
+      <KeyPrompt>
+        <Staleness>{children}</Staleness>
+      </KeyPrompt>
     </OpenServerContext>
   );
 }

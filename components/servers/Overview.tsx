@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Labelled, Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
@@ -13,11 +13,16 @@ import { countTailnet, type NodeFilter } from '@/services/nodes/status';
 import { formatRecent } from '@/services/time';
 import { showNodes } from '@/stores/nodes/nodeViews';
 import { useSession } from '@/stores/servers/sessions';
+import { showAllUsers } from '@/stores/users/userViews';
 import { LocalNetworkNotice } from './CheckResult';
+import { KeyExpiryRow, KeyExpiryWarning } from './KeyExpiry';
+import { AskForKeyContext } from './OpenServer';
 
 export function Overview({ view }: { view: TailnetView }): ReactElement {
-  const { tailnet, now } = view;
-  const { id, release, isDemo } = useServer();
+  const { tailnet, now, isStale } = view;
+  const server = useServer();
+  const { id, release, isDemo } = server;
+  const askForKey = use(AskForKeyContext);
   const { failure } = useSession(id);
   const { tested } = useAbilities();
   const pull = useRefresh();
@@ -26,19 +31,24 @@ export function Overview({ view }: { view: TailnetView }): ReactElement {
     showNodes(id, { filter });
     router.navigate(`/server/${id}/nodes`);
   };
+  const openUsers = (): void => {
+    showAllUsers(id);
+    router.navigate(`/server/${id}/users`);
+  };
   return (
     <ScrollBody pull={pull}>
       {failure?.mayNeedLocalNetwork && <LocalNetworkNotice />}
       {!tested && <Notice tone="warning" title={t.server.untested} body={t.server.untestedHint} />}
+      {!isDemo && <KeyExpiryWarning server={server} onReplace={askForKey} />}
       <UnfinishedChanges view={view} />
       <Labelled title={t.overview.nodes}>
         <Figures
           figures={[
             { label: t.overview.total, count: counts.nodes, tone: 'strong', onPress: openNodes('all') },
             {
-              label: t.overview.online,
+              label: isStale ? t.server.wereOnline : t.overview.online,
               count: counts.online,
-              tone: counts.online > 0 ? 'good' : 'strong',
+              tone: counts.online > 0 && !isStale ? 'good' : 'strong',
               onPress: openNodes('online'),
             },
             {
@@ -55,7 +65,7 @@ export function Overview({ view }: { view: TailnetView }): ReactElement {
           icon="people-outline"
           label={t.overview.users}
           value={t.figure(counts.users)}
-          onPress={() => router.navigate(`/server/${id}/users`)}
+          onPress={openUsers}
         />
         <Row
           icon="git-network-outline"
@@ -75,9 +85,9 @@ export function Overview({ view }: { view: TailnetView }): ReactElement {
         <Row
           icon="time-outline"
           label={t.overview.lastRefresh}
-          detail={failure && t.cause[failure.cause].what}
           value={formatRecent(tailnet.fetchedAt, now)}
         />
+        {!isDemo && <KeyExpiryRow server={server} />}
       </Section>
       {isDemo && <Notice tone="accent" title={t.server.demoNote} />}
     </ScrollBody>

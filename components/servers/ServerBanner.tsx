@@ -1,54 +1,91 @@
+import { useSegments } from 'expo-router';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkButton } from '@/components/ui/Button';
+import { Button, ButtonRow, LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
+import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useServer, useTailnet } from '@/hooks/servers/useServer';
+import { useNow } from '@/hooks/ui/useNow';
 import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
-import { formatRecent } from '@/services/time';
+import type { Diagnosis } from '@/services/connection/diagnosis';
+import { formatRecent, isStale } from '@/services/time';
 import { noteSession, useSession } from '@/stores/servers/sessions';
 import { AskForKeyContext } from './OpenServer';
 
 /** A check that ends sooner is over before a banner could be read. */
 const SLOW_CHECK_MS = 1500;
 
+interface DataAge {
+  /** When what the screen shows was read, or null if it shows nothing. */
+  since: string | null;
+  policyRemark: string | null;
+}
+
+/** The policy is read apart from the nodes and users, and can be older. */
+function useDataAge(): DataAge {
+  const { policyReadAt } = useServer();
+  const fetchedAt = useTailnet()?.tailnet.fetchedAt;
+  const now = useNow(null);
+  const isOnPolicy = useSegments().at(-1) === 'policy';
+  const policySince = policyReadAt === null ? null : formatRecent(policyReadAt, now);
+  if (fetchedAt === undefined) return { since: null, policyRemark: null };
+  if (isOnPolicy) return { since: policySince ?? t.server.earlierVisit, policyRemark: null };
+  const isPolicyOlder = policyReadAt !== null && isStale(policyReadAt, fetchedAt);
+  return {
+    since: formatRecent(fetchedAt, now),
+    policyRemark: isPolicyOlder && policySince ? t.server.policySince(policySince) : null,
+  };
+}
+
+const sentences = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' ');
+
+function SlowCheckNotice(): ReactElement {
+  const { since, policyRemark } = useDataAge();
+  const body = sentences(since && t.server.staleSince(since), policyRemark);
+  return <Notice tone="accent" icon="sync" title={t.server.writesOff.unknown} body={body} />;
+}
+
+function FailureNotice({ failure: { cause, headline, step } }: { failure: Diagnosis }): ReactElement {
+  const { status } = useServer();
+  const { since, policyRemark } = useDataAge();
+  const { refresh, isRefreshing } = useRefresh();
+  const askForKey = use(AskForKeyContext);
+  const isOffline = step === 'reach';
+  return (
+    <Notice
+      tone={isOffline ? 'warning' : 'danger'}
+      icon={isOffline ? 'cloud-offline' : undefined}
+      title={isOffline && since ? t.server.offline(since) : headline}
+      body={sentences(
+        t.cause[cause].what,
+        !isOffline && since && t.server.staleSince(since),
+        policyRemark,
+        status !== 'ok' && t.server.writesOff[status],
+      )}
+    >
+      <ButtonRow>
+        <Button kind="link" icon="refresh" label={t.server.tryNow} busy={isRefreshing} onPress={refresh} />
+        {(status === 'unauthorized' || step === 'key') && (
+          <Button kind="link" icon="key-outline" label={t.serverDetails.replaceKey} onPress={askForKey} />
+        )}
+      </ButtonRow>
+    </Notice>
+  );
+}
+
 /** Says, on every screen of a server, why its data is old and its writes are off. */
 export function ServerBanner(): ReactElement | null {
-  const { id, status, release } = useServer();
+  const { id, release } = useServer();
   const { failure, changedFrom, isIdentified } = useSession(id);
   const isChecking = !isIdentified && !failure;
   const isSlow = useSettled(isChecking, SLOW_CHECK_MS, false) && isChecking;
-  const view = useTailnet();
-  const askForKey = use(AskForKeyContext);
   if (!failure && !isSlow && changedFrom === null) return null;
-
-  const since = view && formatRecent(view.tailnet.fetchedAt, view.now);
-  const isOffline = status === 'unreachable';
   return (
     <View style={styles.banners}>
-      {isSlow && (
-        <Notice
-          tone="accent"
-          icon="sync"
-          title={t.server.writesOff.unknown}
-          body={since && t.server.staleSince(since)}
-        />
-      )}
-      {failure && status !== 'ok' && (
-        <Notice
-          tone={isOffline ? 'warning' : 'danger'}
-          icon={isOffline ? 'cloud-offline' : undefined}
-          title={isOffline && since ? t.server.offline(since) : failure.headline}
-          body={[!isOffline && since && t.server.staleSince(since), t.server.writesOff[status]]
-            .filter(Boolean)
-            .join(' ')}
-        >
-          {status === 'unauthorized' && (
-            <LinkButton icon="key-outline" label={t.serverDetails.replaceKey} onPress={askForKey} />
-          )}
-        </Notice>
-      )}
+      {isSlow && <SlowCheckNotice />}
+      {failure && <FailureNotice failure={failure} />}
       {changedFrom !== null && (
         <Notice
           tone="accent"

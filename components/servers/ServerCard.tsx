@@ -10,7 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
 import { t } from '@/localization';
 import { withoutScheme } from '@/services/connection/address';
-import { timeAgo } from '@/services/time';
+import { isStale, timeAgo } from '@/services/time';
 import type { Server } from '@/types/server';
 import { ServerPills, STATUS_TONE } from './ServerPills';
 
@@ -28,8 +28,9 @@ export function ServerCard({ server, now, onDelete }: ServerCardProps): ReactEle
     swipeable.current?.close();
     act();
   };
+  const isCurrent = status === 'ok' && lastSyncAt !== null && !isStale(lastSyncAt, now);
   const facts = [
-    onlineCount !== null && t.servers.onlineCount(onlineCount),
+    onlineCount !== null && (isCurrent ? t.servers.onlineCount : t.servers.wereOnline)(onlineCount),
     lastSyncAt !== null && t.servers.synced(timeAgo(lastSyncAt, now)),
   ];
 

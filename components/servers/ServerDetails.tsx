@@ -11,11 +11,11 @@ import { useConnectionCheck } from '@/hooks/servers/useConnectionCheck';
 import { t } from '@/localization';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { formatDateTime } from '@/services/time';
-import { endpointOf } from '@/stores/servers/clients';
-import { notePolicy, reidentify } from '@/stores/servers/queries';
+import { recheckServer } from '@/stores/servers/connections';
 import type { Server } from '@/types/server';
 import { CheckResult } from './CheckResult';
 import { DeleteServerDialog } from './DeleteServerDialog';
+import { KeyExpiryRow } from './KeyExpiry';
 import { ReplaceKeyDialog } from './ReplaceKeyDialog';
 import { ServerPills } from './ServerPills';
 
@@ -45,17 +45,42 @@ function AbilityRows({ release, policyMode }: Pick<Server, 'release' | 'policyMo
   );
 }
 
-export function ServerDetails({ server }: { server: Server }): ReactElement {
-  const { id, label, baseUrl, release, policyMode, responseMs, lastSyncAt, keyAddedAt, headerNames, isDemo } =
-    server;
-  const [dialog, setDialog] = useState<'key' | 'delete' | null>(null);
+function Management({ server, onReplaceKey }: { server: Server; onReplaceKey: () => void }): ReactElement {
+  const { id, isDemo } = server;
   const checker = useConnectionCheck();
   const checking = useAction();
-  const checkAgain = async (): Promise<void> => {
-    void reidentify(id);
-    const findings = await checker.start(endpointOf(server));
-    if (findings?.policy) notePolicy(id, findings.policy);
-  };
+  const checkAgain = (): void => void checking.run(() => recheckServer(server, checker.start));
+  return (
+    <>
+      <Section title={words.manage}>
+        {checking.isBusy ? (
+          <Row icon="stop-circle-outline" label={t.action.cancel} onPress={checker.reset} />
+        ) : (
+          <Row icon="pulse" label={words.checkAgain} onPress={checkAgain} />
+        )}
+        {!isDemo && <Row icon="key-outline" label={words.replaceKey} onPress={onReplaceKey} />}
+        {!isDemo && <KeyExpiryRow server={server} />}
+        {!isDemo && (
+          <Row
+            icon="create-outline"
+            label={t.action.edit}
+            onPress={() => router.push(`/manage/${id}/edit`)}
+          />
+        )}
+      </Section>
+      {checker.check && (
+        <ScrollTarget>
+          <CheckResult check={checker.check} />
+        </ScrollTarget>
+      )}
+    </>
+  );
+}
+
+export function ServerDetails({ server }: { server: Server }): ReactElement {
+  const { label, baseUrl, release, policyMode, responseMs, lastSyncAt, keyAddedAt, headerNames, isDemo } =
+    server;
+  const [dialog, setDialog] = useState<'key' | 'delete' | null>(null);
 
   return (
     <Screen>
@@ -66,26 +91,8 @@ export function ServerDetails({ server }: { server: Server }): ReactElement {
           <ServerPills server={server} />
         </Card>
         {isDemo && <Notice tone="accent" title={t.server.demoNote} />}
-        <Section title={words.manage}>
-          {checking.isBusy ? (
-            <Row icon="stop-circle-outline" label={t.action.cancel} onPress={checker.reset} />
-          ) : (
-            <Row icon="pulse" label={words.checkAgain} onPress={() => void checking.run(checkAgain)} />
-          )}
-          {!isDemo && <Row icon="key-outline" label={words.replaceKey} onPress={() => setDialog('key')} />}
-          {!isDemo && (
-            <Row
-              icon="create-outline"
-              label={t.action.edit}
-              onPress={() => router.push(`/manage/${id}/edit`)}
-            />
-          )}
-        </Section>
-        {checker.check && (
-          <ScrollTarget>
-            <CheckResult check={checker.check} />
-          </ScrollTarget>
-        )}
+        {/* A check belongs to the key and address that it was made with, and each save has its own entry. */}
+        <Management key={server.keyRef} server={server} onReplaceKey={() => setDialog('key')} />
         <Section title={words.connection}>
           <Fact label={words.address} value={baseUrl} mono copies={baseUrl} />
           <Fact label={words.version} value={release.version} note={words.foundBy[release.source]} />

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, LinkButton } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
 import { LeaveDialog } from '@/components/ui/Dialog';
-import { Checkbox, ErrorLine, Field } from '@/components/ui/Field';
+import { Field } from '@/components/ui/Field';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, Header, Screen, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
@@ -10,14 +11,16 @@ import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useServerForm } from '@/hooks/servers/useServerForm';
 import { t } from '@/localization';
-import { isPlainHttp, originOf } from '@/services/connection/address';
 import { withTyped } from '@/services/connection/serverForm';
+import { AddressAcceptance, PasteRemark } from './AddressNotices';
 import { CheckResult } from './CheckResult';
+import { KeyExpiryRow } from './KeyExpiry';
+import { leaveForNewServer, SameServerDialog } from './SameServerDialog';
 import { HeaderFields, KeyField } from './SecretFields';
 
 export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElement {
   const state = useServerForm(serverId);
-  const { form, reading, saved, duplicate, check, edit, isBusy } = state;
+  const { form, reading, saved, stored, duplicate, check, question, edit, isBusy } = state;
   const { baseUrl, keepsSecrets } = reading;
   const errors = state.showsErrors ? reading.errors : undefined;
   const guard = useLeaveGuard(state.isDirty);
@@ -28,13 +31,11 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
     (text: string): void =>
       edit((current) => withTyped(current, field, text));
 
-  const test = (): void => {
+  const submit = async (way: 'test' | 'save'): Promise<void> => {
     Keyboard.dismiss();
-    void state.test();
-  };
-  const save = async (): Promise<void> => {
-    Keyboard.dismiss();
-    if (await state.save()) guard.close();
+    const outcome = await state[way]();
+    if (outcome === 'forked' && saved) guard.closeWith(() => leaveForNewServer(saved));
+    else if (outcome === 'stored' && way === 'save') guard.close();
   };
 
   return (
@@ -61,21 +62,12 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
           onChangeText={typeIn('address')}
         />
         {duplicate && <Notice tone="warning" title={t.serverForm.duplicate(duplicate.label)} />}
-        {baseUrl !== null && isPlainHttp(baseUrl) && (
-          <Notice tone="warning" icon="lock-open" title={t.serverForm.httpTitle} body={t.serverForm.httpBody}>
-            <Checkbox
-              label={t.serverForm.httpAccept}
-              isChecked={reading.errors.http === undefined}
-              onChange={(isChecked) =>
-                edit((current) => ({ ...current, httpAcceptedFor: isChecked ? originOf(baseUrl) : null }))
-              }
-            />
-            {errors?.http !== undefined && <ErrorLine>{errors.http}</ErrorLine>}
-          </Notice>
-        )}
+        <AddressAcceptance state={state} />
+        {stored && !saved && <Notice tone="accent" title={t.serverForm.addsAnother(stored.label)} />}
         {saved && baseUrl !== null && !keepsSecrets && form.apiKey === '' && (
           <Notice tone="accent" title={t.serverForm.secretsAgain} />
         )}
+        <PasteRemark state={state} />
         <KeyField
           value={form.apiKey}
           error={errors?.apiKey}
@@ -98,12 +90,17 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
         {(check !== null || state.error !== null) && (
           <ScrollTarget>
             {state.error !== null && <Notice tone="danger" title={state.error} />}
-            {check?.findings && !isBusy && state.error === null && (
-              <Notice
-                tone="good"
-                title={t.serverForm.saved(check.findings.release.version)}
-                body={t.serverForm.savedHint}
-              />
+            {check?.findings && saved && !isBusy && state.error === null && (
+              <>
+                <Notice
+                  tone="good"
+                  title={t.serverForm.saved(check.findings.release.version)}
+                  body={t.serverForm.savedHint}
+                />
+                <Section>
+                  <KeyExpiryRow server={saved} />
+                </Section>
+              </>
             )}
             {check && <CheckResult check={check} onUseAddress={typeIn('address')} />}
           </ScrollTarget>
@@ -118,7 +115,7 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
             kind={check?.findings ? 'plain' : 'main'}
             icon="pulse"
             label={t.serverForm.test}
-            onPress={test}
+            onPress={() => void submit('test')}
           />
         )}
         <Button
@@ -126,9 +123,10 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
           kind={check?.findings ? 'main' : 'plain'}
           label={t.action.save}
           busy={isBusy}
-          onPress={() => void save()}
+          onPress={() => void submit('save')}
         />
       </Footer>
+      {question && <SameServerDialog question={question} />}
       <LeaveDialog guard={guard} />
     </Screen>
   );

@@ -22,11 +22,12 @@ import {
   type UserFilter,
   type UserSort,
 } from '@/services/users/listing';
+import { useUserView } from '@/stores/users/userViews';
 import { UnfinishedChanges } from './UnfinishedChanges';
 import { UserRow } from './UserRow';
 
-export function UserList({ view }: { view: TailnetView }): ReactElement {
-  const { tailnet, directory, now } = view;
+function Users({ view }: { view: TailnetView }): ReactElement {
+  const { tailnet, directory, now, isStale } = view;
   const { id } = useServer();
   const isReadOnly = useWriteBlock() !== null;
   const pull = useRefresh();
@@ -91,10 +92,11 @@ export function UserList({ view }: { view: TailnetView }): ReactElement {
         }
         renderItem={(user) => {
           const nodes = directory.nodesOf(user);
-          const summary = t.users.nodeSummary(
-            nodes.length,
-            nodes.filter((node) => passesFilter(node, 'online', now)).length,
-          );
+          const online = nodes.filter((node) => passesFilter(node, 'online', now)).length;
+          const summary =
+            isStale && online > 0
+              ? t.server.nodesThatWereOnline(nodes.length, online)
+              : t.users.nodeSummary(nodes.length, online);
           return (
             <UserRow
               serverId={id}
@@ -116,6 +118,10 @@ export function UserList({ view }: { view: TailnetView }): ReactElement {
       )}
     </>
   );
+}
+
+export function UserList({ view }: { view: TailnetView }): ReactElement {
+  return <Users key={useUserView(useServer().id).visit} view={view} />;
 }
 
 const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

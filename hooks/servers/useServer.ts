@@ -3,6 +3,7 @@ import { createContext, use, useMemo } from 'react';
 import { t } from '@/localization';
 import { directoryOf, type Directory } from '@/services/directory';
 import { abilitiesOf, type Abilities } from '@/services/headscale/releases';
+import { isStale } from '@/services/time';
 import { tailnetQuery } from '@/stores/servers/queries';
 import { useServers } from '@/stores/servers/servers';
 import type { Server } from '@/types/server';
@@ -31,11 +32,14 @@ export interface TailnetView {
   directory: Directory;
   /** By the server's clock. */
   now: number;
+  /** Too old to say who is online now. */
+  isStale: boolean;
 }
 
 const viewOf = (tailnet: Tailnet, now: number): TailnetView => ({
   tailnet,
   now,
+  isStale: isStale(tailnet.serverTime, now),
   // Only when asked for: the overview opens without it.
   get directory() {
     return directoryOf(tailnet);

@@ -21,7 +21,7 @@ const checks = pLimit(CHECKS_AT_ONCE);
 function isDue({ id, status }: Server): boolean {
   const query = queryClient.getQueryState(tailnetQuery(id).queryKey);
   if (status === 'unknown' || !query) return true;
-  const delay = refreshDelay(status, useSettings.getState().refreshSeconds, sessionOf(id).failuresInARow);
+  const delay = refreshDelay(sessionOf(id), useSettings.getState().refreshSeconds);
   return delay !== false && Date.now() - Math.max(query.dataUpdatedAt, query.errorUpdatedAt) >= delay;
 }
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { refreshDelay } from '@/services/connection/refreshDelay';
-import { reidentify, restoreCopies, tailnetQuery } from '@/stores/servers/queries';
+import { policyQuery, reidentify, restoreCopies, tailnetQuery } from '@/stores/servers/queries';
 import { drafts, userChanges } from '@/stores/servers/serverRecords';
 import { useSession } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
@@ -10,7 +10,7 @@ import { useOnReturn } from '@/hooks/device/useOnReturn';
 
 /** Keeps the open server's data coming: the cached copy first, then the server's, then auto-refresh. */
 export function useServerSync({ id, status }: Server): void {
-  const { failuresInARow } = useSession(id);
+  const session = useSession(id);
   const refreshSeconds = useSettings((settings) => settings.refreshSeconds);
   const [hasAsked, setHasAsked] = useState(false);
 
@@ -20,6 +20,12 @@ export function useServerSync({ id, status }: Server): void {
   }, [id]);
   useOnReturn(() => void reidentify(id));
 
-  const refetchInterval = refreshDelay(status, refreshSeconds, failuresInARow);
+  const refetchInterval = refreshDelay(session, refreshSeconds);
   useQuery({ ...tailnetQuery(id), enabled: hasAsked, refetchInterval, notifyOnChangeProps: [] });
+  useQuery({
+    ...policyQuery(id),
+    enabled: hasAsked && status === 'ok',
+    refetchInterval,
+    notifyOnChangeProps: [],
+  });
 }

@@ -21,6 +21,19 @@ export const connecting = {
       'Anyone on the network between this phone and the server can read the key and take over your tailnet.',
     httpAccept: 'Use http anyway',
     httpRequired: 'Accept the warning, or use https.',
+    pastedTitle: 'This address came with the key that you pasted',
+    pastedBody: 'Whoever runs it gets the key, so check that it is your server.',
+    pastedToo: (host: string) => `${host} came with the key that you pasted: check that it is your server.`,
+    pastedAccept: (host: string) => `Send the key to ${host}`,
+    pastedRequired: 'Accept this address, or type another.',
+    unused: {
+      address: 'The paste names another address. Yours is unchanged.',
+      key: 'The paste held another key, so nothing was changed. To use that key, paste it into API key.',
+      severalKeys: 'The paste held several keys, so nothing was changed. Copy just one.',
+    },
+    addsAnother: (label: string) =>
+      `“${label}” is saved. This address adds another server, with its own key.`,
+    leaveSaved: (label: string) => `“${label}” is saved. What you have entered since is not.`,
     apiKey: 'API key',
     keyKept: 'Leave empty to keep the saved key',
     secretsAgain:
@@ -38,6 +51,43 @@ export const connecting = {
     test: 'Test connection',
     saved: (version: string) => `Connected to Headscale ${version}`,
     savedHint: 'The server is saved.',
+  },
+  sameServer: {
+    title: (label: string) => `Is this still “${label}”?`,
+    evidence: {
+      same: (host: string) =>
+        `${host} has users or nodes that you saw before, so it is the same server or a copy of it.`,
+      different: (host: string) =>
+        `${host} has none of the users and nodes that you saw before, so it looks like another server.`,
+      unknown: (host: string) => `This device has no users or nodes to compare ${host} with.`,
+    },
+    consequences: (label: string) =>
+      `The same server keeps its policy draft and unfinished changes. Another server is added to the list with none, and “${label}” stays as it is.`,
+    same: 'Same server',
+    another: 'Another server',
+    added: (label: string) => `Added a server. “${label}” is unchanged.`,
+  },
+  keyExpiry: {
+    title: 'Key expiry',
+    body: 'The app does not read it from the server. “headscale apikeys list” shows it. You are warned from 14 days before.',
+    field: 'Expires',
+    example: 'YYYY-MM-DD, or a lifetime such as 365d',
+    reads: (date: string) => `Expires on ${date}`,
+    emptyHint: 'Left empty, the 90-day default is assumed.',
+    unreadable: 'Write the date as year-month-day, or a lifetime such as 365d.',
+    inThePast: 'That day has passed.',
+    assumed: 'Assumed from the 90-day default',
+    outlived: (date: string) => `The key still worked after ${date}`,
+    warning: ({ daysLeft, isAssumed }: { daysLeft: number; isAssumed: boolean }) => {
+      if (daysLeft < 0) return isAssumed ? 'Key may have expired' : 'Key has expired';
+      const when = ['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`;
+      return `Key ${isAssumed ? 'may expire' : 'expires'} ${when}`;
+    },
+    assumedFrom: (added: string) =>
+      `This is an assumption: keys last 90 days by default, and this one was added on ${added}.`,
+    noted: (date: string) => `You noted ${date}.`,
+    advice: 'Only a new key, made on the server, lets the app in after that.',
+    note: 'Note the date',
   },
   address: {
     missing: 'Enter the server’s address.',

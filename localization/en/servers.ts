@@ -1,4 +1,6 @@
-import { figure } from './plural';
+import { counted, figure } from './plural';
+
+const wereOnline = (count: number) => `${figure(count)} ${count === 1 ? 'was' : 'were'} online`;
 
 export const servers = {
   servers: {
@@ -10,6 +12,7 @@ export const servers = {
     searchHint: 'Label or address',
     synced: (when: string) => `Synced ${when}`,
     onlineCount: (count: number) => `${figure(count)} online`,
+    wereOnline,
     deleteTitle: (label: string) => `Delete ${label}?`,
     deleteBody:
       'Its key, cached data and policy draft are erased from this device. Nothing changes on the server.',
@@ -38,11 +41,18 @@ export const servers = {
     untestedHint: 'The app is tested with Headscale 0.23 to 0.28. You can carry on.',
     offline: (time: string) => `Offline – showing data from ${time}`,
     staleSince: (time: string) => `Showing data from ${time}.`,
+    policySince: (time: string) => `The policy is from ${time}.`,
+    earlierVisit: 'an earlier visit',
+    tryNow: 'Try now',
+    nodesThatWereOnline: (total: number, online: number) =>
+      `${counted(total, 'node')}, ${wereOnline(online)}`,
+    wasOnline: 'Was online',
+    wereOnline: 'Were online',
     changed: (from: string, to: string) => `This server went from Headscale ${from} to ${to}`,
     changedHint: 'The app now talks to it as that release expects.',
     writesOff: {
       unknown: 'Changes are off while the server is being checked.',
-      unauthorized: 'Changes are off until the key is replaced.',
+      unauthorized: 'Changes are off until the key is accepted.',
       unreachable: 'Changes are off until the server answers.',
       incompatible: 'Changes are off until the server answers as Headscale.',
     },

@@ -2,23 +2,28 @@ import { MAX_LABEL_LENGTH } from '@/constants/limits';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
 import type { Credentials, ExtraHeader, Server } from '@/types/server';
-import { isPlainHttp, originOf, parseAddress } from './address';
-import { findInPaste, parseApiKey } from './apiKey';
+import { isPlainHttp, originOf, parseAddress, type Parsed } from './address';
+import { parseApiKey } from './apiKey';
 import { headerErrors, isBlankHeader, tidyHeader, type HeaderErrors } from './headers';
+import { readPasteInto } from './paste';
 
 export interface ServerForm {
   label: string;
   address: string;
   apiKey: string;
   headers: ExtraHeader[];
-  /** The origin for which the admin has accepted plain http. */
-  httpAcceptedFor: string | null;
+  /** The address came with a pasted key, and the admin has not touched it. */
+  isAddressPasted: boolean;
+  /** The origin that the admin has agreed to send the key to, though it is plain http or was pasted. */
+  acceptedFor: string | null;
+  /** What the last paste held that the form did not take. */
+  unused: { kind: 'key' | 'severalKeys' } | { kind: 'address'; address: string } | null;
 }
 
 interface FormErrors {
   label?: string;
   address?: string;
-  http?: string;
+  acceptance?: string;
   apiKey?: string;
   headers: HeaderErrors[];
 }
@@ -43,19 +48,63 @@ export function formFor(server: Server | undefined): ServerForm {
     address: server?.baseUrl ?? '',
     apiKey: '',
     headers: server?.headerNames.map((name) => ({ name, value: '' })) ?? [],
-    httpAcceptedFor: server ? originOf(server.baseUrl) : null,
+    isAddressPasted: false,
+    acceptedFor: server ? originOf(server.baseUrl) : null,
+    unused: null,
   };
 }
 
-/** A key pasted into any field goes to the masked one, and an address that came with it to its own. */
+/**
+ * Takes a field's new text. When that holds a key, the key goes to the masked field, and an address
+ * beside it to its own. Neither replaces what is there, but for a key put into the key's field.
+ */
 export function withTyped(form: ServerForm, field: 'label' | 'address' | 'apiKey', text: string): ServerForm {
-  const found = findInPaste(text);
-  if (!found) return { ...form, [field]: text };
-  return { ...form, apiKey: found.apiKey, address: found.address ?? form.address };
+  const paste = readPasteInto(form[field], text);
+  if (!paste)
+    return { ...form, [field]: text, unused: null, ...(field === 'address' && { isAddressPasted: false }) };
+
+  const { apiKey, address } = paste;
+  if (apiKey === null) return { ...form, unused: { kind: 'severalKeys' } };
+  if (field !== 'apiKey' && ![apiKey, ''].includes(form.apiKey)) return { ...form, unused: { kind: 'key' } };
+  const withKey = { ...form, apiKey, unused: null };
+  if (address === null || address === parseAddress(form.address).value) return withKey;
+  return cleanTyped(form.address) === ''
+    ? { ...withKey, address, isAddressPasted: true, acceptedFor: null }
+    : { ...withKey, unused: { kind: 'address', address } };
+}
+
+/** The same key and headers would go to the same place. */
+export function isSameConnection(a: ServerForm, b: ServerForm): boolean {
+  const [first, second] = [a, b].map(({ address, apiKey, headers, acceptedFor }) =>
+    JSON.stringify([address, apiKey, headers, acceptedFor]),
+  );
+  return first === second;
+}
+
+/** Once the secrets of `stored` are in the keystore they leave the form, so that they cannot follow its address elsewhere. */
+export function withoutSecrets(form: ServerForm, stored: ServerForm): ServerForm {
+  const isStored = (value: string): boolean => stored.headers.some((header) => header.value === value);
+  return {
+    ...form,
+    apiKey: form.apiKey === stored.apiKey ? '' : form.apiKey,
+    headers: form.headers.map(({ name, value }) => ({ name, value: isStored(value) ? '' : value })),
+    unused: null,
+  };
+}
+
+export function labelOf(form: ServerForm): Parsed<string> {
+  const value = cleanTyped(form.label).replace(/\s+/g, ' ');
+  return value === '' || [...value].length > MAX_LABEL_LENGTH ? { error: t.serverForm.labelRule } : { value };
+}
+
+function acceptanceError({ acceptedFor, isAddressPasted }: ServerForm, baseUrl: string): string | undefined {
+  if (acceptedFor === originOf(baseUrl)) return undefined;
+  if (isPlainHttp(baseUrl)) return t.serverForm.httpRequired;
+  return isAddressPasted ? t.serverForm.pastedRequired : undefined;
 }
 
 export function readForm(form: ServerForm, saved: Server | undefined): FormReading {
-  const label = cleanTyped(form.label).replace(/\s+/g, ' ');
+  const label = labelOf(form);
   const address = parseAddress(form.address);
   const baseUrl = address.value ?? null;
   const keepsSecrets =
@@ -65,19 +114,16 @@ export function readForm(form: ServerForm, saved: Server | undefined): FormReadi
   const headers = form.headers.map(tidyHeader);
 
   const errors: FormErrors = {
-    label: label === '' || [...label].length > MAX_LABEL_LENGTH ? t.serverForm.labelRule : undefined,
+    label: label.error,
     address: address.error,
-    http:
-      baseUrl && isPlainHttp(baseUrl) && form.httpAcceptedFor !== originOf(baseUrl)
-        ? t.serverForm.httpRequired
-        : undefined,
+    acceptance: baseUrl === null ? undefined : acceptanceError(form, baseUrl),
     apiKey: keepsKey ? undefined : key.error,
     headers: headerErrors(headers, keepsSecrets ? saved.headerNames : []),
   };
   const typed = { apiKey: key.value ?? '', headers: headers.filter((header) => !isBlankHeader(header)) };
   const sameHeaders = JSON.stringify(typed.headers) === JSON.stringify(formFor(saved).headers);
   return {
-    label,
+    label: label.value ?? '',
     baseUrl,
     typed,
     keepsSecrets,
@@ -86,7 +132,7 @@ export function readForm(form: ServerForm, saved: Server | undefined): FormReadi
     isValid: ![
       errors.label,
       errors.address,
-      errors.http,
+      errors.acceptance,
       errors.apiKey,
       ...errors.headers.flatMap(Object.values),
     ].some(Boolean),

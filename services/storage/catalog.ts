@@ -19,6 +19,7 @@ const server = z.object({
   baseUrl: z.url(),
   keyRef: text,
   keyAddedAt: z.number(),
+  keyExpiresAt: moment,
   headerNames: texts,
   release: z.object({
     oldest: z.number(),
@@ -29,6 +30,7 @@ const server = z.object({
   policyMode: z.enum(['database', 'file', 'unknown']),
   status: z.enum(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
   lastSyncAt: moment,
+  policyReadAt: moment,
   onlineCount: z.number().nullable(),
   responseMs: z.number().nullable(),
   createdAt: z.number(),
@@ -101,7 +103,13 @@ const userChanges = z.array(
   ]),
 );
 
-export const serversRecord: StoredRecord<Server[]> = { key: 'servers', schema: z.array(server) };
+export const serversRecord: StoredRecord<Server[]> = {
+  key: 'servers',
+  schema: z.array(server),
+  migrations: [
+    (servers: object[]) => servers.map((saved) => ({ ...saved, keyExpiresAt: null, policyReadAt: null })),
+  ],
+};
 
 export const settingsRecord: StoredRecord<Settings> = {
   key: 'settings',

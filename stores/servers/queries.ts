@@ -23,7 +23,7 @@ import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
 import { clientOf } from './clients';
-import { noteServer, serverById } from './servers';
+import { noteServer, serverById, useServers } from './servers';
 import { noteSession, sessionOf } from './sessions';
 import { showToast } from '@/stores/device/toast';
 
@@ -117,7 +117,7 @@ export const policyQuery = (serverId: string): Query<StoredPolicy> =>
 
 export function notePolicy(serverId: string, policy: StoredPolicy): void {
   queryClient.setQueryData(policyQuery(serverId).queryKey, policy);
-  if (serverById(serverId)?.policyMode !== policy.mode) noteServer(serverId, { policyMode: policy.mode });
+  noteServer(serverId, { policyMode: policy.mode, policyReadAt: Date.now() });
   keepCopy(policyCache, serverId, policy);
 }
 
@@ -174,5 +174,7 @@ export async function restoreCopies(serverId: string): Promise<void> {
 export async function clearCachedData(): Promise<void> {
   await queryClient.cancelQueries();
   queryClient.clear();
+  for (const { id } of useServers.getState().servers)
+    noteServer(id, { onlineCount: null, policyReadAt: null });
   await removeRecordsWhere(isCacheKey);
 }

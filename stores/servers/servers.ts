@@ -84,15 +84,24 @@ export const saveServer = (
     try {
       const oldKey = before && (await readCredentials(before).catch(() => null))?.apiKey;
       const keyRef = await storeCredentials({ id, baseUrl: details.baseUrl }, credentials, refsInUse());
-      const keyAddedAt = before && oldKey === credentials.apiKey ? before.keyAddedAt : now;
+      const { keyAddedAt, keyExpiresAt } =
+        before && oldKey === credentials.apiKey ? before : { keyAddedAt: now, keyExpiresAt: null };
       const fields = {
         ...details,
         keyRef,
         keyAddedAt,
+        keyExpiresAt,
         headerNames: credentials.headers.map(({ name }) => name),
         status: 'ok' as const,
       };
-      const added = { ...fields, id, createdAt: now, lastSyncAt: null, onlineCount: null };
+      const added = {
+        ...fields,
+        id,
+        createdAt: now,
+        lastSyncAt: null,
+        policyReadAt: null,
+        onlineCount: null,
+      };
       await commit(existingId ? patched(id, fields) : (servers) => [...servers, added]);
       return id;
     } finally {
@@ -100,8 +109,11 @@ export const saveServer = (
     }
   }).catch(failedToStore);
 
-export const relabelServer = (id: string, label: string): Promise<void> =>
-  inOrder(commit, patched(id, { label })).catch(failedToStore);
+/** Stores what the admin has noted about a server, which needs no test. */
+export const amendServer = (
+  id: string,
+  notes: Partial<Pick<Server, 'label' | 'keyExpiresAt'>>,
+): Promise<void> => inOrder(commit, patched(id, notes)).catch(failedToStore);
 
 export const removeServer = (id: string): Promise<void> =>
   inOrder(async () => {

@@ -24,7 +24,9 @@ beforeEach(() => launch(sample));
 test('what format 1 stored opens whole', async () => {
   const stored = (key) => JSON.parse(sample.storage[key]).data;
   await Promise.all([restoreCopies('s1'), drafts.load('s1'), userChanges.load('s1')]);
-  expect(useServers.getState().servers).toEqual([{ ...stored('servers')[0], status: 'unknown' }]);
+  expect(useServers.getState().servers).toEqual([
+    { ...stored('servers')[0], status: 'unknown', keyExpiresAt: null, policyReadAt: null },
+  ]);
   expect(useSettings.getState()).toEqual(stored('settings'));
   expect(await readCredentials(serverById('s1'))).toEqual({
     apiKey: 'sample-key',
