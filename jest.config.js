@@ -33,6 +33,7 @@ const phone = (platform) => ({
 module.exports = {
   testTimeout: 120_000,
   maxWorkers: '100%',
+  globalSetup: process.env.HEADSCALE_BIN ? '<rootDir>/tests/setup/realRelease.ts' : undefined,
   projects: [
     {
       ...shared,

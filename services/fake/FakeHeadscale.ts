@@ -114,7 +114,7 @@ export class FakeHeadscale {
   /** As if a device had signed in. Throws if it would be turned away. */
   join(seed: SeedNode): void {
     const { minor, nodes, users } = this.state;
-    nodes.push(newNode(minor, (nodes.at(-1)?.id ?? 0) + 1, { online: true, ...seed }, users));
+    nodes.push(newNode(minor, this.state.nextNodeId++, { online: true, ...seed }, users));
     tellEngine(this.state, 'nodeJoined');
   }
 

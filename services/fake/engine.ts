@@ -4,16 +4,17 @@ import { objectionTo } from './policyChecks';
 import { loadedOwners, loadedUsers, Refusal, type FakeNode, type FakeState } from './state';
 
 // Headscale's policy engine works from its own copies of the policy, the users and the nodes.
+// 0.23 keeps no copies, but tells the devices only at some events, which comes to the same.
 
 export type EngineEvent =
   'userCreated' | 'userRenamed' | 'userDeleted' | 'nodeDeleted' | 'nodeJoined' | 'policyUploaded';
 
 /** The releases in which each event has the engine read the users again, and the nodes' owners. A move is no such event. */
 const RELOADS: Record<EngineEvent, Record<'users' | 'owners', (minor: number) => boolean>> = {
-  userCreated: { users: () => true, owners: (minor) => minor >= 27 },
-  userRenamed: { users: (minor) => minor === 23 || minor >= 27, owners: (minor) => minor >= 27 },
-  userDeleted: { users: (minor) => minor !== 27, owners: (minor) => minor >= 28 },
-  nodeDeleted: { users: () => false, owners: (minor) => minor >= 27 },
+  userCreated: { users: (minor) => minor >= 24, owners: (minor) => minor >= 27 },
+  userRenamed: { users: (minor) => minor >= 27, owners: (minor) => minor >= 27 },
+  userDeleted: { users: (minor) => minor !== 23 && minor !== 27, owners: (minor) => minor >= 28 },
+  nodeDeleted: { users: (minor) => minor === 23, owners: (minor) => minor === 23 || minor >= 27 },
   nodeJoined: { users: (minor) => minor === 23 || minor >= 27, owners: () => true },
   policyUploaded: { users: (minor) => minor === 23, owners: (minor) => minor === 23 || minor >= 27 },
 };

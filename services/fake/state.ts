@@ -60,6 +60,7 @@ export interface FakeState {
   users: FakeUser[];
   nodes: FakeNode[];
   nextUserId: number;
+  nextNodeId: number;
   policyMode: 'database' | 'file';
   policy: { text: string; updatedAt: string } | null;
   /** What the policy engine last loaded, and so what devices are held to. `owners` goes by node id. */
@@ -109,6 +110,7 @@ export function newState(minor: FakeMinor, { policy, policyMode = 'database', ..
     users,
     nodes,
     nextUserId: users.length + 1,
+    nextNodeId: nodes.length + 1,
     policyMode,
     policy: policy === undefined ? null : { text: policy, updatedAt: SEED_TIME },
     inForce: { policy: policy ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) },

@@ -52,7 +52,7 @@ function preAuthKeyOnWire(state: FakeState, { id, preAuthKey, createdAt }: FakeN
   const owner = state.users.find((user) => user.id === preAuthKey.owner);
   return {
     id: String(id),
-    user: state.minor <= 25 ? (owner?.name ?? '') : owner ? userOnWire(state, owner) : null,
+    user: state.minor <= 25 ? owner?.email || owner?.name || '' : owner ? userOnWire(state, owner) : null,
     key: state.minor <= 27 ? `preauth-secret-${id}` : 'hskey-auth-AbCdEfGhIjKl-***',
     reusable,
     ephemeral,

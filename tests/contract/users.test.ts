@@ -31,7 +31,7 @@ contract('users', (start) => {
     });
     await expect(client.createUser({ name: 'ana' })).rejects.toMatchObject({
       kind: 'refused',
-      evidence: { status: 500 },
+      evidence: { status: minor >= 30 ? 409 : 500 },
       message: expect.stringMatching(/user already exists|UNIQUE constraint failed: users.name/),
     });
   });

@@ -3,6 +3,7 @@ import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
 import { adapterFor } from '@/services/fake/adapter';
 import { FakeHeadscale } from '@/services/fake/FakeHeadscale';
 import { serveFake } from './loopback';
+import { rawApi } from './rawApi';
 
 export const API_KEY = `hskey-api-Test-key_012-${'s3cr3t_-'.repeat(8)}`;
 export const MINORS = [23, 24, 25, 26, 27, 28, 29];
@@ -35,5 +36,7 @@ export async function startFakeHeadscale(minor, seed, options?) {
   const fake = new FakeHeadscale(minor, API_KEY, seed);
   const restart = async () => fake.restart();
   const changePolicy = async (text) => fake.changePolicy(text);
-  return { ...(await serveFake(fake, options)), apiKey: API_KEY, minor, fake, restart, changePolicy };
+  const served = await serveFake(fake, options);
+  const send = rawApi(served.url, API_KEY);
+  return { ...served, apiKey: API_KEY, minor, fake, send, restart, changePolicy };
 }

@@ -1,10 +1,11 @@
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 
-/** Listens on a free loopback port. */
-export async function listen(server, scheme = 'http') {
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+/** Listens on loopback, on any free port unless one is wanted. */
+export async function listen(server, scheme = 'http', wanted = 0) {
+  await once(server.listen(wanted, '127.0.0.1'), 'listening');
   const { port } = server.address();
   const stop = async () => {
     server.closeAllConnections?.();
@@ -17,6 +18,24 @@ export async function freePort() {
   const { port, stop } = await listen(createServer());
   await stop();
   return port;
+}
+
+/**
+ * A port that stays free for another program, also while that restarts. It lies below those that the
+ * system hands out, and listening on the next one keeps other tests from choosing it.
+ */
+export async function reservePort() {
+  const hold = (port) =>
+    listen(createServer(), 'http', port).catch((error) =>
+      error.code === 'EADDRINUSE' ? null : Promise.reject(error),
+    );
+  for (;;) {
+    const port = 2 * randomInt(10_000, 16_000);
+    const lock = await hold(port + 1);
+    const trial = lock && (await hold(port));
+    await (trial ?? lock)?.stop();
+    if (trial) return { port, release: lock.stop };
+  }
 }
 
 /** `cors` lets a page call the fake directly, as a phone calls a real server. */

@@ -1,21 +1,20 @@
 import { execFile, spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import initSqlJs from 'sql.js';
-import { freePort } from './loopback';
+import { reservePort } from './loopback';
+import { rawApi } from './rawApi';
+import { needsDatabase, seedDatabase, seedThroughApi } from './realSeed';
 
 // Starts the program named by HEADSCALE_BIN with a config and database of its own, on loopback,
 // with update checks and outside DERP maps off. JSON is valid YAML.
 
 const run = promisify(execFile);
 
-async function writeConfig(folder, policyMode, policy) {
-  const [port, metricsPort, grpcPort] = await Promise.all([freePort(), freePort(), freePort()]);
+async function writeConfig(folder, port, policyMode, policy) {
   const file = (name) => path.join(folder, name);
   const relay = { name: '900a', regionid: 900, hostname: 'localhost', ipv4: '127.0.0.1', stunport: -1 };
   await writeFile(
@@ -27,9 +26,7 @@ async function writeConfig(folder, policyMode, policy) {
   const config = {
     server_url: `http://127.0.0.1:${port}`,
     listen_addr: `127.0.0.1:${port}`,
-    metrics_listen_addr: `127.0.0.1:${metricsPort}`,
-    grpc_listen_addr: `127.0.0.1:${grpcPort}`,
-    grpc_allow_insecure: true,
+    metrics_listen_addr: '127.0.0.1:0',
     noise: { private_key_path: file('noise.key') },
     prefixes: { v4: '100.64.0.0/10', v6: 'fd7a:115c:a1e0::/48', allocation: 'sequential' },
     derp: { server: { enabled: false }, urls: [], paths: [file('derp.yaml')], auto_update_enabled: false },
@@ -40,9 +37,10 @@ async function writeConfig(folder, policyMode, policy) {
     dns: { magic_dns: false, override_local_dns: false, base_domain: 'tailnet.test' },
     unix_socket: file('headscale.sock'),
     log: { level: 'warn' },
+    tuning: { batch_change_delay: '50ms', node_store_batch_timeout: '20ms' },
   };
   await writeFile(file('config.yaml'), JSON.stringify(config));
-  return { configPath: file('config.yaml'), url: config.server_url, metricsPort, grpcPort };
+  return { configPath: file('config.yaml'), url: config.server_url };
 }
 
 async function launch(program, configPath, url) {
@@ -50,10 +48,12 @@ async function launch(program, configPath, url) {
   let log = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (log += chunk));
   const exited = once(child, 'exit');
-  const halt = async () => {
+  const halt = async (signal = 'SIGTERM') => {
     // A clean stop folds the write-ahead log, which 0.27 and later always keep, into the database file.
-    child.kill('SIGTERM');
-    await exited;
+    child.kill(signal);
+    // Some releases wait for their devices to hang up.
+    const force = setTimeout(() => child.kill('SIGKILL'), 5000);
+    await exited.finally(() => clearTimeout(force));
   };
   for (let tries = 0; tries < 600 && child.exitCode === null; tries += 1) {
     if (
@@ -71,7 +71,9 @@ async function launch(program, configPath, url) {
 
 /** Goes by the calls that the program has, and so is independent of the app's own detection. */
 async function minorOf(url, apiKey) {
-  const { paths } = await (await fetch(`${url}/swagger/v1/openapiv2.json`)).json();
+  const swagger = await fetch(`${url}/swagger/v1/openapiv2.json`);
+  if (!swagger.ok) return 30;
+  const { paths } = await swagger.json();
   if (paths['/api/v1/policy/check']) return 29;
   if (!paths['/api/v1/node/{nodeId}/user']) return 28;
   if (paths['/api/v1/health']) return 27;
@@ -80,82 +82,36 @@ async function minorOf(url, apiKey) {
   return apiKey.indexOf('.') === 7 ? 25 : 24;
 }
 
-/** What the API cannot set up: advertised routes, tags without a policy, OIDC users, past expiry. */
-async function seedDatabase(file, minor, { users = [], nodes = [] }) {
-  const database = new (await initSqlJs()).Database(await readFile(file));
-  users.forEach(({ name, provider, providerId }, index) => {
-    if (!provider || minor === 23) return;
-    database.run('UPDATE users SET name = ?, provider = ?, provider_identifier = ? WHERE id = ?', [
-      name,
-      provider,
-      providerId,
-      index + 1,
-    ]);
-  });
-  nodes.forEach(({ name, routes = [], approved = [], tags = [], expiry }, index) => {
-    const set = (column, value) =>
-      database.run(`UPDATE nodes SET ${column} = ? WHERE id = ?`, [value, index + 1]);
-    set('host_info', JSON.stringify({ Hostname: name, RoutableIPs: routes }));
-    set('given_name', name);
-    if (expiry) set('expiry', expiry);
-    if (tags.length > 0) set(minor >= 28 ? 'tags' : 'forced_tags', JSON.stringify(tags));
-    if (tags.length > 0 && minor >= 29) set('user_id', null);
-    if (minor >= 26) return set('approved_routes', JSON.stringify(approved));
-    for (const prefix of routes) {
-      const row = [index + 1, prefix, approved.includes(prefix)];
-      database.run(
-        'INSERT INTO routes (node_id, prefix, advertised, enabled, is_primary) VALUES (?, ?, 1, ?, 0)',
-        row,
-      );
-    }
-  });
-  await writeFile(file, database.export());
-}
-
 export async function startRealHeadscale(program, seed) {
-  const { users = [], nodes = [], policy, policyMode = 'database' } = seed;
+  const { policy, policyMode = 'database' } = seed;
   const folder = await mkdtemp(path.join(tmpdir(), 'headscale-'));
-  const { configPath, url, ...ports } = await writeConfig(folder, policyMode, policy);
-  let halt = await launch(program, configPath, url);
+  const { port, release } = await reservePort();
+  const { configPath, url } = await writeConfig(folder, port, policyMode, policy);
+  let halt = async (_signal?) => {};
   const restart = async (whileDown?) => {
     await halt();
     await whileDown?.();
     halt = await launch(program, configPath, url);
   };
   const stop = async () => {
-    await halt();
+    await halt('SIGKILL');
+    await release();
     await rm(folder, { recursive: true, force: true });
   };
 
   try {
+    await restart();
     const apiKey = (await run(program, ['apikeys', 'create', '-c', configPath])).stdout
       .trim()
       .split('\n')
       .at(-1);
     const minor = await minorOf(url, apiKey);
-    const send = async (method, route, body = {}) => {
-      const reply = await fetch(`${url}/api/v1${route}`, {
-        method,
-        headers: { Authorization: `Bearer ${apiKey}` },
-        body: JSON.stringify(body),
-      });
-      if (!reply.ok) throw new Error(`${method} ${route}: ${await reply.text()}`);
-    };
-
-    const seededName = (index) => (users[index].provider && minor > 23 ? `oidc-${index}` : users[index].name);
-    for (const [index, { displayName, email }] of users.entries())
-      await send('POST', '/user', { name: seededName(index), displayName, email });
-    for (const { name, owner } of nodes) {
-      const id = randomBytes(12).toString('hex');
-      const key =
-        minor <= 24 ? `mkey:${randomBytes(32).toString('hex')}` : minor >= 29 ? `hskey-authreq-${id}` : id;
-      await send('POST', '/debug/node', { user: seededName(owner - 1), key, name });
-      await send('POST', `/node/register?user=${seededName(owner - 1)}&key=${key}`);
-    }
-    if (users.length > 0) await restart(() => seedDatabase(path.join(folder, 'db.sqlite'), minor, seed));
+    const send = rawApi(url, apiKey);
+    await seedThroughApi({ send, minor }, seed);
+    if (needsDatabase(seed)) await restart(() => seedDatabase(path.join(folder, 'db.sqlite'), minor, seed));
     const changePolicy = (text) => send('PUT', '/policy', { policy: text });
     if (policy !== undefined && policyMode === 'database') await changePolicy(policy);
-    return { url, apiKey, minor, changePolicy, restart, stop, ...ports };
+    return { url, apiKey, minor, send, changePolicy, restart, stop };
   } catch (error) {
     await stop();
     throw error;

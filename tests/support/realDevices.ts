@@ -1,0 +1,101 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
+import { parse, parseCIDR } from 'ipaddr.js';
+import { createPreAuthKey } from './realSeed';
+
+const TCP = 6;
+/** Well over the time in which the server passes a change on. */
+const QUIET_MS = 500;
+const PATIENCE_MS = 20_000;
+
+const ipv4Of = ({ addresses }) => addresses.find((address) => address.includes('.'));
+const covers = (prefix, view) =>
+  prefix.includes('.') && parse(ipv4Of(view).split('/')[0]).match(parseCIDR(prefix));
+const peerIn = (view, other) =>
+  view && other && view.peers.find((peer) => !peer.expired && ipv4Of(peer) === ipv4Of(other));
+
+/** The network as the devices were told it. Each must know the other as a live peer, and the filter must admit it. */
+const networkOf = (views) => ({
+  names: Object.keys(views),
+  reaches: (from, to, port) =>
+    Boolean(peerIn(views[to], views[from]) && peerIn(views[from], views[to])) &&
+    views[to].filter.some(
+      ({ protocols, sources, destinations }) =>
+        protocols.some((protocol) => protocol === TCP || protocol === 'tcp') &&
+        sources?.some((prefix) => covers(prefix, views[from])) &&
+        destinations?.some(
+          ({ Net, Ports }) => covers(Net, views[to]) && Ports.First <= port && port <= Ports.Last,
+        ),
+    ),
+  routesVia(router, from) {
+    const peer = peerIn(views[from], views[router]);
+    return (peer?.routes ?? []).filter((prefix) => !peer.addresses.includes(prefix)).sort();
+  },
+});
+
+/** Tailscale's own client code, joined to a real server by the program that DEVICES_BIN names. */
+export function realDevices(server) {
+  let program;
+  let address;
+  async function call(route, body?) {
+    program ??= spawn(process.env.DEVICES_BIN, { stdio: ['pipe', 'pipe', 'ignore'] });
+    address ??= once(program.stdout, 'data').then(([line]) => String(line).trim());
+    const reply = await fetch(
+      (await address) + route,
+      body && { method: 'POST', body: JSON.stringify(body) },
+    );
+    if (!reply.ok) throw new Error(await reply.text());
+    return reply.json();
+  }
+
+  async function until(isMet) {
+    const deadline = Date.now() + PATIENCE_MS;
+    while (!(await isMet())) {
+      if (Date.now() > deadline) return false;
+      await sleep(100);
+    }
+    return true;
+  }
+
+  async function approve(signIn, user) {
+    const key = signIn.split('/').at(-1);
+    await server.send('POST', `/node/register?${new URLSearchParams({ user, key })}`);
+  }
+
+  return {
+    /** By approval, unless `byKey` or `tags` call for a pre-auth key. Rejects if the device is turned away. */
+    async join(name, { user, byKey = false, tags, requestTags = [], routes = [] }) {
+      const owner = (await server.send('GET', '/user')).users.find((candidate) => candidate.name === user);
+      const authKey = byKey || tags ? (await createPreAuthKey(server, owner, { tags })).key : '';
+      const { signIn } = await call('/join', {
+        server: server.url,
+        name,
+        authKey,
+        routes,
+        tags: requestTags,
+      });
+      if (signIn) await approve(signIn, user);
+      if (!(await until(async () => (await call('/views'))[name])))
+        throw new Error(`${name} did not come online.`);
+    },
+
+    /**
+     * What `read` finds in the network once it has stopped changing. Given `awaited`, it also waits a
+     * while for that, since a busy server can be slow to pass a change on.
+     */
+    async observe(read, awaited?) {
+      let found;
+      let since = Date.now();
+      await until(async () => {
+        const latest = read(networkOf(await call('/views')));
+        if (!isDeepStrictEqual(latest, found)) [found, since] = [latest, Date.now()];
+        return Date.now() - since >= QUIET_MS && (awaited === undefined || isDeepStrictEqual(found, awaited));
+      });
+      return found;
+    },
+
+    stop: () => program?.stdin.end(),
+  };
+}

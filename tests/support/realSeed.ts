@@ -1,0 +1,69 @@
+import { randomBytes } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
+import initSqlJs from 'sql.js';
+
+// Seeded nodes have no device behind them, and stay offline.
+
+/** Makes a pre-auth key for a user, given as `{ id, name }`. */
+export async function createPreAuthKey({ send, minor }, user, { reusable = false, tags = [] } = {}) {
+  const { preAuthKey } = await send('POST', '/preauthkey', {
+    user: minor >= 26 ? String(user.id) : user.name,
+    reusable,
+    aclTags: tags,
+    expiration: new Date(Date.now() + 3_600_000).toISOString(),
+  });
+  return preAuthKey;
+}
+
+export async function seedThroughApi(server, { users = [], nodes = [] }) {
+  const { send, minor } = server;
+  const nameOf = (id) => (users[id - 1].provider && minor > 23 ? `oidc-${id}` : users[id - 1].name);
+  for (const [index, { displayName, email }] of users.entries())
+    await send('POST', '/user', { name: nameOf(index + 1), displayName, email });
+  for (const { name, owner, preAuthKey } of nodes) {
+    const id = randomBytes(12).toString('hex');
+    const key =
+      minor <= 24 ? `mkey:${randomBytes(32).toString('hex')}` : minor >= 29 ? `hskey-authreq-${id}` : id;
+    await send('POST', '/debug/node', { user: nameOf(owner), key, name });
+    await send('POST', `/node/register?user=${nameOf(owner)}&key=${key}`);
+    if (preAuthKey)
+      await createPreAuthKey(server, { id: preAuthKey.owner, name: nameOf(preAuthKey.owner) }, preAuthKey);
+  }
+}
+
+export const needsDatabase = ({ users = [], nodes = [] }) =>
+  nodes.length > 0 || users.some(({ provider }) => provider);
+
+/** What the API cannot set up: advertised routes, tags without a policy, OIDC users, past expiry. */
+export async function seedDatabase(file, minor, { users = [], nodes = [] }) {
+  const database = new (await initSqlJs()).Database(await readFile(file));
+  users.forEach(({ name, provider, providerId }, index) => {
+    if (!provider || minor === 23) return;
+    database.run('UPDATE users SET name = ?, provider = ?, provider_identifier = ? WHERE id = ?', [
+      name,
+      provider,
+      providerId,
+      index + 1,
+    ]);
+  });
+  let keyId = 0;
+  nodes.forEach(({ name, routes = [], approved = [], tags = [], expiry, preAuthKey }, index) => {
+    const set = (column, value) =>
+      database.run(`UPDATE nodes SET ${column} = ? WHERE id = ?`, [value, index + 1]);
+    set('host_info', JSON.stringify({ Hostname: name, RoutableIPs: routes }));
+    set('given_name', name);
+    if (preAuthKey) set('auth_key_id', ++keyId);
+    if (expiry) set('expiry', expiry);
+    if (tags.length > 0) set(minor >= 28 ? 'tags' : 'forced_tags', JSON.stringify(tags));
+    if (tags.length > 0 && minor >= 29) set('user_id', null);
+    if (minor >= 26) return set('approved_routes', JSON.stringify(approved));
+    for (const prefix of routes) {
+      const row = [index + 1, prefix, approved.includes(prefix)];
+      database.run(
+        'INSERT INTO routes (node_id, prefix, advertised, enabled, is_primary) VALUES (?, ?, 1, ?, 0)',
+        row,
+      );
+    }
+  });
+  await writeFile(file, database.export());
+}
