@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { exec, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import process from 'node:process';
@@ -15,6 +15,17 @@ export function run(command, env = {}) {
     env: { ...process.env, ...QUIET_EXPO, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Runs commands side by side, prints what each said when it ends, and fails if any did. */
+export function runTogether(commands, env = {}) {
+  const options = { env: { ...process.env, ...QUIET_EXPO, ...env }, maxBuffer: Infinity };
+  for (const command of commands) {
+    exec(command, options, (error, output, errors) => {
+      console.log(`\n> ${command}\n${output}${errors}`);
+      if (error) process.exitCode = 1;
+    });
+  }
 }
 
 export function findChromium() {

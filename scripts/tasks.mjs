@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import path from 'node:path';
 import process from 'node:process';
-import { findChromium, run } from './environment.mjs';
+import { findChromium, run, runTogether } from './environment.mjs';
 
 // Runs before anything is installed, so it imports only Node's own modules.
 
@@ -29,6 +30,12 @@ function buildWeb() {
   run(`npx expo export --platform web --output-dir dist ${EVERY_CORE}`);
 }
 
+function buildDevices() {
+  const program = path.resolve('build/devices');
+  run(`go build -C tests/real/devices -o "${program}" .`);
+  return program;
+}
+
 function inBrowser(project, extra = '') {
   installChromium();
   buildWeb();
@@ -46,6 +53,18 @@ const TASKS = {
     const { startPreview } = await import('./preview.mjs');
     const { url } = await startPreview(target, Number(process.env.PORT ?? 4173));
     console.log(`Open ${url} and add a server with that same address. Its API calls go to ${target}.`);
+  },
+
+  check() {
+    runTogether(
+      [
+        'npx expo customize tsconfig.json && npx tsc --incremental --tsBuildInfoFile build/cache/types',
+        'npx eslint . --max-warnings 0 --cache --cache-location build/cache/lint',
+        // Generating the native projects is slow, and left to `npm test`.
+        'npx jest --selectProjects node --testPathIgnorePatterns /node_modules/ /plugins/',
+      ],
+      { HEADSCALE_BIN: '' },
+    );
   },
 
   test() {
@@ -66,7 +85,12 @@ const TASKS = {
   'test:real'() {
     if (!existsSync(process.env.HEADSCALE_BIN ?? ''))
       throw new Error('Set HEADSCALE_BIN to the path of a Headscale program.');
-    run('npx jest --selectProjects node --testPathPattern tests/contract');
+    const DEVICES_BIN = process.env.DEVICES_BIN ?? buildDevices();
+    // These tests mostly wait, so there are more workers than cores.
+    run(
+      `npx jest --selectProjects node --maxWorkers ${availableParallelism() * 2} --testPathPattern "tests/(contract|real)"`,
+      { DEVICES_BIN },
+    );
     inBrowser('browser', 'acceptance');
   },
 
