@@ -2,6 +2,9 @@
 export const cleanTyped = (text: string): string =>
   text.replace(/[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g, '').trim();
 
+/** Smart punctuation turns two hyphens inside a key or an id into a dash. */
+export const restoreHyphens = (text: string): string => text.replace(/(?<=[\w/-])[—–](?=[\w-])/g, '--');
+
 /** Letters that Unicode does not split into a plain letter and a mark. */
 const PLAIN_SPELLING: Record<string, string> = {
   ł: 'l',

@@ -19,13 +19,24 @@ interface KeyFieldProps {
   placeholder?: string;
 }
 
-export function KeyField({ value, onChange, error, placeholder }: KeyFieldProps): ReactElement {
-  const [isMasked, setMasked] = useState(true);
+export function PasteButton({ onPaste }: { onPaste: (text: string) => void }): ReactElement {
   const paste = async (): Promise<void> => {
     const text = await getStringAsync().catch(() => '');
     if (text === '') showToast(t.serverForm.clipboardEmpty);
-    else onChange(text);
+    else onPaste(text);
   };
+  return (
+    <IconButton
+      icon="clipboard-outline"
+      tone="accent"
+      label={t.serverForm.paste}
+      onPress={() => void paste()}
+    />
+  );
+}
+
+export function KeyField({ value, onChange, error, placeholder }: KeyFieldProps): ReactElement {
+  const [isMasked, setMasked] = useState(true);
   const buttons = (
     <View style={styles.row}>
       <IconButton
@@ -33,12 +44,7 @@ export function KeyField({ value, onChange, error, placeholder }: KeyFieldProps)
         label={isMasked ? t.serverForm.showKey : t.serverForm.hideKey}
         onPress={() => setMasked(!isMasked)}
       />
-      <IconButton
-        icon="clipboard-outline"
-        tone="accent"
-        label={t.serverForm.paste}
-        onPress={() => void paste()}
-      />
+      <PasteButton onPaste={onChange} />
     </View>
   );
   return (

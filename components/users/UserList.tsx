@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FirstDeviceOffer } from '@/components/devices/FirstDeviceOffer';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState, NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
@@ -48,6 +49,7 @@ function Users({ view }: { view: TailnetView }): ReactElement {
     <>
       <Pinned>
         <UnfinishedChanges view={view} />
+        <FirstDeviceOffer view={view} />
         <View style={styles.tools}>
           <View style={styles.fill}>
             <SearchField onSearch={setQuery} hint={t.users.searchHint} />

@@ -1,4 +1,4 @@
-import { cleanTyped } from '@/services/typedText';
+import { cleanTyped, restoreHyphens } from '@/services/typedText';
 import { originOf, parseAddress } from './address';
 
 /** What a text with a key in it holds, such as a note, an env file or a terminal's output. */
@@ -54,9 +54,7 @@ function plainAddress(text: string): string | null {
 /** Null when the text holds no key. */
 export function readPaste(pasted: string): Paste | null {
   if (pasted.length > LONGEST_PASTE) return null;
-  const text = cleanTyped(pasted.replace(TERMINAL_COLOUR, ''))
-    // Smart punctuation turns two hyphens into a dash.
-    .replace(/(?<=[\w-])[—–](?=[\w-])/g, '--');
+  const text = restoreHyphens(cleanTyped(pasted.replace(TERMINAL_COLOUR, '')));
   const keys = new Set(text.match(KEY)?.map((key) => key.replace(/[\s>]/g, '')));
   const [apiKey] = keys;
   if (apiKey === undefined) return null;
