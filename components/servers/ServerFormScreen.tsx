@@ -22,6 +22,7 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
   const state = useServerForm(serverId);
   const { form, reading, saved, stored, duplicate, check, question, edit, isBusy } = state;
   const { baseUrl, keepsSecrets } = reading;
+  const kept = saved ?? stored;
   const errors = state.showsErrors ? reading.errors : undefined;
   const guard = useLeaveGuard(state.isDirty);
   const [isAdvanced, setAdvanced] = useState(form.headers.length > 0);
@@ -127,7 +128,7 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
         />
       </Footer>
       {question && <SameServerDialog question={question} />}
-      <LeaveDialog guard={guard} />
+      <LeaveDialog guard={guard} body={kept && t.serverForm.leaveSaved(kept.label)} />
     </Screen>
   );
 }

@@ -120,12 +120,12 @@ export function Dialog({
   );
 }
 
-export function LeaveDialog({ guard }: { guard: LeaveGuard }): ReactElement | null {
+export function LeaveDialog({ guard, body }: { guard: LeaveGuard; body?: string }): ReactElement | null {
   if (!guard.isAsking) return null;
   return (
     <Dialog
       title={t.general.leaveTitle}
-      body={t.general.leaveBody}
+      body={body ?? t.general.leaveBody}
       cancelLabel={t.general.keepEditing}
       onClose={guard.stay}
       confirm={{ label: t.action.discard, kind: 'danger', onPress: guard.discard }}
