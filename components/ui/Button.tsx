@@ -124,7 +124,7 @@ export function IconButton({
     <PaperIconButton
       {...control}
       icon={() => face}
-      onPress={repeats ? onPress : guarded(onPress)}
+      onPress={guarded(onPress, repeats)}
       rippleColor={palette.ripple}
       hitSlop={0}
       contentStyle={styles.target}

@@ -2,15 +2,19 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { DOUBLE_TAP } from '@/constants/layout';
 import { useIsSteady } from '@/hooks/ui/useIsSteady';
-import { admitTap, useTappedSpot } from '@/stores/device/tapGuard';
+import { isSecondTap, rememberTap, useTappedSpot } from '@/stores/device/tapGuard';
 
 type OnPress = (event: GestureResponderEvent) => void;
 
 /** Drops the second half of a double tap. A press by keyboard or screen reader has no place, and passes. */
-export function guarded(onPress: OnPress | null | undefined): OnPress {
+export function guarded(onPress: OnPress | null | undefined, repeats = false): OnPress {
   return (event?: GestureResponderEvent) => {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    if (!x || !y || admitTap({ x, y })) onPress?.(event as GestureResponderEvent);
+    if (x && y) {
+      if (isSecondTap({ x, y })) return;
+      if (!repeats) rememberTap({ x, y });
+    }
+    onPress?.(event as GestureResponderEvent);
   };
 }
 
@@ -32,7 +36,7 @@ export function Steady({ look, isNew = false, style, ...props }: SteadyProps): R
  */
 export function TapShield(): ReactElement | null {
   const spot = useTappedSpot((state) => (Platform.OS === 'web' ? state.spot : null));
-  return spot && <View style={[styles.shield, { left: spot.x, top: spot.y }]} />;
+  return spot && <View testID="tap-shield" style={[styles.shield, { left: spot.x, top: spot.y }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -38,7 +38,7 @@ export function Touchable({
       {...props}
       role={role}
       disabled={disabled}
-      onPress={repeats ? onPress : guarded(onPress)}
+      onPress={guarded(onPress, repeats)}
       android_ripple={{ color: ripple, foreground: true }}
       style={({ pressed }) => [
         styles.target,
@@ -72,7 +72,7 @@ export function Ripple({
       rippleColor={ripple}
       underlayColor={ripple}
       disabled={!!disabled}
-      onPress={repeats && onPress ? onPress : guarded(onPress)}
+      onPress={guarded(onPress, repeats)}
       style={[styles.target, style, disabled && dimsWhenDisabled && DISABLED]}
     />
   );

@@ -100,7 +100,7 @@ describe('the tap guard', () => {
       (onPress) => <Button label="A" onPress={onPress} />,
       (onPress) => <Button label="B" onPress={onPress} />,
     ],
-    ['rows that have closed up', (onPress) => rows(['A', 'B'], onPress), (onPress) => rows(['B'], onPress)],
+    ['a list that has closed up', (onPress) => rows(['A', 'B'], onPress), (onPress) => rows(['B'], onPress)],
   ])('%s takes no tap for a moment', async (_, before, after) => {
     const onPress = jest.fn();
     show(before(onPress));
@@ -115,7 +115,7 @@ describe('the tap guard', () => {
     expect(onPress).toHaveBeenCalledTimes(1);
   });
 
-  test('drops a second tap in one place, but not one elsewhere, one later or one on a tab', () => {
+  test('drops a second tap in one place, but not one elsewhere, one later or one after a tab', () => {
     const [onPress, onTab] = [jest.fn(), jest.fn()];
     show(
       <>
@@ -123,11 +123,15 @@ describe('the tap guard', () => {
         <Touchable role="tab" onPress={onTab} />
       </>,
     );
+    const tapTab = () =>
+      fireEvent.press(screen.getByRole('tab'), { nativeEvent: { pageX: 100, pageY: 100 } });
+    tapTab();
+    tapTab();
     tap('A', 100);
     wait(450);
     tap('B', 110);
-    fireEvent.press(screen.getByRole('tab'), { nativeEvent: { pageX: 100, pageY: 100 } });
-    expect([onPress.mock.calls.length, onTab.mock.calls.length]).toEqual([1, 1]);
+    tapTab();
+    expect([onPress.mock.calls.length, onTab.mock.calls.length]).toEqual([1, 2]);
     tap('B', 160);
     wait(700);
     tap('B', 160);
