@@ -5,6 +5,13 @@ const globals = require('globals');
 /** Top to bottom. Each folder may import only from those below it. */
 const FLOORS = ['app', 'components', 'hooks', 'stores', 'services', 'localization', 'constants', 'types'];
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**', 'playwright.config.ts'];
+const SERVER_ACCESS = [
+  '@/stores/servers/clients',
+  '@/stores/servers/queries',
+  '@/services/headscale/client',
+  '@tanstack/*',
+  'axios',
+];
 
 const floorRules = FLOORS.map((floor, index) => {
   const above = [...FLOORS.slice(0, index), 'tests', 'e2e'].map((folder) => `@/${folder}/*`);
@@ -12,6 +19,8 @@ const floorRules = FLOORS.map((floor, index) => {
     { group: above, message: `${floor}/ may import only from the folders below it.` },
     { group: ['../*'], message: 'Import from other folders through @/.' },
   ];
+  if (floor === 'app' || floor === 'components')
+    patterns.push({ group: SERVER_ACCESS, message: 'Screens reach a server through hooks and commands.' });
   if (index >= FLOORS.indexOf('services'))
     patterns.push({ group: ['react', 'react-native'], message: 'No React below stores/.' });
   return {
@@ -25,6 +34,8 @@ module.exports = defineConfig([
   { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'expo-env.d.ts'] },
   expo,
   ...floorRules,
+  // The root hands the query cache to the hooks.
+  { files: ['app/_layout.tsx'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: FLOORS.map((floor) => `${floor}/**/*.{ts,tsx}`),
     ignores: TESTS,

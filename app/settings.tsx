@@ -9,7 +9,7 @@ import { announceSuccess } from '@/stores/device/feedback';
 import { useAction } from '@/hooks/ui/useAction';
 import { useHasPasscode } from '@/hooks/device/useAppLock';
 import { t } from '@/localization';
-import { clearCachedData } from '@/stores/servers/queries';
+import { clearCachedData } from '@/stores/servers/connections';
 import { setAppLock } from '@/stores/device/lock';
 import { changeSettings, useSettings } from '@/stores/device/settings';
 import { REFRESH_CHOICES, THEME_CHOICES } from '@/types/settings';

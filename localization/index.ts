@@ -1,3 +1,4 @@
+import { changes } from './en/changes';
 import { common } from './en/common';
 import { connecting } from './en/connecting';
 import { devices } from './en/devices';
@@ -15,6 +16,7 @@ export const t = {
   ...devices,
   ...nodes,
   ...users,
+  ...changes,
   ...policy,
   ...policyText,
 };

@@ -10,6 +10,8 @@ export interface StoredPolicy {
   unreadable: string | null;
 }
 
+export type PolicyBase = Pick<StoredPolicy, 'text' | 'updatedAt'>;
+
 export interface PolicyDraft {
   baseText: string;
   baseUpdatedAt: Moment;

@@ -18,6 +18,8 @@ export interface TailnetNode {
   userId: string | null;
   ipAddresses: string[];
   machineKey: string;
+  /** The start of the public node key, which changes when the device logs in again. */
+  nodeKey: string;
   tags: string[];
   /** Those of `tags` that the device asked for, which it has only while its owner may hand them out. */
   advertisedTags: string[];

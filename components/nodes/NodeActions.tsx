@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
+import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
+import { Button, LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
-import { Field } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { OwnerPicker } from '@/components/users/OwnerPicker';
-import { deleteNode, expireNode, moveNode, renameNode } from '@/hooks/changes/nodeWrites';
+import { useChange } from '@/hooks/changes/useChange';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
-import { useWrite } from '@/hooks/changes/useWrite';
 import { t } from '@/localization';
-import { nodeNameProblem } from '@/services/nodes/names';
+import { nodesOf } from '@/services/changes/kinds';
 import { statusOf } from '@/services/nodes/status';
-import { cleanTyped } from '@/services/typedText';
-import type { Server } from '@/types/server';
-import type { TailnetNode } from '@/types/tailnet';
+import type { Change } from '@/types/change';
+import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import { DeleteNodeDialog, ExpireNodeDialog, MoveNodeDialog, RenameNodeDialog } from './NodeDialogs';
 
 interface NodeActionsProps {
   node: TailnetNode;
@@ -22,47 +20,55 @@ interface NodeActionsProps {
   onDeleted: () => void;
 }
 
+type Asking = { about: 'rename' | 'expire' | 'delete' } | { about: 'move'; owner: TailnetUser };
+
 export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactElement {
-  const abilities = useAbilities();
-  const write = useWrite();
-  const [open, setOpen] = useState<'rename' | 'expire' | 'move' | 'delete' | null>(null);
-  const [typedName, setTypedName] = useState('');
+  const { moveNodes } = useAbilities();
+  const run = useChange();
+  const [open, setOpen] = useState<(Asking & { node: TailnetNode }) | null>(null);
+  const [isPicking, setPicking] = useState(false);
 
-  const show = (dialog: typeof open): void => {
-    write.clearError();
-    setTypedName(node.givenName);
-    setOpen(dialog);
+  const close = (): void => {
+    run.reset();
+    setOpen(null);
   };
-  const close = (): void => show(null);
-  const submit = (work: (server: Server) => Promise<void>) => (): void =>
-    void write.run(work).then((isDone) => isDone && setOpen(null));
+  const ask = (asking: Asking): void => {
+    run.reset();
+    setOpen({ ...asking, node });
+  };
+  const confirm = (change: Change): void =>
+    run.start(change, { onDone: change.kind === 'delete' ? onDeleted : () => setOpen(null) });
 
-  const name = cleanTyped(typedName);
-  const nameProblem = nodeNameProblem(name, abilities);
-  const isOff = write.blockedBy !== null || write.isBusy;
+  const dialog = { view, run, onConfirm: confirm, onClose: close };
+
+  const isOff = run.blockedBy !== null;
   const isExpired = statusOf(node, view.now) === 'expired';
   const hasOtherUser = view.tailnet.users.some(({ id }) => id !== node.userId);
-  const whyNoMove = abilities.moveNodes
-    ? hasOtherUser
-      ? null
-      : t.nodes.nobodyToMoveTo
-    : t.failure.cannotMove;
-  const rename = nameProblem
-    ? undefined
-    : name === node.givenName
-      ? close
-      : submit((server) => renameNode(server, node, name));
-
+  const whyNoMove = moveNodes ? (hasOtherUser ? null : t.nodes.nobodyToMoveTo) : t.failure.cannotMove;
+  const caveat = run.last?.result?.caveat;
   return (
     <>
+      <UnfinishedChanges about={(change) => nodesOf(change).some(({ id }) => id === node.id)} />
+      {!!caveat && (
+        <Notice tone="warning" title={caveat}>
+          {!isExpired && (
+            <LinkButton label={t.nodes.expireNow} disabled={isOff} onPress={() => ask({ about: 'expire' })} />
+          )}
+        </Notice>
+      )}
       <Section title={t.nodes.actions}>
-        <Row icon="create-outline" label={t.action.rename} disabled={isOff} onPress={() => show('rename')} />
+        <Row
+          icon="create-outline"
+          label={t.action.rename}
+          disabled={isOff}
+          onPress={() => ask({ about: 'rename' })}
+        />
         <Row
           icon="swap-horizontal"
           label={t.nodes.move}
           detail={whyNoMove}
           disabled={isOff || whyNoMove !== null}
-          onPress={() => show('move')}
+          onPress={() => setPicking(true)}
         />
         <Row
           icon="hourglass-outline"
@@ -70,77 +76,29 @@ export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactE
           label={t.nodes.expire}
           detail={isExpired ? t.nodes.alreadyExpired : null}
           disabled={isOff || isExpired}
-          onPress={() => show('expire')}
+          onPress={() => ask({ about: 'expire' })}
         />
       </Section>
-      {open === null && write.error !== null && <Notice tone="danger" title={write.error} />}
       <Button
         kind="danger"
         icon="trash-outline"
         label={t.action.delete}
         disabled={isOff}
-        onPress={() => show('delete')}
+        onPress={() => ask({ about: 'delete' })}
       />
-
-      {open === 'rename' && (
-        <Dialog
-          title={t.nodes.renameTitle}
-          action={write}
-          onClose={close}
-          confirm={{ label: t.action.save, disabled: !rename, onPress: () => rename?.() }}
-        >
-          <Field
-            label={t.general.name}
-            mono
-            autoFocus
-            value={typedName}
-            onChangeText={setTypedName}
-            error={nameProblem}
-            hint={t.nodes.nameRule}
-            onSubmitEditing={rename}
-          />
-        </Dialog>
-      )}
-      {open === 'expire' && (
-        <Dialog
-          title={t.nodes.expireTitle(node.givenName)}
-          body={t.nodes.expireBody}
-          action={write}
-          onClose={close}
-          confirm={{
-            label: t.nodes.expireConfirm,
-            kind: 'danger',
-            onPress: submit((server) => expireNode(server, node)),
-          }}
-        >
-          {abilities.restartUndoesRevoking && <Notice tone="warning" title={t.nodes.expiryNotKept} />}
-        </Dialog>
-      )}
-      {open === 'move' && (
+      {isPicking && (
         <OwnerPicker
           title={t.nodes.move}
           view={view}
           exceptId={node.userId}
-          onClose={() => setOpen(null)}
-          onPick={(owner) =>
-            void write.run((server) => moveNode(server, node, owner, view.directory.labelOf(owner)))
-          }
+          onPick={(owner) => ask({ about: 'move', owner })}
+          onClose={() => setPicking(false)}
         />
       )}
-      {open === 'delete' && (
-        <Dialog
-          title={t.nodes.deleteTitle(node.givenName)}
-          body={t.nodes.deleteBody}
-          typedName={node.givenName}
-          action={write}
-          onClose={close}
-          confirm={{
-            label: t.action.delete,
-            kind: 'danger',
-            onPress: submit((server) => deleteNode(server, node).then(onDeleted)),
-          }}
-        />
-      )}
+      {open?.about === 'rename' && <RenameNodeDialog {...open} {...dialog} />}
+      {open?.about === 'move' && <MoveNodeDialog {...open} {...dialog} />}
+      {open?.about === 'expire' && <ExpireNodeDialog {...open} {...dialog} />}
+      {open?.about === 'delete' && <DeleteNodeDialog {...open} {...dialog} />}
     </>
   );
 }

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { Capped } from '@/components/ui/Capped';
 import { ErrorLine } from '@/components/ui/Field';
 import { Remark, SwitchRow } from '@/components/ui/Row';
-import { switchRoute } from '@/hooks/changes/nodeWrites';
-import { useWrite } from '@/hooks/changes/useWrite';
+import { useChange } from '@/hooks/changes/useChange';
 import { t } from '@/localization';
+import { targetOf } from '@/services/changes/targets';
 import { routesOf, type NodeRoute } from '@/services/nodes/routes';
 import type { TailnetNode } from '@/types/tailnet';
 
 /** Shows only what the server holds: the switch moves once the refetch says so. */
 function RouteSwitch({ node, route }: { node: TailnetNode; route: NodeRoute }): ReactElement {
-  const { run, isBusy, error, blockedBy } = useWrite();
+  const { start, isBusy, error, blockedBy } = useChange();
   const { prefixes, isExit, advertised, approved } = route;
   return (
     <>
@@ -22,7 +22,7 @@ function RouteSwitch({ node, route }: { node: TailnetNode; route: NodeRoute }): 
         isOn={approved}
         busy={isBusy}
         disabled={blockedBy !== null}
-        onChange={(isOn) => void run((server) => switchRoute(server, node, route, isOn))}
+        onChange={(isOn) => start({ kind: 'route', node: targetOf(node), prefixes, approved: isOn })}
       />
       {error !== null && <ErrorLine spaced>{error}</ErrorLine>}
     </>

@@ -1,33 +1,35 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import type { PolicyUpload } from '@/hooks/policy/usePolicyUpload';
+import type { PolicySave } from '@/hooks/policy/usePolicySave';
 import { useAbilities } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { summariseChange } from '@/services/policy/review/summary';
 import { ChangeSummary } from './ChangeSummary';
 
-export function ConflictDialog({
-  uploading,
-  onReload,
-}: {
-  uploading: PolicyUpload;
+interface ConflictDialogProps {
+  saving: PolicySave;
   onReload: () => void;
-}): ReactElement | null {
+  onClose: () => void;
+}
+
+export function ConflictDialog({ saving, onReload, onClose }: ConflictDialogProps): ReactElement | null {
   const dialect = useAbilities().policy;
-  const { conflict, overwrite, dismissConflict } = uploading;
-  if (!conflict) return null;
+  if (!saving.conflict) return null;
+  const { change, current } = saving.conflict;
+  // Only the version that the admin was told of is overwritten; a newer one asks again.
+  const overwrite = (): void => saving.save({ ...change, base: current });
   return (
     <Dialog
       title={t.policy.conflictTitle}
       body={t.policy.conflictBody}
-      action={uploading}
-      onClose={dismissConflict}
+      action={saving}
+      onClose={onClose}
       alternative={{ label: t.policy.reload, onPress: onReload }}
       confirm={{ label: t.policy.overwrite, kind: 'danger', onPress: overwrite }}
     >
       <Text variant="label">{t.policy.overwriteEffect}</Text>
-      <ChangeSummary summary={summariseChange(conflict.current.text, conflict.text, dialect)} />
+      <ChangeSummary summary={summariseChange(current.text, change.text, dialect)} />
     </Dialog>
   );
 }

@@ -4,14 +4,13 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
 import { buzz } from '@/stores/device/feedback';
 import { useAction } from '@/hooks/ui/useAction';
-import { settleDraft, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
-import { usePolicyUpload } from '@/hooks/policy/usePolicyUpload';
+import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
+import { usePolicySave } from '@/hooks/policy/usePolicySave';
 import { useAbilities, useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { describeProblem } from '@/services/policy/text/document';
 import { summariseChange } from '@/services/policy/review/summary';
 import { problemsIntroduced } from '@/services/policy/checks/validate';
-import { refreshPolicy } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { PolicyDraft, PolicyProblem } from '@/types/policy';
 import { ChangeSummary } from './ChangeSummary';
@@ -53,33 +52,34 @@ export function DiscardDraft({
 export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElement {
   const { id } = useServer();
   const dialect = useAbilities().policy;
-  const uploading = usePolicyUpload();
   const [review, setReview] = useState<{ draft: PolicyDraft; problem: PolicyProblem | undefined } | null>(
     null,
   );
+
+  const discarding = useAction();
+  const saving = usePolicySave(() => setReview(null));
 
   const open = (): void => {
     const draft = drafts.get(id);
     if (!draft) return;
     const [problem] = problemsIntroduced(draft.baseText, draft.draftText, dialect);
     if (problem) buzz('failure');
-    uploading.clearError();
     setReview({ draft, problem });
   };
-  const close = (): void => setReview(null);
-  const upload = async ({ baseText, baseUpdatedAt, draftText }: PolicyDraft): Promise<void> => {
-    const base = { text: baseText, updatedAt: baseUpdatedAt };
-    const request = {
-      base,
-      edit: () => draftText,
-      successMessage: t.policy.saved,
-      onSaved: () => settleDraft(id, draftText),
-    };
-    if (await uploading.upload(request)) close();
+  const close = (): void => {
+    saving.reset();
+    setReview(null);
   };
+  const upload = ({ baseText, baseUpdatedAt, draftText }: PolicyDraft): void =>
+    saving.save({
+      base: { text: baseText, updatedAt: baseUpdatedAt },
+      text: draftText,
+      isDraft: true,
+      doneMessage: t.policy.saved,
+    });
   const reload = (): void => {
-    uploading.dismissConflict();
-    void Promise.allSettled([editor.discard(), refreshPolicy(id)]);
+    close();
+    void discarding.run(editor.discard);
   };
 
   const missing = review?.problem?.missing;
@@ -93,7 +93,7 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
         grows
         kind="main"
         label={t.action.save}
-        disabled={!editor.hasDraft || uploading.blockedBy !== null}
+        disabled={!editor.hasDraft || saving.blockedBy !== null}
         onPress={open}
       />
       {review?.problem && (
@@ -105,17 +105,17 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
           <Text selectable>{describeProblem(review.draft.draftText, review.problem)}</Text>
         </Dialog>
       )}
-      {review && !review.problem && (
+      {review && !review.problem && !saving.conflict && (
         <Dialog
           title={t.policy.summaryTitle}
-          action={uploading}
+          action={saving}
           onClose={close}
-          confirm={{ label: t.policy.upload, onPress: () => void upload(review.draft) }}
+          confirm={{ label: t.policy.upload, onPress: () => upload(review.draft) }}
         >
           <ChangeSummary summary={summariseChange(review.draft.baseText, review.draft.draftText, dialect)} />
         </Dialog>
       )}
-      <ConflictDialog uploading={uploading} onReload={reload} />
+      <ConflictDialog saving={saving} onClose={close} onReload={reload} />
     </>
   );
 }

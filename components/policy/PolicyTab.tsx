@@ -16,6 +16,7 @@ import { formatDateTime } from '@/services/time';
 import type { StoredPolicy } from '@/types/policy';
 import { DiscardDraft, SaveDraft } from './DraftActions';
 import { openRule } from './links';
+import { PolicyDoubtNotice } from './PolicyDoubtNotice';
 import { TextEditor } from './TextEditor';
 import { VisualEditor } from './VisualEditor';
 
@@ -45,6 +46,7 @@ function PolicyStatus({
           </Text>
         )}
       </Wrap>
+      <PolicyDoubtNotice />
       {error !== null && <Notice tone="warning" title={t.policy.loadFailed} body={error} />}
       {isFile && (
         <Notice tone="warning" icon="lock-closed" title={t.policy.readOnly} body={t.policy.readOnlyHint} />

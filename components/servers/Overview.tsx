@@ -5,7 +5,9 @@ import { Figures } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
-import { UnfinishedChanges } from '@/components/users/UnfinishedChanges';
+import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
+import { Comebacks } from '@/components/nodes/Comebacks';
+import { PolicyDoubtNotice } from '@/components/policy/PolicyDoubtNotice';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -40,7 +42,9 @@ export function Overview({ view }: { view: TailnetView }): ReactElement {
       {failure?.mayNeedLocalNetwork && <LocalNetworkNotice />}
       {!tested && <Notice tone="warning" title={t.server.untested} body={t.server.untestedHint} />}
       {!isDemo && <KeyExpiryWarning server={server} onReplace={askForKey} />}
-      <UnfinishedChanges view={view} />
+      <PolicyDoubtNotice />
+      <Comebacks view={view} />
+      <UnfinishedChanges />
       <Labelled title={t.overview.nodes}>
         <Figures
           figures={[

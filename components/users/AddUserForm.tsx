@@ -1,18 +1,21 @@
 import { useState, type ReactElement } from 'react';
+import { ChangeForm } from '@/components/changes/ChangeForm';
+import { changeInProgress } from '@/components/changes/ChangeProgress';
+import { Notice } from '@/components/ui/Notice';
 import { Capped } from '@/components/ui/Capped';
 import { Checkbox, Field } from '@/components/ui/Field';
 import { Hero } from '@/components/ui/Hero';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
-import { useSituation } from '@/hooks/users/useSituation';
-import { useUserChange } from '@/hooks/changes/useUserChange';
+import { useSituation } from '@/hooks/changes/useSituation';
+import { useChange } from '@/hooks/changes/useChange';
+import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
 import { parsePolicy } from '@/services/policy/text/document';
 import { cleanTyped } from '@/services/typedText';
-import { inheritedPlaces } from '@/services/users/impact';
+import { hostClash, inheritedPlaces } from '@/services/users/impact';
 import { emailProblem, userNameProblem } from '@/services/users/names';
-import { showToast } from '@/stores/device/toast';
-import { ChangeForm } from './ChangeForm';
+import type { AddUser } from '@/types/change';
 import { NameField } from './NameField';
 import { InheritedAccess } from './PolicyPlaces';
 
@@ -22,12 +25,12 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const { users } = view.tailnet;
   const abilities = useAbilities();
   const { situation, previewed, canEditPolicy } = useSituation(view);
-  const run = useUserChange();
+  const run = useChange();
   const [typed, setTyped] = useState({ name: '', displayName: '', email: '' });
   const [chosen, setChosen] = useState<string[]>([]);
   const [isEmailLeft, setEmailLeft] = useState(false);
   const guard = useLeaveGuard(
-    run.change === null && (chosen.length > 0 || Object.values(typed).some(Boolean)),
+    changeInProgress(run) === null && (chosen.length > 0 || Object.values(typed).some(Boolean)),
   );
 
   const user = {
@@ -37,24 +40,31 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   };
   const emailError = emailProblem(user.email, users);
   const groups = canEditPolicy ? [...(parsePolicy(previewed ?? '').document?.model.groups.keys() ?? [])] : [];
-  const isValid = userNameProblem(user.name, users, abilities) === null && emailError === null;
-
-  const add = async (): Promise<void> => {
-    const change = { kind: 'add' as const, user, groups: groups.filter((group) => chosen.includes(group)) };
-    if ((await run.start(change, { isNew: true, previewed })) !== 'done') return;
-    showToast(t.change.added(user.name));
-    guard.close();
-  };
+  // A chosen group stays in sight when the policy no longer offers it, so that it is never dropped unseen.
+  const missing = chosen.filter((group) => !groups.includes(group));
+  const listed = [...groups, ...missing];
+  const unread = situation?.policy.unreadable ?? null;
+  const clash = situation && hostClash(user.name, situation);
+  const isValid = userNameProblem(user.name, users, abilities) === null && emailError === null && !clash;
+  const change: AddUser = { kind: 'add', user, groups: chosen, newestUserAt: null, created: null };
+  const obstacle = useHeldBack(change) ?? (missing.length > 0 ? t.users.groupsMissing(missing) : null);
+  const add = (): void => run.start(change, { previewed, onDone: guard.close });
 
   return (
     <ChangeForm
       run={run}
+      view={view}
       guard={guard}
       onFinished={guard.close}
-      submit={{ label: t.action.save, disabled: !isValid || !situation, onPress: () => void add() }}
+      submit={{ label: t.action.save, disabled: !isValid || !situation || obstacle !== null, onPress: add }}
     >
       <Hero icon="person-add" title={t.users.addTitle} hint={t.users.addHint} />
-      <NameField value={typed.name} onChange={(name) => setTyped({ ...typed, name })} others={users} />
+      <NameField
+        value={typed.name}
+        onChange={(name) => setTyped({ ...typed, name })}
+        others={users}
+        clash={clash}
+      />
       {abilities.userProfiles && (
         <>
           <Field
@@ -77,10 +87,10 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
           />
         </>
       )}
-      {groups.length > 0 && (
+      {listed.length > 0 && (
         <Capped
           title={t.users.groups}
-          items={groups}
+          items={listed}
           renderItem={(group) => (
             <Checkbox
               key={group}
@@ -93,6 +103,8 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
           )}
         />
       )}
+      {obstacle !== null && <Notice tone="warning" title={obstacle} />}
+      {unread !== null && <Notice tone="warning" title={t.users.addUnread} body={unread} />}
       {situation && isValid && <InheritedAccess places={inheritedPlaces(user, null, situation)} />}
     </ChangeForm>
   );

@@ -12,10 +12,12 @@ interface NameFieldProps {
   onChange: (value: string) => void;
   /** The users that the name must not collide with. */
   others: TailnetUser[];
+  /** Why the policy rules this name out, if it does. */
+  clash: string | null;
 }
 
 /** A user's name, checked as it is typed. */
-export function NameField({ value, onChange, others }: NameFieldProps): ReactElement {
+export function NameField({ value, onChange, others, clash }: NameFieldProps): ReactElement {
   const abilities = useAbilities();
   const name = cleanTyped(value);
   const problem = name === '' ? null : userNameProblem(name, others, abilities);
@@ -29,7 +31,7 @@ export function NameField({ value, onChange, others }: NameFieldProps): ReactEle
         autoFocus
         value={value}
         onChangeText={onChange}
-        error={problem}
+        error={problem ?? clash}
       />
       {!!suggestion && (
         <LinkButton

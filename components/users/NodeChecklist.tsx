@@ -3,16 +3,16 @@ import { NodeBadge } from '@/components/nodes/NodeBadge';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Checkbox } from '@/components/ui/Field';
+import { Pill } from '@/components/ui/Pill';
+import type { NodeChoice } from '@/hooks/users/useNodeChoice';
 import { t } from '@/localization';
 import { statusOf } from '@/services/nodes/status';
 import type { TailnetNode } from '@/types/tailnet';
 
-interface NodeChecklistProps {
+interface NodeChecklistProps extends NodeChoice {
   title?: string;
   nodes: TailnetNode[];
   now: number;
-  isChosen: (node: TailnetNode) => boolean;
-  onChoose: (nodes: TailnetNode[], isChosen: boolean) => void;
 }
 
 export function NodeChecklist({ title, nodes, now, isChosen, onChoose }: NodeChecklistProps): ReactElement {
@@ -27,7 +27,13 @@ export function NodeChecklist({ title, nodes, now, isChosen, onChoose }: NodeChe
           label={node.givenName}
           isChecked={isChosen(node)}
           onChange={(isChecked) => onChoose([node], isChecked)}
-          trailing={<NodeBadge status={statusOf(node, now)} />}
+          trailing={
+            node.tags[0] ? (
+              <Pill tone="tag" label={node.tags[0]} />
+            ) : (
+              <NodeBadge status={statusOf(node, now)} />
+            )
+          }
         />
       )}
     >

@@ -9,9 +9,11 @@ import type { PolicyPlace } from '@/services/users/impact';
 export function PolicyPlaces({
   title,
   places,
+  marksLostRules,
 }: {
   title?: string;
   places: PolicyPlace[];
+  marksLostRules?: boolean;
 }): ReactElement | null {
   if (places.length === 0) return null;
   return (
@@ -23,6 +25,7 @@ export function PolicyPlaces({
           key={place.key}
           label={`${place.title} · ${t.users.line(place.line)}`}
           value={place.written}
+          note={marksLostRules && place.losesRule ? t.users.losesRule : undefined}
           mono
         />
       )}

@@ -33,12 +33,13 @@ export function PolicyPreview({
   const { impact, isAutomatic, updatePolicy, setUpdatePolicy, isAccepted, setAccepted } = state;
   const { refresh, isRefreshing } = useRefresh(true);
   if (!impact) return <Loading />;
-  const { places, unknown, blocker, isFatal, isShared } = impact;
+  const { places, unknown, blocker, hazard, isShared, untouchedCount } = impact;
+  const isFatal = hazard !== null;
   if (blocker !== null) return <Notice tone="danger" title={blocker} />;
   if (places.length === 0 && unknown === null) {
     return (
       <Section title={t.server.tabs.policy}>
-        <Remark>{t.users.notInPolicy}</Remark>
+        <Remark>{untouchedCount > 0 ? t.users.namedOtherwise(untouchedCount) : t.users.notInPolicy}</Remark>
       </Section>
     );
   }
@@ -51,7 +52,7 @@ export function PolicyPreview({
           <SwitchRow
             icon="shield-checkmark-outline"
             label={words.update}
-            detail={isFatal ? t.users.fatalReferences : null}
+            detail={hazard}
             isOn={updatePolicy}
             disabled={isFatal}
             onChange={setUpdatePolicy}
@@ -69,10 +70,10 @@ export function PolicyPreview({
           <LinkButton icon="refresh" label={t.users.checkAgain} busy={isRefreshing} onPress={refresh} />
         </Notice>
       )}
-      {!isAutomatic && isFatal && <Notice tone="danger" title={t.users.fatalReferences} />}
+      {!isAutomatic && isFatal && <Notice tone="danger" title={hazard} />}
       {isAutomatic && !updatePolicy && <Notice tone="warning" title={words.leftBehind} />}
       {isShared && <Notice tone="warning" title={t.users.sharedTitle} body={words.shared} />}
-      <PolicyPlaces title={t.users.inPolicy(places.length)} places={places} />
+      <PolicyPlaces title={t.users.inPolicy(places.length)} places={places} marksLostRules={updatePolicy} />
     </>
   );
 }

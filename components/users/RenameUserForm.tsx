@@ -1,37 +1,41 @@
 import { useState, type ReactElement } from 'react';
+import { ChangeForm } from '@/components/changes/ChangeForm';
+import { changeInProgress } from '@/components/changes/ChangeProgress';
 import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { usePolicyImpact } from '@/hooks/users/usePolicyImpact';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
-import { useSituation } from '@/hooks/users/useSituation';
-import { useUserChange } from '@/hooks/changes/useUserChange';
-import { useUserLimits } from '@/hooks/users/useUserLimits';
+import { useSituation } from '@/hooks/changes/useSituation';
+import { useChange } from '@/hooks/changes/useChange';
+import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
-import { inheritedPlaces } from '@/services/users/impact';
-import { userNameProblem } from '@/services/users/names';
-import { showToast } from '@/stores/device/toast';
+import { hostClash, inheritedPlaces } from '@/services/users/impact';
+import { isOidc, userNameProblem } from '@/services/users/names';
+import type { RenameUser } from '@/types/change';
 import type { TailnetUser } from '@/types/tailnet';
-import { ChangeForm } from './ChangeForm';
 import { NameField } from './NameField';
 import { InheritedAccess } from './PolicyPlaces';
 import { PolicyPreview } from './PolicyPreview';
 
 export function RenameUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
   const abilities = useAbilities();
-  const { noRename } = useUserLimits(user);
   const known = useSituation(view);
   const policy = usePolicyImpact('rename', user, known);
-  const run = useUserChange();
+  const run = useChange();
   const [typed, setTyped] = useState('');
   // Consent is to one name's access, and does not carry over to another.
   const [consentedTo, setConsentedTo] = useState<string | null>(null);
-  const guard = useLeaveGuard(run.change === null && typed !== '');
+  const guard = useLeaveGuard(changeInProgress(run) === null && typed !== '');
 
   const newName = cleanTyped(typed);
   const { users } = view.tailnet;
-  const isValid = userNameProblem(newName, users, abilities) === null;
+  const sharedWith = users.filter(({ id, name }) => id !== user.id && name === user.name).map(({ id }) => id);
+  const change: RenameUser = { kind: 'rename', user, newName, sharedWith, updatePolicy: policy.updatePolicy };
+  const noRename = useHeldBack(change) ?? (isOidc(user) ? t.users.oidcRename : null);
+  const clash = known.situation && hostClash(newName, known.situation);
+  const isValid = userNameProblem(newName, users, abilities) === null && !clash;
   const inherited =
     known.situation && isValid ? inheritedPlaces({ name: newName }, user, known.situation) : [];
   const consent = {
@@ -41,23 +45,15 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const isReady =
     isValid && noRename === null && policy.mayProceed && (inherited.length === 0 || consent.isGiven);
 
-  const rename = async (): Promise<void> => {
-    const sharedWith = users
-      .filter(({ id, name }) => id !== user.id && name === user.name)
-      .map(({ id }) => id);
-    const change = { kind: 'rename' as const, user, newName, sharedWith, updatePolicy: policy.updatePolicy };
-    const outcome = await run.start(change, { isNew: true, previewed: known.previewed });
-    if (outcome !== 'done' && outcome !== 'parked') return;
-    showToast(t.change.renamed(newName));
-    guard.close();
-  };
+  const rename = (): void => run.start(change, { previewed: known.previewed, onDone: guard.close });
 
   return (
     <ChangeForm
       run={run}
+      view={view}
       guard={guard}
       onFinished={guard.close}
-      submit={{ label: t.action.rename, disabled: !isReady, onPress: () => void rename() }}
+      submit={{ label: t.action.rename, disabled: !isReady, onPress: rename }}
     >
       <Hero
         icon="create"
@@ -65,12 +61,10 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
         hint={t.users.renameHint}
       />
       {noRename !== null && <Notice tone="warning" title={noRename} />}
-      <NameField value={typed} onChange={setTyped} others={users} />
+      <NameField value={typed} onChange={setTyped} others={users} clash={clash} />
       <InheritedAccess places={inherited} consent={consent} />
-      {abilities.renameLags && !!policy.impact?.places.length && (
-        <Notice tone="accent" title={policy.updatePolicy ? t.users.renameLags : t.users.renameLagsByHand} />
-      )}
       <PolicyPreview change="rename" state={policy} />
+      {abilities.renameLags && <Notice tone="accent" title={t.users.renameLags} />}
     </ChangeForm>
   );
 }

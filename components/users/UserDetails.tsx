@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { changeInProgress, ChangeProgress } from '@/components/changes/ChangeProgress';
+import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { NodeBadge } from '@/components/nodes/NodeBadge';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Card, Section } from '@/components/ui/Card';
-import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { Fact, Remark, Row } from '@/components/ui/Row';
@@ -13,16 +14,16 @@ import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
-import { useUserChange } from '@/hooks/changes/useUserChange';
-import { useUserLimits } from '@/hooks/users/useUserLimits';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useChange } from '@/hooks/changes/useChange';
 import { t } from '@/localization';
+import { userIdOf } from '@/services/changes/kinds';
+import { targetOf } from '@/services/changes/targets';
 import { statusOf } from '@/services/nodes/status';
 import { formatDateTime } from '@/services/time';
 import { isOidc } from '@/services/users/names';
-import type { TailnetUser } from '@/types/tailnet';
-import { RunProgress } from './ChangeProgress';
-import { UnfinishedChanges } from './UnfinishedChanges';
+import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import { ExpireAllDialog } from './ExpireAllDialog';
 import { UserInPolicy } from './UserInPolicy';
 import { UserAvatar } from './UserRow';
 
@@ -77,22 +78,19 @@ function Identity({ user }: { user: TailnetUser }): ReactElement {
 export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
   const { directory, now } = view;
   const { id: serverId } = useServer();
-  const { noRename, midRename } = useUserLimits(user);
-  const { restartUndoesRevoking } = useAbilities();
+  const noRename = isOidc(user) ? t.users.oidcRename : null;
   const pull = useRefresh(true);
-  const run = useUserChange();
+  const run = useChange();
   const [isConfirming, setConfirming] = useState(false);
-  if (run.change) return <RunProgress change={run.change} run={run} onClose={run.reset} />;
+  const running = changeInProgress(run);
+  if (running) return <ChangeProgress change={running} view={view} run={run} onClose={run.reset} />;
 
   const nodes = directory.nodesOf(user);
   const live = nodes.filter((node) => statusOf(node, now) !== 'expired');
   const isOff = run.blockedBy !== null;
-  const expireAll = (): void => {
+  const expire = (chosen: TailnetNode[]): void => {
     setConfirming(false);
-    void run.start(
-      { kind: 'expire', user, nodes: live.map(({ id, givenName }) => ({ id, name: givenName })) },
-      { isNew: true },
-    );
+    run.start({ kind: 'expire', user, nodes: chosen.map(targetOf) });
   };
 
   return (
@@ -115,7 +113,7 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
       </Capped>
       <UserInPolicy user={user} view={view} />
       <Identity user={user} />
-      <UnfinishedChanges view={view} userId={user.id} />
+      <UnfinishedChanges about={(change) => userIdOf(change) === user.id} />
       {run.error !== null && <Notice tone="danger" title={run.error} />}
       <Section title={t.users.actions}>
         <Row
@@ -138,18 +136,17 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
         kind="danger"
         icon="trash-outline"
         label={t.action.delete}
-        disabled={isOff || midRename !== null}
+        disabled={isOff}
         onPress={() => router.push(`/server/${serverId}/user/${user.id}/remove`)}
       />
       {isConfirming && (
-        <Dialog
-          title={t.users.expireAllTitle(live.length, directory.labelOf(user))}
-          body={t.users.expireAllBody}
+        <ExpireAllDialog
+          owner={directory.labelOf(user)}
+          nodes={live}
+          now={now}
+          onConfirm={expire}
           onClose={() => setConfirming(false)}
-          confirm={{ label: t.nodes.expireConfirm, kind: 'danger', onPress: expireAll }}
-        >
-          {restartUndoesRevoking && <Notice tone="warning" title={t.nodes.expiryNotKept} />}
-        </Dialog>
+        />
       )}
     </ScrollBody>
   );

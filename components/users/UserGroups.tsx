@@ -3,16 +3,16 @@ import { ConflictDialog } from '@/components/policy/ConflictDialog';
 import { IconButton } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import { Remark, Row } from '@/components/ui/Row';
-import { usePolicyUpload } from '@/hooks/policy/usePolicyUpload';
+import { useHeldBack } from '@/hooks/changes/useUnfinished';
+import { usePolicySave } from '@/hooks/policy/usePolicySave';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
-import { useUserLimits } from '@/hooks/users/useUserLimits';
 import { t } from '@/localization';
+import { joinGroups, leaveGroup } from '@/services/policy/edits/groups';
 import { identitiesOf, userSpeller } from '@/services/policy/names/aliases';
 import type { PolicyDocument } from '@/services/policy/text/document';
-import { joinGroups, leaveGroup } from '@/services/policy/edits/groups';
+import type { SavePolicy } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import type { TailnetUser } from '@/types/tailnet';
 
@@ -20,17 +20,26 @@ interface UserGroupsProps {
   user: TailnetUser;
   view: TailnetView;
   groups: string[];
-  /** The server's policy: these edits never touch the draft. */
+  /** The server's policy: these edits never upload the draft. */
   policy: StoredPolicy;
   document: PolicyDocument;
 }
 
 export function UserGroups({ user, view, groups, policy, document }: UserGroupsProps): ReactElement {
   const dialect = useAbilities().policy;
-  const uploading = usePolicyUpload();
-  const { midRename } = useUserLimits(user);
-  // The policy as it was when the admin chose, which is what the conflict check compares.
-  const [choosing, setChoosing] = useState<{ base: StoredPolicy; leaving: string | null } | null>(null);
+  const [isPicking, setPicking] = useState(false);
+  const [asking, setAsking] = useState<{ verb: 'join' | 'leave'; group: string; change: SavePolicy } | null>(
+    null,
+  );
+  const saving = usePolicySave(() => setAsking(null));
+  const unchanged: SavePolicy = {
+    kind: 'policy',
+    base: policy,
+    text: policy.text,
+    isDraft: false,
+    doneMessage: '',
+  };
+  const heldBack = useHeldBack(unchanged);
 
   const identities = identitiesOf(user, dialect);
   const spelling = userSpeller(view.tailnet.users, dialect)(user);
@@ -43,7 +52,7 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
       icon: 'people-outline',
     }));
   const isFile = policy.mode === 'file';
-  const isOff = uploading.blockedBy !== null || uploading.isBusy || midRename !== null;
+  const isOff = saving.blockedBy !== null || heldBack !== null;
   const whyNoJoin = isFile
     ? t.policy.readOnly
     : spelling === null
@@ -52,23 +61,18 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
         ? t.users.noOtherGroups
         : null;
 
-  const close = (): void => setChoosing(null);
-  const join = (base: StoredPolicy, group: string): void =>
-    void uploading.upload({
-      base,
-      edit: (text) => joinGroups(text, [group], spelling ?? '', identities, dialect),
-      successMessage: t.users.joined(group),
-    });
-  const leave = (base: StoredPolicy, group: string): void => {
-    close();
-    void uploading.upload({
-      base,
-      edit: (text) => leaveGroup(text, group, identities, dialect),
-      successMessage: t.users.left(group),
-    });
+  const ask = (verb: 'join' | 'leave', group: string): void => {
+    const text =
+      verb === 'join'
+        ? joinGroups(policy.text, [group], spelling ?? '', identities, dialect)
+        : leaveGroup(policy.text, group, identities, dialect);
+    setAsking({ verb, group, change: { ...unchanged, text, doneMessage: t.users.group[verb].done(group) } });
+  };
+  const close = (): void => {
+    saving.reset();
+    setAsking(null);
   };
 
-  const leaving = choosing?.leaving;
   return (
     <>
       <Capped
@@ -86,7 +90,7 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
                   tone="danger"
                   label={t.users.leaveGroup(group)}
                   disabled={isOff}
-                  onPress={() => setChoosing({ base: policy, leaving: group })}
+                  onPress={() => ask('leave', group)}
                 />
               )
             }
@@ -97,30 +101,33 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
         <Row
           icon="add"
           label={t.users.addToGroup}
-          detail={midRename ?? whyNoJoin}
+          detail={heldBack ?? whyNoJoin}
           disabled={isOff || whyNoJoin !== null}
-          onPress={() => setChoosing({ base: policy, leaving: null })}
+          onPress={() => setPicking(true)}
         />
       </Capped>
-      {uploading.error !== null && <Notice tone="danger" title={t.policy.refused} body={uploading.error} />}
-
-      {choosing && !leaving && (
+      {isPicking && (
         <PickerSheet
           title={t.users.addToGroup}
           options={options}
-          onPick={(group) => join(choosing.base, group)}
-          onClose={close}
+          onPick={(group) => ask('join', group)}
+          onClose={() => setPicking(false)}
         />
       )}
-      {choosing && !!leaving && (
+      {asking && !saving.conflict && (
         <Dialog
-          title={t.users.leaveTitle(view.directory.labelOf(user), leaving)}
-          body={t.users.leaveBody}
+          title={t.users.group[asking.verb].title(view.directory.labelOf(user), asking.group)}
+          body={t.users.group[asking.verb].body}
+          action={saving}
           onClose={close}
-          confirm={{ label: t.users.leave, kind: 'danger', onPress: () => leave(choosing.base, leaving) }}
+          confirm={{
+            label: t.users.group[asking.verb].confirm,
+            kind: asking.verb === 'leave' ? 'danger' : 'main',
+            onPress: () => saving.save(asking.change),
+          }}
         />
       )}
-      <ConflictDialog uploading={uploading} onReload={uploading.dismissConflict} />
+      <ConflictDialog saving={saving} onClose={close} onReload={close} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Remark, Row } from '@/components/ui/Row';
 import type { TailnetView } from '@/hooks/servers/useServer';
-import { useSituation } from '@/hooks/users/useSituation';
+import { useSituation } from '@/hooks/changes/useSituation';
 import { t } from '@/localization';
 import { describeProblem, parsePolicy } from '@/services/policy/text/document';
 import { membershipsOf } from '@/services/users/impact';
@@ -17,7 +17,7 @@ import { UserGroups } from './UserGroups';
 export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
   const { situation } = useSituation(view);
   if (!situation) return <Loading />;
-  const { policy, dialect } = situation;
+  const { policy, abilities } = situation;
   if (policy.unreadable !== null)
     return <Notice tone="warning" title={t.users.policyUnknown} body={policy.unreadable} />;
   if (policy.text === '') {
@@ -33,7 +33,7 @@ export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetV
       <Notice tone="warning" title={t.users.policyUnknown} body={describeProblem(policy.text, problem)} />
     );
 
-  const { groups, tags, elsewhere } = membershipsOf(user, document, dialect);
+  const { groups, tags, elsewhere } = membershipsOf(user, document, abilities.policy);
   return (
     <>
       <UserGroups user={user} view={view} groups={groups} policy={policy} document={document} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { FirstDeviceOffer } from '@/components/devices/FirstDeviceOffer';
 import { IconButton } from '@/components/ui/Button';
 import { EmptyState, NoMatches } from '@/components/ui/Hero';
@@ -12,7 +13,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
-import { useWriteBlock } from '@/hooks/changes/useWrite';
+import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
 import { t } from '@/localization';
 import { passesFilter } from '@/services/nodes/status';
 import { search } from '@/services/typedText';
@@ -24,7 +25,6 @@ import {
   type UserSort,
 } from '@/services/users/listing';
 import { useUserView } from '@/stores/users/userViews';
-import { UnfinishedChanges } from './UnfinishedChanges';
 import { UserRow } from './UserRow';
 
 function Users({ view }: { view: TailnetView }): ReactElement {
@@ -48,7 +48,7 @@ function Users({ view }: { view: TailnetView }): ReactElement {
   return (
     <>
       <Pinned>
-        <UnfinishedChanges view={view} />
+        <UnfinishedChanges />
         <FirstDeviceOffer view={view} />
         <View style={styles.tools}>
           <View style={styles.fill}>

@@ -5,6 +5,8 @@ import { hideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { FONT_FILES } from '@/constants/typography';
+import { followServers } from '@/stores/changes/followUp';
+import { storeTyping } from '@/stores/policy/drafts';
 import { loadServers } from '@/stores/servers/servers';
 import { loadSettings } from '@/stores/device/settings';
 
@@ -16,12 +18,14 @@ export function useStartup(): boolean {
 
   useEffect(() => {
     void Promise.all([loadSettings(), loadServers()]).then(() => setHasRecords(true));
-    // Polling stops while the app is not in front.
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // Polling stops while the app is not in front.
+      focusManager.setFocused(state === 'active');
+      if (state !== 'active') storeTyping();
+    });
     return () => subscription.remove();
   }, []);
+  useEffect(followServers, []);
 
   useEffect(() => {
     if (isReady) void hideAsync();

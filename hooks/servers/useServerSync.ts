@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { refreshDelay } from '@/services/connection/refreshDelay';
 import { policyQuery, reidentify, restoreCopies, tailnetQuery } from '@/stores/servers/queries';
-import { drafts, userChanges } from '@/stores/servers/serverRecords';
+import { loadRecords } from '@/stores/changes/runner';
 import { useSession } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
 import type { Server } from '@/types/server';
@@ -15,7 +15,7 @@ export function useServerSync({ id, status }: Server): void {
   const [hasAsked, setHasAsked] = useState(false);
 
   useEffect(() => {
-    void Promise.all([restoreCopies(id), drafts.load(id), userChanges.load(id)]);
+    void Promise.all([restoreCopies(id), loadRecords(id)]);
     void reidentify(id).then(() => setHasAsked(true));
   }, [id]);
   useOnReturn(() => void reidentify(id));

@@ -3,7 +3,7 @@ import { messageOf } from '@/services/headscale/errors';
 import { clientOf } from '@/stores/servers/clients';
 import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
 import { useServer } from '@/hooks/servers/useServer';
-import { useWriteBlock } from '@/hooks/changes/useWrite';
+import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
 
 /** The tagged nodes that stop this user from being deleted. `nodes` is null until that is known. */
 export function useHiddenNodes(

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { impactOf, type Impact } from '@/services/users/impact';
 import type { TailnetUser } from '@/types/tailnet';
-import type { SituationState } from './useSituation';
+import type { SituationState } from '@/hooks/changes/useSituation';
 
 export interface PolicyImpact {
   /** Null while the policy is loading. */
@@ -29,13 +29,13 @@ export function usePolicyImpact(
   return {
     impact,
     isAutomatic,
-    updatePolicy: isAffected && isAutomatic && (wantsUpdate || impact.isFatal),
+    updatePolicy: isAffected && isAutomatic && (wantsUpdate || impact.hazard !== null),
     setUpdatePolicy,
     isAccepted,
     setAccepted,
     mayProceed:
       impact !== null &&
       impact.blocker === null &&
-      (!isAffected || isAutomatic || (isAccepted && !impact.isFatal)),
+      (!isAffected || isAutomatic || (isAccepted && impact.hazard === null)),
   };
 }

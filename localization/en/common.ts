@@ -66,8 +66,9 @@ export const common = {
     unaddressable: (name: string) =>
       `This release looks users up by name, and "${name}" cannot be sent as one.`,
     userChanged: 'This user was renamed or deleted elsewhere. Nothing more was sent.',
+    notSent: (cause: string) => `${cause}. Nothing was changed.`,
     unconfirmed:
-      'The server gave no usable answer, so the change may or may not have been made. Check once it is back.',
+      'The server gave no usable answer, so the change may or may not have been made. The app says which once it is back.',
     notApplied: 'The server gave no usable answer, and it does not show the change.',
     storage: (reason: string) => `Could not save on this device: ${reason}`,
     recordUnreadable: 'What is stored here cannot be read. Discard it first.',

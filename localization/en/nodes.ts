@@ -1,3 +1,5 @@
+import { listed } from './plural';
+
 export const nodes = {
   overview: {
     nodes: 'Nodes',
@@ -46,6 +48,7 @@ export const nodes = {
     routes: 'Routes',
     noRoutes: 'This node advertises no routes.',
     exitNode: 'Exit node',
+    exitRoute: 'the exit route',
     routeApproved: 'Advertised and approved',
     routePending: 'Advertised, pending approval',
     routeStale: 'Approved, but not advertised',
@@ -56,22 +59,26 @@ export const nodes = {
     nameRule: 'Use 1 to 63 lowercase letters, digits and hyphens.',
     nameTooShort: 'This release needs at least 2 characters.',
     nameEdgeHyphen: 'This release refuses a hyphen at the start or end.',
-    renamed: (name: string) => `Renamed to ${name}`,
     expire: 'Expire key',
     expireConfirm: 'Expire',
     expireTitle: (name: string) => `Expire the key of ${name}?`,
     expireBody: 'The device is logged out at once, and has to log in again to rejoin.',
     expiryNotKept:
       'This release forgets an expiry when the server restarts. To lock a device out for good, delete it.',
-    withdrawalNotKept:
-      'Withdrawn, but this release brings a node’s last route back when the server restarts.',
     alreadyExpired: 'The key has already expired.',
-    expired: (name: string) => `Expired ${name}`,
     move: 'Move to user',
+    moveConfirm: 'Move',
+    moveTitle: (name: string, owner: string) => `Move ${name} to ${owner}?`,
+    moveBody: (owner: string) => `It belongs to ${owner} now.`,
+    moveLags:
+      'On this release a moved node keeps its old owner’s access, and does not get the new one’s, until Headscale restarts.',
+    expireMoved: (count: number) =>
+      `Also expire ${count === 1 ? 'its key' : 'their keys'}, to cut that access now`,
+    expireNow: 'Cut that access now',
+    losesTags: (name: string, tags: string[]) => `${name} loses ${listed(tags)}`,
+    losesTagsHint: 'The device asks for it, and the policy does not let the new owner hand it out.',
     nobodyToMoveTo: 'There is no other user.',
-    moved: (name: string, owner: string) => `Moved ${name} to ${owner}`,
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteBody: 'The device leaves the tailnet and loses its addresses. This cannot be undone.',
-    deleted: (name: string) => `Deleted ${name}`,
   },
 };

@@ -89,11 +89,10 @@ export const policy = {
     },
     upload: 'Upload',
     saved: 'Policy saved',
-    refused: 'The policy was not saved',
     fixFirst: 'Fix this before saving',
     conflictTitle: 'Policy changed on server',
     conflictBody:
-      'Someone saved the policy after you opened it. Reload drops your changes; Overwrite drops theirs.',
+      'The policy has been saved since you opened it. Reload drops your changes; Overwrite drops that save.',
     overwriteEffect: 'Overwriting does this to their version:',
     reload: 'Reload',
     overwrite: 'Overwrite',

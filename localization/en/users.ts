@@ -1,4 +1,4 @@
-import { counted, figure } from './plural';
+import { counted, figure, listed } from './plural';
 
 const SIDES: Record<string, string> = {
   src: 'Source',
@@ -44,12 +44,21 @@ export const users = {
     addToGroup: 'Add to group',
     noOtherGroups: 'The policy has no other group.',
     cannotSpell: 'Another user has the same name, so the policy has no way to name only this one.',
-    joined: (group: string) => `Added to ${group}`,
-    left: (group: string) => `Removed from ${group}`,
     leaveGroup: (group: string) => `Remove from ${group}`,
-    leaveTitle: (name: string, group: string) => `Remove ${name} from ${group}?`,
-    leaveBody: 'They lose the access that the group gives, at once.',
-    leave: 'Remove',
+    group: {
+      join: {
+        title: (name: string, group: string) => `Add ${name} to ${group}?`,
+        body: 'They get the access that the group gives, at once.',
+        confirm: 'Add',
+        done: (group: string) => `Added to ${group}`,
+      },
+      leave: {
+        title: (name: string, group: string) => `Remove ${name} from ${group}?`,
+        body: 'They lose the access that the group gives, at once.',
+        confirm: 'Remove',
+        done: (group: string) => `Removed from ${group}`,
+      },
+    },
     tagsOwned: 'Tags they own',
     through: (group: string) => `Through ${group}`,
     elsewhere: 'Elsewhere in the policy',
@@ -88,6 +97,12 @@ export const users = {
     nameUnderscore: 'This release refuses underscores in names.',
     nameShortOrDigit: 'This release needs at least 2 characters, starting with a letter.',
     nameTaken: (name: string) => `There is already a user named ${name}.`,
+    nameIsHost: (name: string) =>
+      `The policy has a host named ${name}. On this release the user’s devices would take its place in every rule.`,
+    nameIsAddress: 'On this release a user with an address for a name would take its place in every rule.',
+    addUnread: 'The policy cannot be read, so groups cannot be joined and inherited access cannot be listed.',
+    groupsMissing: (groups: string[]) =>
+      `${listed(groups)} cannot be joined as the policy stands. Untick to add the user without.`,
     emailRule: 'This is not an email address.',
     emailTaken: 'Another user has this email, and the policy could not tell the two apart.',
     optional: 'Optional. It cannot be changed later.',
@@ -97,24 +112,25 @@ export const users = {
 
     renameTitle: 'Rename user',
     renameHeading: (name: string) => `Rename ${name}`,
-    renameLagsByHand:
-      'This release goes on matching the old name until it restarts, or a user is added or deleted. Until then the policy needs both names.',
     renameHint: 'Headscale does not update the policy when a user is renamed. The app can.',
     oidcRename: 'OIDC users take their name from the identity provider. Rename them there.',
-    renamePending: 'Finish or dismiss this user’s earlier rename first.',
     updatePolicy: 'Update the policy',
     inPolicy: (count: number) => `Named in ${counted(count, 'place')}`,
     notInPolicy: 'The policy does not name this user.',
     renameLeftBehind:
       'These places will keep the old name. The user loses that access, and the next user of that name gets it.',
     renameLags:
-      'This release goes on matching the old name until it restarts, or a user is added or deleted. The policy will carry both names until you drop the old one.',
+      'This release follows a rename only once a user is added or deleted, so the app adds a temporary user and deletes it again.',
+    namedOtherwise: (count: number) =>
+      `The policy names this user in ${counted(count, 'place')}, by email or provider id. Those go on matching after the rename.`,
     sharedTitle: 'Another user answers to this name',
     sharedBody:
       'These places match nobody today. Left in the policy, they will give their access to the other user.',
     sharedRename: 'Updated, they will give it to this one.',
     fatalReferences:
       'The policy’s nodeAttrs name this user, directly or through a group. The server would not start again until that is changed.',
+    breaksGroups: (groups: string[]) =>
+      `The policy uses autogroup:self, and on this release one unknown member cuts off everyone in ${listed(groups)}. That has to change first.`,
     alsoHost: (name: string) =>
       `The policy also has a host named ${name}, which would take over this user’s rules. Rename that host first.`,
     byHandTitle: 'Change these lines by hand',
@@ -135,7 +151,6 @@ export const users = {
     fates: { move: 'Move them', delete: 'Delete them' },
     newOwner: 'New owner',
     choose: 'Choose',
-    moveNote: 'Moved nodes get their new owner’s access.',
     selectAll: 'Select all',
     selectNone: 'Select none',
     taggedTitle: 'Tagged nodes made by this user',
@@ -147,58 +162,26 @@ export const users = {
     erasesKeysTitle: 'This erases every pre-auth key on the server',
     erasesKeysBody: 'Headscale 0.28 does that when any user is deleted. Devices already on the tailnet stay.',
     oidcReturns: 'This user comes back at their next sign-in, unless the identity provider blocks them.',
-    userStays: 'The user stays until all of their nodes are gone.',
+    userStays: 'The user stays until no node holds them back.',
     moveOnly: (count: number) => `Move ${counted(count, 'node')}`,
     deleteOnly: (count: number) => `Delete ${counted(count, 'node')}`,
     moveAndDelete: (count: number) => `Move ${counted(count, 'node')} and delete user`,
     deleteAll: (count: number) => `Delete ${counted(count, 'node')} and user`,
-    deleteNodesTitle: (count: number) => `Delete ${counted(count, 'node')}?`,
-    deleteNodesBody: 'The devices leave the tailnet and lose their addresses. This cannot be undone.',
+    deleteNodesTitle: (count: number, user: string | null) =>
+      `Delete ${counted(count, 'node')}${user === null ? '' : ` and the user ${user}`}?`,
+    deleteNodesBody: (names: string[]) => `${listed(names)} will leave the tailnet. This cannot be undone.`,
+    keysInUse: (nodes: string[]) =>
+      `${listed(nodes)} joined with this user’s pre-auth key, so this release cannot delete the user while ${nodes.length === 1 ? 'that node exists' : 'those nodes exist'}.`,
+    keysInUseHint: 'Moving does not help. Until the user is deleted, their reusable keys go on working.',
+    othersNodes: 'Other users’ nodes, to delete',
+    losesRule: 'This rule goes entirely',
 
     expireAll: 'Expire all nodes',
     expireAllHint: 'For a lost device, or someone who has left',
     expireAllTitle: (count: number, name: string) => `Expire ${counted(count, 'node')} of ${name}?`,
     expireAllBody: 'Each device is logged out at once, and has to log in again to rejoin.',
+    expireTagged:
+      'Tagged nodes are often servers that others rely on. They stay logged in unless you tick them.',
     nothingToExpire: 'No node has a key left to expire.',
-  },
-  steps: {
-    create: (name: string) => `Create ${name}`,
-    joinGroups: (groups: string[]) => `Add to ${groups.join(', ')}`,
-    bridge: (name: string) => `Prepare the policy for ${name}`,
-    rename: (from: string, to: string) => `Rename ${from} to ${to}`,
-    dropName: (name: string) => `Take ${name} out of the policy`,
-    moveNode: (node: string, owner: string) => `Move ${node} to ${owner}`,
-    deleteNode: (node: string) => `Delete node ${node}`,
-    expireNode: (node: string) => `Expire ${node}`,
-    leavePolicy: (name: string) => `Take ${name} out of the policy`,
-    deleteUser: (name: string) => `Delete user ${name}`,
-    states: { waiting: 'To do', running: 'Working', done: 'Done', failed: 'Failed', skipped: 'Not tried' },
-  },
-  change: {
-    title: {
-      add: (name: string) => `Adding ${name}`,
-      rename: (name: string) => `Renaming ${name}`,
-      remove: (name: string) => `Removing ${name}`,
-      expire: (name: string) => `Expiring the nodes of ${name}`,
-    },
-    added: (name: string) => `Added ${name}`,
-    renamed: (name: string) => `Renamed to ${name}`,
-    deleted: (name: string) => `Deleted ${name}`,
-    progress: (done: number, total: number) => `${figure(done)} of ${counted(total, 'step')} done`,
-    unfinished: (title: string) => `${title} did not finish`,
-    unfinishedHint: 'This is what the server holds now. Nothing resumes by itself.',
-    review: 'Review',
-    finish: 'Finish',
-    undo: 'Undo the policy edit',
-    undone: (name: string) => `Took ${name} back out of the policy`,
-    leave: 'Leave it as it is',
-    leaveTitle: 'Leave this unfinished?',
-    leaveBody: 'What was done stays done, and the app stops reminding you.',
-    bothNames: (from: string, to: string) => `The policy names both ${from} and ${to}`,
-    bothNamesHint:
-      'Drop the old name once the server has restarted, or a user has been added or deleted. Any sooner and the user is cut off.',
-    dropOld: 'Drop the old name',
-    unreadable: 'The record of unfinished user changes cannot be read',
-    busy: 'Another change to users is still running.',
   },
 };

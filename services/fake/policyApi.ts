@@ -51,8 +51,8 @@ export const policyApi: ApiRoute[] = [
     route: 'POST /policy/check',
     since: 29,
     answer(state, { body }) {
-      const objection = policyObjection(state, String(body.policy ?? ''));
-      if (objection) throw new Refusal(objection, 400, 3);
+      const objection = objectionTo(state, String(body.policy ?? ''));
+      if (objection) throw new Refusal(objection.reason, 400, 3);
       return {};
     },
   },

@@ -22,10 +22,12 @@ export interface HeadscaleClient {
   createUser(user: NewUser): Promise<void>;
   renameUser(user: TailnetUser, name: string): Promise<void>;
   deleteUser(user: TailnetUser): Promise<void>;
+  /** For a user whom the app made itself. Does nothing if there is none. */
+  deleteUserNamed(name: string): Promise<void>;
   /** Ids of tagged nodes that are listed without an owner, yet stop this user from being deleted. */
   findHiddenNodes(user: TailnetUser, tailnet: Tailnet): Promise<string[]>;
 
   readPolicy(signal?: AbortSignal): Promise<StoredPolicy>;
-  /** Replaces `previous`. When the server refuses the text, `previous` is what stays in force. */
-  writePolicy(text: string, previous: StoredPolicy): Promise<StoredPolicy>;
+  /** A refusal that has taken effect all the same is a `PolicyLeftInForce`. */
+  writePolicy(text: string): Promise<StoredPolicy>;
 }

@@ -16,6 +16,8 @@ const serverTimeFrom = (date: string | undefined): number => (Date.parse(date ??
 export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): HeadscaleClient {
   const call = createTransport(endpoint);
   let known = lastKnown;
+  // The `Date` header can be a proxy's, whose clock may be behind the one that set an expiry.
+  let lastExpiredAt = 0;
 
   const readTailnet: HeadscaleClient['readTailnet'] = async ({ identify = false, signal } = {}) => {
     const listRoutes = async (): Promise<WireRoute[]> =>
@@ -23,7 +25,14 @@ export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): 
     const expected = known;
     let serverTime = 0;
     const [{ nodes }, { users: wireUsers }, reported, earlyRoutes] = await Promise.all([
-      call({ path: api`/node`, signal, onDate: (date) => (serverTime = serverTimeFrom(date)) }, nodesReply),
+      call(
+        {
+          path: api`/node`,
+          signal,
+          onDate: (date) => (serverTime = Math.max(serverTimeFrom(date), lastExpiredAt + 1)),
+        },
+        nodesReply,
+      ),
       call({ path: api`/user`, signal }, usersReply),
       identify || !expected ? reportedRelease(call, signal) : undefined,
       // Its failure matters only if the server turns out to still have this resource.
@@ -54,7 +63,7 @@ export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): 
   return {
     readTailnet,
     ...users.calls,
-    ...nodeCalls(call, release, users.confirm),
+    ...nodeCalls(call, release, users.confirm, (time) => (lastExpiredAt = time)),
     ...policyCalls(call, release),
   };
 }

@@ -1,9 +1,9 @@
-import pLimit from 'p-limit';
 import { t } from '@/localization';
 import type { Release } from '@/types/server';
 import type { HeadscaleClient } from './HeadscaleClient';
+import { beforeWriting } from './notSent';
 import { abilitiesOf } from './releases';
-import { anyObjectReply, nodeReply, routesReply } from './replies';
+import { anyObjectReply, nodeReply, routesReply, toMoment } from './replies';
 import { api, type Transport } from './transport';
 import type { ConfirmUser } from './userCalls';
 
@@ -16,19 +16,21 @@ export function nodeCalls(
   call: Transport,
   release: () => Promise<Release>,
   confirmUser: ConfirmUser,
+  onServerTime: (time: number) => void,
 ): NodeCalls {
-  // Approval reads the set and writes it back whole, so two at once would undo each other.
-  const oneApprovalAtATime = pLimit(1);
-
   async function replaceApprovedSet(nodeId: string, prefixes: string[], approved: boolean): Promise<void> {
-    const { node } = await call({ path: api`/node/${nodeId}`, preparesWrite: true }, nodeReply);
+    const { node } = await beforeWriting(
+      call({ path: api`/node/${nodeId}`, preparesWrite: true }, nodeReply),
+    );
     const others = (node.approvedRoutes ?? []).filter((prefix) => !prefixes.includes(prefix));
     const body = { routes: approved ? [...others, ...prefixes] : others };
     await call({ method: 'POST', path: api`/node/${nodeId}/approve_routes`, body }, nodeReply);
   }
 
   async function switchRouteRow(nodeId: string, prefixes: string[], approved: boolean): Promise<void> {
-    const { routes } = await call({ path: api`/node/${nodeId}/routes`, preparesWrite: true }, routesReply);
+    const { routes } = await beforeWriting(
+      call({ path: api`/node/${nodeId}/routes`, preparesWrite: true }, routesReply),
+    );
     const rows = routes.filter((route) => prefixes.includes(route.prefix));
     if (rows.length === 0) throw new Error(t.failure.routeGone);
     // The server switches both rows of an exit node with either.
@@ -46,7 +48,8 @@ export function nodeCalls(
     },
 
     async expireNode(nodeId) {
-      await call({ method: 'POST', path: api`/node/${nodeId}/expire` }, nodeReply);
+      const { node } = await call({ method: 'POST', path: api`/node/${nodeId}/expire` }, nodeReply);
+      onServerTime(toMoment(node.expiry) ?? 0);
     },
 
     async moveNode(nodeId, owner) {
@@ -64,10 +67,9 @@ export function nodeCalls(
       await call({ method: 'DELETE', path: api`/node/${nodeId}` }, anyObjectReply);
     },
 
-    setRouteApproval: (nodeId, prefixes, approved) =>
-      oneApprovalAtATime(async () => {
-        const write = abilitiesOf(await release()).routesInNodes ? replaceApprovedSet : switchRouteRow;
-        await write(nodeId, prefixes, approved);
-      }),
+    async setRouteApproval(nodeId, prefixes, approved) {
+      const write = abilitiesOf(await release()).routesInNodes ? replaceApprovedSet : switchRouteRow;
+      await write(nodeId, prefixes, approved);
+    },
   };
 }

@@ -1,21 +1,17 @@
 import { t } from '@/localization';
-import { starterPolicy } from '@/services/policy/edits/edits';
 import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
 import { HeadscaleError, reasonOf } from './errors';
 import type { HeadscaleClient } from './HeadscaleClient';
+import { beforeWriting } from './notSent';
 import { anyObjectReply, policyReply, toMoment } from './replies';
 import { api, type Transport } from './transport';
 
-/** The server refused a policy. `inForce` is what it holds now, which has the same effect as before. */
-export class PolicyRefused extends HeadscaleError {
-  constructor(
-    refusal: HeadscaleError,
-    readonly inForce: StoredPolicy,
-  ) {
-    super('refused', refusal.evidence);
-  }
-}
+/** The server refused a policy, and yet runs on it until another is uploaded. It goes on showing the old text. */
+export class PolicyLeftInForce extends HeadscaleError {}
+
+// Later checks quote "parsing policy" too, further in.
+const REFUSED_AFTER_PARSING = /^(verifying|setting policy: (?!parsing policy))/;
 
 /** Headscale answers "there is no policy" with an error. */
 function policyFromError(error: unknown): StoredPolicy {
@@ -36,28 +32,24 @@ export function policyCalls(
   call: Transport,
   release: () => Promise<Release>,
 ): Pick<HeadscaleClient, 'readPolicy' | 'writePolicy'> {
-  const put = async (policy: string): Promise<StoredPolicy> =>
-    toStoredPolicy(await call({ method: 'PUT', path: api`/policy`, body: { policy } }, policyReply));
-
   return {
     readPolicy: (signal) =>
       call({ path: api`/policy`, signal }, policyReply).then(toStoredPolicy, policyFromError),
 
-    async writePolicy(text, previous) {
+    async writePolicy(policy) {
       // The server would store it and, at its next restart, allow all traffic.
-      if (text.trim() === '') throw new Error(t.failure.emptyPolicy);
-      const { oldest } = await release();
-      if (oldest >= 29)
-        await call({ method: 'POST', path: api`/policy/check`, body: { policy: text } }, anyObjectReply);
+      if (policy.trim() === '') throw new Error(t.failure.emptyPolicy);
+      const current = await release();
+      const body = { policy };
+      if (current.oldest >= 29)
+        await beforeWriting(call({ method: 'POST', path: api`/policy/check`, body }, anyObjectReply));
       try {
-        return await put(text);
+        return toStoredPolicy(await call({ method: 'PUT', path: api`/policy`, body }, policyReply));
       } catch (error) {
-        // From 0.24 a policy that parses is put in force before the checks that can still refuse it.
-        const reason = reasonOf(error);
-        const leftInForce =
-          oldest >= 24 && /^(setting policy|verifying)/.test(reason) && !reason.includes('parsing policy');
-        if (!(error instanceof HeadscaleError) || !leftInForce) throw error;
-        throw new PolicyRefused(error, await put(previous.text || starterPolicy()).catch(() => previous));
+        const stays = current.oldest >= 24 && REFUSED_AFTER_PARSING.test(reasonOf(error));
+        throw stays && error instanceof HeadscaleError
+          ? new PolicyLeftInForce('refused', error.evidence)
+          : error;
       }
     },
   };

@@ -12,8 +12,17 @@ export interface Abilities {
   moveNodes: boolean;
   userProfiles: boolean;
   routesInNodes: boolean;
-  /** The policy goes on matching a renamed user's old name until the server restarts. */
+  /** The policy goes on matching a renamed user's old name until a user is created or deleted. */
   renameLags: boolean;
+  /** A renamed user keeps their old name's access until the next upload of the policy. */
+  renameAwaitsUpload: boolean;
+  /** A moved node keeps its old owner's access until one of these, or else until a restart. */
+  policyUploadAppliesMove: boolean;
+  newUserAppliesMove: boolean;
+  /** A user cannot be deleted while a node that joined with one of their pre-auth keys exists. */
+  usedKeysBlockDelete: boolean;
+  /** Some refused policies are known to stay in force, so an upload that gets no answer leaves doubt. */
+  refusedPolicyStays: boolean;
   /** An expiry, and the withdrawal of a node's last route, are kept in memory only. */
   restartUndoesRevoking: boolean;
   taggedNodesBlockDelete: boolean;
@@ -32,6 +41,11 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
     userProfiles: within(24),
     routesInNodes: within(26),
     renameLags: within(24, 26),
+    renameAwaitsUpload: within(0, 23),
+    policyUploadAppliesMove: within(0, 23) || within(27, 27),
+    newUserAppliesMove: within(27, 27),
+    usedKeysBlockDelete: within(24, 27),
+    refusedPolicyStays: within(24, 26) || within(29),
     restartUndoesRevoking: within(27, 28),
     taggedNodesBlockDelete: within(28, 28),
     userDeleteErasesAllPreAuthKeys: within(28, 28),

@@ -43,6 +43,7 @@ const wireNode = z.object({
   user: z.object({ id: z.string() }).nullish(),
   ipAddresses: texts,
   machineKey: text,
+  nodeKey: text,
   online: z.boolean().nullish(),
   lastSeen: time,
   expiry: time,
@@ -91,6 +92,8 @@ export function toUser(user: WireUser): TailnetUser {
   };
 }
 
+const NODE_KEY_KEPT = 'nodekey:'.length + 12;
+
 const JOINED_BY: Partial<Record<string, TailnetNode['joinedBy']>> = {
   REGISTER_METHOD_AUTH_KEY: 'key',
   REGISTER_METHOD_CLI: 'approval',
@@ -122,6 +125,7 @@ function toNode(node: WireNode, userIds: Map<string, string>): TailnetNode {
     userId: !ownerId || ownerId === '0' || ownerId === TAGGED_DEVICES_ID ? null : ownerId,
     ipAddresses: node.ipAddresses ?? [],
     machineKey: node.machineKey ?? '',
+    nodeKey: node.nodeKey?.slice(0, NODE_KEY_KEPT) ?? '',
     tags: node.tags ?? [...forcedTags, ...advertisedTags],
     advertisedTags,
     online: node.online ?? false,

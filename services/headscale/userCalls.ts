@@ -4,28 +4,49 @@ import type { Release } from '@/types/server';
 import type { TailnetUser } from '@/types/tailnet';
 import { reasonOf } from './errors';
 import type { HeadscaleClient } from './HeadscaleClient';
+import { beforeWriting } from './notSent';
 import { abilitiesOf } from './releases';
-import { anyObjectReply, nodeReply, nodesReply, userReply, usersReply } from './replies';
+import {
+  anyObjectReply,
+  nodeReply,
+  nodesReply,
+  toMoment,
+  userReply,
+  usersReply,
+  type WireUser,
+} from './replies';
 import { api, type Transport } from './transport';
 
-type UserCalls = Pick<HeadscaleClient, 'createUser' | 'renameUser' | 'deleteUser' | 'findHiddenNodes'>;
+type UserCalls = Pick<
+  HeadscaleClient,
+  'createUser' | 'renameUser' | 'deleteUser' | 'deleteUserNamed' | 'findHiddenNodes'
+>;
 
-/** Rereads the user, and gives what addresses them in a path. */
+/** Rereads the user, who must still be who the admin saw, and gives what addresses them in a path. */
 export type ConfirmUser = (user: TailnetUser) => Promise<string>;
 
 const PARALLEL_LOOKUPS = 4;
+
+// 0.23 takes a name where later releases take an id, and the wrong one can hit another user.
+// So the style comes from the reply just read.
+const addressOf = ({ id, name, displayName }: WireUser): string =>
+  displayName === undefined ? (name ?? '') : id;
 
 export function userCalls(
   call: Transport,
   release: () => Promise<Release>,
 ): { calls: UserCalls; confirm: ConfirmUser } {
-  // 0.23 takes a name where later releases take an id, and the wrong one can hit another user.
-  // So the style comes from the reply just read, and the user must still be who the admin saw.
-  const confirm: ConfirmUser = async ({ id, name }) => {
-    const { users } = await call({ path: api`/user`, preparesWrite: true }, usersReply);
-    const current = users.find((user) => user.id === id);
-    if (!current || (current.name ?? '') !== name) throw new Error(t.failure.userChanged);
-    return current.displayName === undefined ? name : id;
+  const listUsers = async (): Promise<WireUser[]> =>
+    (await beforeWriting(call({ path: api`/user`, preparesWrite: true }, usersReply))).users;
+
+  const confirm: ConfirmUser = async ({ id, name, createdAt }) => {
+    const current = (await listUsers()).find((user) => user.id === id);
+    const isSame =
+      current &&
+      (current.name ?? '') === name &&
+      (createdAt === null || toMoment(current.createdAt) === createdAt);
+    if (!isSame) throw new Error(t.failure.userChanged);
+    return addressOf(current);
   };
 
   const calls: UserCalls = {
@@ -40,6 +61,11 @@ export function userCalls(
 
     async deleteUser(user) {
       await call({ method: 'DELETE', path: api`/user/${await confirm(user)}` }, anyObjectReply);
+    },
+
+    async deleteUserNamed(name) {
+      const user = (await listUsers()).find((each) => each.name === name && !each.provider);
+      if (user) await call({ method: 'DELETE', path: api`/user/${addressOf(user)}` }, anyObjectReply);
     },
 
     async findHiddenNodes(user, { nodes, users }) {

@@ -1,3 +1,4 @@
+import { t } from '@/localization';
 import type { TailnetNode } from '@/types/tailnet';
 
 export const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
@@ -10,7 +11,15 @@ export interface NodeRoute {
   approved: boolean;
 }
 
-export function routesOf({ availableRoutes, approvedRoutes }: TailnetNode): NodeRoute[] {
+export const isApproved = ({ approvedRoutes }: TailnetNode, prefixes: string[]): boolean =>
+  prefixes.some((prefix) => approvedRoutes.includes(prefix));
+
+/** For use within a sentence. */
+export const routeName = (prefixes: string[]): string =>
+  prefixes.some((prefix) => EXIT_PREFIXES.includes(prefix)) ? t.nodes.exitRoute : prefixes.join();
+
+export function routesOf(node: TailnetNode): NodeRoute[] {
+  const { availableRoutes, approvedRoutes } = node;
   const all = [...new Set([...availableRoutes, ...approvedRoutes])].sort();
   const subnets = all.filter((prefix) => !EXIT_PREFIXES.includes(prefix));
   const toggles = [
@@ -21,7 +30,7 @@ export function routesOf({ availableRoutes, approvedRoutes }: TailnetNode): Node
     prefixes,
     isExit: prefixes === EXIT_PREFIXES,
     advertised: prefixes.some((prefix) => availableRoutes.includes(prefix)),
-    approved: prefixes.some((prefix) => approvedRoutes.includes(prefix)),
+    approved: isApproved(node, prefixes),
   }));
 }
 

@@ -3,15 +3,14 @@ import type { PolicyDraft, StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import { REFRESH_CHOICES, THEME_CHOICES, type Settings } from '@/types/settings';
 import type { Tailnet } from '@/types/tailnet';
-import type { UserChange } from '@/types/userChange';
 import type { Migration, StoredRecord } from './records';
 
-// Everything that the app keeps outside the keystore. A change to a record's shape needs one more
+// With changeRecords.ts, everything that the app keeps outside the keystore. A change to a record's shape needs one more
 // migration in that record.
 
-const text = z.string();
-const texts = z.array(text);
-const moment = z.number().nullable();
+export const text = z.string();
+export const texts = z.array(text);
+export const moment = z.number().nullable();
 
 const server = z.object({
   id: text,
@@ -37,7 +36,7 @@ const server = z.object({
   isDemo: z.boolean(),
 });
 
-const user = z.object({
+export const user = z.object({
   id: text,
   name: text,
   displayName: text,
@@ -54,6 +53,7 @@ const node = z.object({
   userId: text.nullable(),
   ipAddresses: texts,
   machineKey: text,
+  nodeKey: text,
   tags: texts,
   advertisedTags: texts,
   online: z.boolean(),
@@ -75,34 +75,6 @@ const node = z.object({
     .nullable(),
 });
 
-const namedNodes = z.array(z.object({ id: text, name: text }));
-
-const userChanges = z.array(
-  z.discriminatedUnion('kind', [
-    z.object({
-      kind: z.literal('add'),
-      user: z.object({ name: text, displayName: text.optional(), email: text.optional() }),
-      groups: texts,
-    }),
-    z.object({
-      kind: z.literal('rename'),
-      user,
-      newName: text,
-      sharedWith: texts,
-      updatePolicy: z.boolean(),
-    }),
-    z.object({
-      kind: z.literal('remove'),
-      user,
-      nodes: namedNodes,
-      moveTo: user.nullable(),
-      deleteUser: z.boolean(),
-      updatePolicy: z.boolean(),
-    }),
-    z.object({ kind: z.literal('expire'), user, nodes: namedNodes }),
-  ]),
-);
-
 export const serversRecord: StoredRecord<Server[]> = {
   key: 'servers',
   schema: z.array(server),
@@ -123,7 +95,7 @@ export const settingsRecord: StoredRecord<Settings> = {
 
 export type PerServer<T> = (serverId: string) => StoredRecord<T>;
 
-const perServer =
+export const perServer =
   <T>(name: string, schema: z.ZodType<T>, ...migrations: Migration[]): PerServer<T> =>
   (serverId) => ({ key: `server/${serverId}/${name}`, schema, migrations });
 
@@ -135,8 +107,6 @@ export const draftRecord = perServer<PolicyDraft>(
   z.object({ baseText: text, baseUpdatedAt: moment, draftText: text, editedAt: z.number() }),
 );
 
-export const userChangesRecord = perServer<UserChange[]>('user-changes', userChanges);
-
 export const tailnetCache = perServer<Tailnet>(
   'cache/tailnet',
   z.object({ nodes: z.array(node), users: z.array(user), fetchedAt: z.number(), serverTime: z.number() }),
@@ -145,6 +115,7 @@ export const tailnetCache = perServer<Tailnet>(
     serverTime: tailnet.fetchedAt,
     nodes: tailnet.nodes.map((node) => ({
       ...node,
+      nodeKey: '',
       advertisedTags: [],
       servedRoutes: [],
       joinedBy: 'unknown',

@@ -1,6 +1,8 @@
 import { t } from '@/localization';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
-import { identitiesOf } from '@/services/policy/names/aliases';
+import type { Abilities } from '@/services/headscale/releases';
+import { rulesLostWith } from '@/services/policy/edits/userEdits';
+import { identitiesOf, isAddress } from '@/services/policy/names/aliases';
 import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { groupsOf } from '@/services/policy/edits/groups';
 import { mentionsIn, type Mention } from '@/services/policy/names/mentions';
@@ -11,15 +13,24 @@ import {
   withoutTwin,
 } from '@/services/policy/names/references';
 import { fieldOf, textsOf } from '@/services/policy/text/tree';
+import type { RemoveUser, RenameUser } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
 
-/** What a change to a user is planned against. */
+/** What a change is planned against. */
 export interface Situation {
   tailnet: Tailnet;
   policy: StoredPolicy;
-  dialect: PolicyDialect;
+  abilities: Abilities;
 }
+
+/** Stands in for a policy that could not be read. Nothing edits it. */
+export const unreadPolicy = (reason: string): StoredPolicy => ({
+  mode: 'file',
+  text: '',
+  updatedAt: null,
+  unreadable: reason,
+});
 
 /** A place in the policy, in words. */
 export interface PolicyPlace {
@@ -30,13 +41,17 @@ export interface PolicyPlace {
   /** What is written there. */
   written: string;
   line: number;
+  /** The rule that holds it goes entirely, as it would be left with no source or no destination. */
+  losesRule: boolean;
 }
 
 /** What renaming or deleting a user does to the policy. */
 export interface Impact {
   places: PolicyPlace[];
-  /** Left as they are, these stop the server from starting. */
-  isFatal: boolean;
+  /** What breaks, for more than this user, if these places are left as they are. */
+  hazard: string | null;
+  /** Places that name the user by email or provider id, and go on matching after a rename. */
+  untouchedCount: number;
   /** Another user answers to the same name or email, so these places match nobody today. */
   isShared: boolean;
   /** Why the change must not go ahead. */
@@ -45,7 +60,11 @@ export interface Impact {
   unknown: string | null;
 }
 
-function describePlaces({ text }: PolicyDocument, mentions: Mention[]): PolicyPlace[] {
+function describePlaces(
+  { text }: PolicyDocument,
+  mentions: Mention[],
+  lostRules = new Set<string>(),
+): PolicyPlace[] {
   let [line, counted] = [1, 0];
   return [...mentions]
     .sort((a, b) => a.node.offset - b.node.offset)
@@ -60,23 +79,41 @@ function describePlaces({ text }: PolicyDocument, mentions: Mention[]): PolicyPl
         under,
         title,
         line,
+        losesRule: lostRules.has(`${section} ${entry?.index}`),
         written: src && dst ? `${src} → ${dst}` : node.value,
       };
     });
 }
 
-export function isShared(user: TailnetUser, identities: string[], { tailnet, dialect }: Situation): boolean {
+export function isShared(
+  user: TailnetUser,
+  identities: string[],
+  { tailnet, abilities }: Situation,
+): boolean {
+  const dialect = abilities.policy;
   return tailnet.users.some(
     (other) => other.id !== user.id && identitiesOf(other, dialect).some((id) => identities.includes(id)),
   );
 }
 
+function hazardOf(document: PolicyDocument, references: Mention[], dialect: PolicyDialect): string | null {
+  if (fatalReferences(document, references, dialect).length > 0) return t.users.fatalReferences;
+  const breaksGroups =
+    dialect.dropsBrokenGroups && mentionsIn(document).some(({ alias }) => alias === 'autogroup:self');
+  const groups = references.flatMap(({ section, under }) =>
+    breaksGroups && section === 'groups' ? [under] : [],
+  );
+  return groups.length > 0 ? t.users.breaksGroups([...new Set(groups)]) : null;
+}
+
 /** A rename leaves what names the user by email or provider id matching as before. */
 export function impactOf(change: 'rename' | 'remove', user: TailnetUser, situation: Situation): Impact {
-  const { policy, dialect, tailnet } = situation;
+  const { policy, abilities, tailnet } = situation;
+  const dialect = abilities.policy;
   const none: Impact = {
     places: [],
-    isFatal: false,
+    hazard: null,
+    untouchedCount: 0,
     isShared: false,
     blocker: null,
     unknown: policy.unreadable,
@@ -90,32 +127,55 @@ export function impactOf(change: 'rename' | 'remove', user: TailnetUser, situati
   const hidesHost =
     hostMentionsOf(document, user.name, dialect).length > 0 &&
     tailnet.nodes.some(({ userId }) => userId === user.id);
+  const lostRules = change === 'remove' ? rulesLostWith(document, identities, dialect) : [];
   return {
-    places: describePlaces(document, references),
-    isFatal: fatalReferences(document, references, dialect).length > 0,
+    places: describePlaces(
+      document,
+      references,
+      new Set(lostRules.map(({ section, index }) => `${section} ${index}`)),
+    ),
+    hazard: hazardOf(document, references, dialect),
+    untouchedCount: referencesTo(document, identitiesOf(user, dialect), dialect).length - references.length,
     isShared: references.length > 0 && isShared(user, identities, situation),
     blocker: hidesHost ? t.users.alsoHost(user.name) : null,
     unknown: null,
   };
 }
 
+/** Refuses to rename or delete a user where the policy, as the change leaves it, would then harm others. */
+export function requireSafeToLose(
+  { kind, user, updatePolicy }: RenameUser | RemoveUser,
+  situation: Situation,
+): void {
+  const { policy, abilities } = situation;
+  if (policy.unreadable !== null && abilities.policy.needsKnownUsers)
+    throw new Error(t.change.needsPolicy(policy.unreadable));
+  const { hazard, blocker } = impactOf(kind, user, situation);
+  const objection = blocker ?? (updatePolicy ? null : hazard);
+  if (objection) throw new Error(objection);
+}
+
+/** Up to 0.25 a bare word is tried as a user first, who would take the place of a host or an address in every rule. */
+export function hostClash(name: string, { policy, abilities }: Situation): string | null {
+  if (abilities.policy.strictNames) return null;
+  if (isAddress(name)) return t.users.nameIsAddress;
+  return parsePolicy(policy.text).document?.model.hosts.has(name) ? t.users.nameIsHost(name) : null;
+}
+
 /** The places that would hand their access to someone who takes this name or email. */
 export function inheritedPlaces(
   taken: NewUser,
   current: TailnetUser | null,
-  { policy, dialect }: Situation,
+  { policy, abilities }: Situation,
 ): PolicyPlace[] {
+  const dialect = abilities.policy;
   const { document } = parsePolicy(policy.text);
   if (!document) return [];
   const own = current ? referencesTo(document, identitiesOf(current, dialect), dialect) : [];
   const direct = withoutTwin(referencesTo(document, identitiesOf(taken, dialect), dialect), own);
   const groups = new Set(direct.filter(({ section }) => section === 'groups').map(({ under }) => under));
   const throughGroups = mentionsIn(document).filter(({ alias }) => groups.has(alias));
-  return describePlaces(document, [
-    ...direct,
-    ...throughGroups,
-    ...hostMentionsOf(document, taken.name, dialect),
-  ]);
+  return describePlaces(document, [...direct, ...throughGroups]);
 }
 
 export interface Memberships {

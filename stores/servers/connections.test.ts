@@ -1,8 +1,8 @@
 import { checkConnection } from '@/services/connection/check';
 import { resetDevice } from '@/tests/support/device';
 import { inProcess } from '@/tests/support/headscale';
-import { adoptServer, doubtAbout } from './connections';
-import { clearCachedData, queryClient } from './queries';
+import { clearCachedData, adoptServer, doubtAbout } from './connections';
+import { queryClient } from './queries';
 import { amendServer, loadServers, serverById } from './servers';
 
 const HOME = { label: 'Home', baseUrl: 'https://hs.example.com', isDemo: false };

@@ -4,7 +4,7 @@ import { likenessOf, type Likeness } from '@/services/connection/sameServer';
 import { completeCredentials } from '@/services/connection/serverForm';
 import type { Endpoint } from '@/services/headscale/http';
 import { isDifferentRelease } from '@/services/headscale/releases';
-import { removeRecord } from '@/services/storage/records';
+import { isCacheKey, removeRecord, removeRecordsWhere } from '@/services/storage/records';
 import { policyCache } from '@/services/storage/catalog';
 import { readCredentials } from '@/services/storage/secrets';
 import type { Credentials, Server } from '@/types/server';
@@ -18,7 +18,7 @@ import {
   restoreCopies,
   tailnetQuery,
 } from './queries';
-import { noteServer, removeServer, saveServer, serverById } from './servers';
+import { noteServer, removeServer, saveServer, serverById, useServers } from './servers';
 import { noteSession } from './sessions';
 
 /** What was typed, with anything left empty filled from the secrets of `saved`. */
@@ -109,4 +109,12 @@ export async function deleteServer(server: Server): Promise<void> {
   await removeServer(server.id);
   forgetClient(server);
   queryClient.removeQueries({ queryKey: [server.id] });
+}
+
+export async function clearCachedData(): Promise<void> {
+  await queryClient.cancelQueries();
+  queryClient.clear();
+  for (const { id } of useServers.getState().servers)
+    noteServer(id, { onlineCount: null, policyReadAt: null });
+  await removeRecordsWhere(isCacheKey);
 }

@@ -12,18 +12,12 @@ import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/e
 import { isDifferentRelease } from '@/services/headscale/releases';
 import { countTailnet } from '@/services/nodes/status';
 import { policyCache, tailnetCache, type PerServer } from '@/services/storage/catalog';
-import {
-  isCacheKey,
-  readRecord,
-  removeRecord,
-  removeRecordsWhere,
-  writeRecord,
-} from '@/services/storage/records';
+import { readRecord, removeRecord, writeRecord } from '@/services/storage/records';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
 import { clientOf } from './clients';
-import { noteServer, serverById, useServers } from './servers';
+import { noteServer, serverById } from './servers';
 import { noteSession, sessionOf } from './sessions';
 import { showToast } from '@/stores/device/toast';
 
@@ -121,12 +115,15 @@ export function notePolicy(serverId: string, policy: StoredPolicy): void {
   keepCopy(policyCache, serverId, policy);
 }
 
+/** With 0, a clock that is set back would make the last answer pass for fresh. */
+const ALWAYS_STALE = -Infinity;
+
 /** Joins a read that is under way, so that refreshes never overlap. */
 export const refreshTailnet = (serverId: string): Promise<void> =>
-  queryClient.prefetchQuery({ ...tailnetQuery(serverId), staleTime: 0 });
+  queryClient.prefetchQuery({ ...tailnetQuery(serverId), staleTime: ALWAYS_STALE });
 
 export const refreshPolicy = (serverId: string): Promise<void> =>
-  queryClient.prefetchQuery({ ...policyQuery(serverId), staleTime: 0 });
+  queryClient.prefetchQuery({ ...policyQuery(serverId), staleTime: ALWAYS_STALE });
 
 const newestReread = new Map<string, Promise<unknown>>();
 
@@ -148,7 +145,7 @@ export async function rereadTailnet(serverId: string): Promise<Tailnet | null> {
 
 export async function rereadPolicy(serverId: string): Promise<StoredPolicy | null> {
   await queryClient.cancelQueries(policyQuery(serverId));
-  return queryClient.fetchQuery({ ...policyQuery(serverId), staleTime: 0 }).catch(() => null);
+  return queryClient.fetchQuery({ ...policyQuery(serverId), staleTime: ALWAYS_STALE }).catch(() => null);
 }
 
 /** No write goes out until this read has confirmed the release. */
@@ -169,12 +166,4 @@ async function restoreCopy<T>(cache: PerServer<T>, serverId: string, queryKey: Q
 export async function restoreCopies(serverId: string): Promise<void> {
   await restoreCopy(tailnetCache, serverId, tailnetQuery(serverId).queryKey);
   await restoreCopy(policyCache, serverId, policyQuery(serverId).queryKey);
-}
-
-export async function clearCachedData(): Promise<void> {
-  await queryClient.cancelQueries();
-  queryClient.clear();
-  for (const { id } of useServers.getState().servers)
-    noteServer(id, { onlineCount: null, policyReadAt: null });
-  await removeRecordsWhere(isCacheKey);
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { t } from '@/localization';
 import { messageOf } from '@/services/headscale/errors';
-import { draftRecord, userChangesRecord, type PerServer } from '@/services/storage/catalog';
+import { draftRecord, type PerServer } from '@/services/storage/catalog';
 import { readRecord, removeRecord, writeRecord, type Reading } from '@/services/storage/records';
 import { serverById } from './servers';
 
@@ -19,7 +19,7 @@ export interface ServerRecords<T> {
   discard: (serverId: string) => Promise<void>;
 }
 
-function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
+export function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
   const useReadings = create<Record<string, Reading<T>>>(() => ({}));
   const readingOf = (serverId: string): Reading<T> | undefined => useReadings.getState()[serverId];
 
@@ -58,4 +58,22 @@ function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
 }
 
 export const drafts = serverRecords(draftRecord);
-export const userChanges = serverRecords(userChangesRecord);
+
+export interface Reminders<T> extends ServerRecords<T> {
+  keep: (serverId: string, data: T | null) => Promise<void>;
+}
+
+/** Records that must never stand in the way of a write. One that cannot be stored lasts until the app ends. */
+export function reminders<T>(recordOf: PerServer<T>): Reminders<T> {
+  const records = serverRecords(recordOf);
+  return {
+    ...records,
+    async keep(serverId, data) {
+      if (data === (records.get(serverId) ?? null)) return;
+      // Also makes way for a record that could not be read.
+      if (!records.get(serverId)) await records.discard(serverId).catch(() => undefined);
+      records.set(serverId, data);
+      await records.store(serverId).catch(() => undefined);
+    },
+  };
+}

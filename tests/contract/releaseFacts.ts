@@ -30,6 +30,18 @@ export async function startPair(start, build) {
 }
 const opens = (build) => async (start, expected) => (await startPair(start, build)).isOpen(expected);
 
+const appliesMove = (act) => async (start, expected) => {
+  const build = (user) => ({ acls: [accept(user('ana-silva'), '*:22')] });
+  const { raw, isOpen, minor } = await startPair(start, build);
+  await isOpen(true);
+  if (!(await succeeds(raw.moveNode('laptop', 'bo')))) return false;
+  await act(
+    raw,
+    build((name) => spelled(minor, name)),
+  );
+  return !(await isOpen(!expected));
+};
+
 export const FACTS = {
   moveNodes: async (start) => succeeds((await start(withLaptop)).raw.moveNode('laptop', 'bo')),
 
@@ -48,11 +60,41 @@ export const FACTS = {
     return !(await isOpen(!expected));
   },
 
+  async renameAwaitsUpload(start, expected) {
+    const build = (user) => ({ acls: [accept(user('ana-silva'), '*:22')] });
+    const { raw, isOpen, minor } = await startPair(start, build);
+    await isOpen(true);
+    await raw.renameUser('ana-silva', 'bea');
+    const lags = await isOpen(expected);
+    await raw.putPolicy(build((name) => spelled(minor, name)));
+    return lags && !(await isOpen(!expected));
+  },
+
+  policyUploadAppliesMove: appliesMove((raw, policy) => raw.putPolicy(policy)),
+  newUserAppliesMove: appliesMove((raw) => raw.createUser('cy')),
+
+  async usedKeysBlockDelete(start) {
+    const { raw } = await start(withLaptop);
+    return (await succeeds(raw.moveNode('laptop', 'bo'))) && fails(raw.deleteUser('ana'));
+  },
+
   async restartUndoesRevoking(start) {
     const server = await start(withLaptop);
     await server.raw.expireNode('laptop');
     await server.restart();
     return !(Date.parse((await firstNode(server)).expiry) > 0);
+  },
+
+  async refusedPolicyStays(start) {
+    const { raw } = await start(withLaptop);
+    // Each release that has such a refusal has it for one of these.
+    for (const policy of [
+      { acls: [{ ...accept('*', '*:22'), proto: 'TCP' }] },
+      { nodeAttrs: [{ target: ['nobody@'], attr: ['drive:share'] }] },
+    ]) {
+      if (await fails(raw.putPolicy(policy))) return fails(raw.createUser('cy'));
+    }
+    return false;
   },
 
   async taggedNodesBlockDelete(start) {

@@ -1,8 +1,10 @@
 import { countTailnet } from '@/services/nodes/status';
 import { openPolicy } from '@/services/policy/text/document';
 import { referencesTo } from '@/services/policy/names/references';
-import { removalOf, renameOf, run } from '../support/changes';
-import { abilitiesFor, dialectOf, spelled } from '../support/headscale';
+import { clientOf } from '@/stores/servers/clients';
+import { serverById } from '@/stores/servers/servers';
+import { additionOf, expiryOf, manage, removalOf, renameOf } from '../support/changes';
+import { dialectOf, spelled } from '../support/headscale';
 import { policyNaming, threeUsers } from '../support/policies';
 import { contract } from './suite';
 
@@ -10,16 +12,14 @@ contract('users', (start) => {
   async function startWithPolicy() {
     const server = await start(threeUsers);
     await server.changePolicy(policyNaming(server.minor, 'ana'));
+    const app = await manage(server);
     // Proves that the server can start on its policy after every write.
-    const client = { ...server.client };
+    const client = clientOf(serverById(app.id));
     for (const write of ['writePolicy', 'renameUser', 'deleteUser']) {
-      client[write] = async (...args) => {
-        const result = await server.client[write](...args);
-        await server.restart();
-        return result;
-      };
+      const send = client[write];
+      client[write] = (...args) => send(...args).finally(() => server.restart());
     }
-    return { ...server, client, policyText: async () => (await client.readPolicy()).text };
+    return { ...server, app, policyText: async () => (await client.readPolicy()).text };
   }
 
   test('are created, and a duplicate is refused in the server’s words', async () => {
@@ -86,10 +86,8 @@ contract('users', (start) => {
   });
 
   test('join groups as they are added', async () => {
-    const { client, minor, policyText } = await startWithPolicy();
-    expect(
-      (await run(client, { kind: 'add', user: { name: 'cy' }, groups: ['group:dev', 'group:ops'] })).outcome,
-    ).toBe('done');
+    const { app, minor, policyText } = await startWithPolicy();
+    expect((await app.run(additionOf('cy', ['group:dev', 'group:ops']))).outcome).toBe('done');
     const { groups } = openPolicy(await policyText()).model;
     expect([...groups.values()].map((members) => members.at(-1))).toEqual([
       spelled(minor, 'cy'),
@@ -98,22 +96,20 @@ contract('users', (start) => {
   });
 
   test('are renamed in every section of the policy', async () => {
-    const { client, minor, user, node, policyText } = await startWithPolicy();
-    const change = renameOf(await user('1'), 'bea');
-    expect(await run(client, change)).toMatchObject({
-      outcome: abilitiesFor(minor).renameLags ? 'parked' : 'done',
-    });
-    expect((await run(client, change, { isNew: false, dropOldName: true })).outcome).toBe('done');
+    const { app, minor, user, node, policyText } = await startWithPolicy();
+    expect(await app.run(renameOf(await user('1'), 'bea'))).toMatchObject({ outcome: 'done' });
     expect(await policyText()).toBe(policyNaming(minor, 'bea'));
     expect([(await user('1')).name, (await node('1')).userId]).toEqual(['bea', '1']);
   });
 
   test.each(['moved where the release can', 'deleted'])('are removed with their nodes %s', async (fate) => {
-    const { client, minor, user, tailnet, policyText } = await startWithPolicy();
+    const { app, minor, user, tailnet, policyText } = await startWithPolicy();
     const moveTo = fate !== 'deleted' && minor <= 27 ? await user('2') : null;
-    expect(await run(client, removalOf(await user('1'), ['1', '2'], { moveTo }))).toMatchObject({
-      outcome: 'done',
-    });
+    expect(await app.run(removalOf(await user('1'), app.nodes('laptop', 'phone'), { moveTo }))).toMatchObject(
+      {
+        outcome: 'done',
+      },
+    );
     const { users, nodes } = await tailnet();
     expect(users.map(({ name }) => name)).toEqual(['bo', 'ana-maria']);
     expect(nodes.map(({ userId }) => userId)).toEqual(moveTo ? ['2', '2', '2'] : ['2']);
@@ -122,8 +118,9 @@ contract('users', (start) => {
   });
 
   test('have all their nodes expired', async () => {
-    const { client, user, tailnet } = await start(threeUsers);
-    await run(client, { kind: 'expire', user: await user('1'), nodes: removalOf(null, ['1', '2']).nodes });
+    const { tailnet, ...server } = await start(threeUsers);
+    const app = await manage(server);
+    await app.run(expiryOf(app.nodes('laptop', 'phone')));
     const after = await tailnet();
     expect(countTailnet(after, after.serverTime)).toMatchObject({ expired: 2, offline: 1 });
   });

@@ -2,18 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ServerScreen } from '@/components/servers/ServerScreen';
 import { EmptyState } from '@/components/ui/Hero';
-import { ChangeReview } from '@/components/users/ChangeReview';
+import { ChangeReview } from '@/components/changes/ChangeReview';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
-import { useServer } from '@/hooks/servers/useServer';
+import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
-import { userChanges } from '@/stores/servers/serverRecords';
-import { changeKey } from '@/stores/changes/userChangeRuns';
+import { changeKey } from '@/services/changes/kinds';
 
 export default function ChangeRoute(): ReactElement {
   const key = useLocalSearchParams<{ change: string }>().change;
-  const change = useLastKnown(
-    userChanges.useReading(useServer().id)?.data?.find((each) => changeKey(each) === key),
-  );
+  const change = useLastKnown(useUnfinished().find((entry) => changeKey(entry.change) === key)?.change);
   return (
     <ServerScreen title={t.change.review}>
       {(view) =>

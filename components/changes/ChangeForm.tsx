@@ -4,11 +4,13 @@ import { LeaveDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';
-import type { UserChangeRun } from '@/hooks/changes/useUserChange';
-import { RunProgress } from './ChangeProgress';
+import type { ChangeRun } from '@/hooks/changes/useChange';
+import type { TailnetView } from '@/hooks/servers/useServer';
+import { changeInProgress, ChangeProgress } from './ChangeProgress';
 
 interface ChangeFormProps {
-  run: UserChangeRun;
+  run: ChangeRun;
+  view: TailnetView;
   guard: LeaveGuard;
   submit: { label: string; kind?: ButtonKind; disabled: boolean; onPress: () => void };
   /** Where the progress screen leads. */
@@ -17,8 +19,16 @@ interface ChangeFormProps {
 }
 
 /** A form that sets off a change to a user, and gives way to its progress. */
-export function ChangeForm({ run, guard, submit, onFinished, children }: ChangeFormProps): ReactElement {
-  if (run.change) return <RunProgress change={run.change} run={run} onClose={onFinished} />;
+export function ChangeForm({
+  run,
+  view,
+  guard,
+  submit,
+  onFinished,
+  children,
+}: ChangeFormProps): ReactElement {
+  const change = changeInProgress(run);
+  if (change) return <ChangeProgress change={change} view={view} run={run} onClose={onFinished} />;
   // A destructive button comes after every warning; any other is always in reach.
   const isLast = submit.kind === 'danger';
   const button = (

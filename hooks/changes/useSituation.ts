@@ -1,6 +1,6 @@
-import type { Situation } from '@/services/users/impact';
 import { usePolicy } from '@/hooks/policy/usePolicy';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
+import { unreadPolicy, type Situation } from '@/services/users/impact';
 
 export interface SituationState {
   /** Null until the policy is known, or known to be out of reach. */
@@ -10,17 +10,14 @@ export interface SituationState {
   canEditPolicy: boolean;
 }
 
-/** What a change to a user is previewed against. */
+/** What a change is previewed against. */
 export function useSituation({ tailnet }: TailnetView): SituationState {
-  const { policy, error } = usePolicy();
-  const dialect = useAbilities().policy;
-  if (error !== null) {
-    const unread = { mode: 'file', text: '', updatedAt: null, unreadable: error } as const;
-    return { situation: { tailnet, dialect, policy: unread }, previewed: undefined, canEditPolicy: false };
-  }
+  const { policy: read, error } = usePolicy();
+  const abilities = useAbilities();
+  const policy = error === null ? read : unreadPolicy(error);
   return {
-    situation: policy ? { tailnet, dialect, policy } : null,
-    previewed: policy?.text,
+    situation: policy ? { tailnet, abilities, policy } : null,
+    previewed: error === null ? policy?.text : undefined,
     canEditPolicy: policy?.mode === 'database',
   };
 }

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Checkbox } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { t } from '@/localization';
+import { moveEffect, tagsLostByMove } from '@/services/nodes/moves';
+import type { Situation } from '@/services/users/impact';
+import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+
+interface MoveEffectsProps {
+  nodes: TailnetNode[];
+  owner: TailnetUser;
+  situation: Situation;
+  expireMoved: boolean;
+  onExpireMoved: (expireMoved: boolean) => void;
+}
+
+/** What a move does that the admin would not expect. */
+export function MoveEffects({
+  nodes,
+  owner,
+  situation,
+  expireMoved,
+  onExpireMoved,
+}: MoveEffectsProps): ReactElement {
+  const losses = nodes.flatMap((node) => {
+    const tags = tagsLostByMove(node, owner, situation);
+    return tags.length > 0 ? [t.nodes.losesTags(node.givenName, tags)] : [];
+  });
+  return (
+    <>
+      {losses.length > 0 && (
+        <Notice tone="warning" icon="pricetag" title={losses.join('\n')} body={t.nodes.losesTagsHint} />
+      )}
+      {moveEffect(situation) === 'restart' && (
+        <Notice tone="warning" title={t.nodes.moveLags}>
+          <Checkbox
+            label={t.nodes.expireMoved(nodes.length)}
+            isChecked={expireMoved}
+            onChange={onExpireMoved}
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useRef, useState } from 'react';
+import { useServer } from '@/hooks/servers/useServer';
+import type { StepReport } from '@/services/changes/steps';
+import type { ChangeResult } from '@/stores/changes/attempt';
+import { runChange, type RunOptions } from '@/stores/changes/runner';
+import type { Change } from '@/types/change';
+import { useWriteBlock } from './useWriteBlock';
+
+interface StartOptions extends Pick<RunOptions, 'resumes' | 'previewed'> {
+  onDone?: () => void;
+}
+
+interface RunState {
+  change: Change;
+  reports: StepReport[];
+  /** Null while it runs. */
+  result: ChangeResult | null;
+}
+
+export interface ChangeRun {
+  /** The change that was last set off from here. */
+  last: RunState | null;
+  isBusy: boolean;
+  error: string | null;
+  blockedBy: string | null;
+  start: (change: Change, options?: StartOptions) => void;
+  /** Stops showing it. A change that is still running goes on, and reports wherever the admin is. */
+  reset: () => void;
+}
+
+/** Sets off changes to the open server, and follows the last one. */
+export function useChange(): ChangeRun {
+  const { id } = useServer();
+  const navigation = useNavigation();
+  const [last, setLast] = useState<RunState | null>(null);
+  const followed = useRef<{ isRunning: boolean } | null>(null);
+  useEffect(() => () => void (followed.current = null), []);
+
+  function start(change: Change, { onDone, ...options }: StartOptions = {}): void {
+    // A second tap can come before the render that disables the button.
+    if (followed.current?.isRunning) return;
+    const run = { isRunning: true };
+    followed.current = run;
+    const earlierReports = options.resumes ? (last?.reports ?? []) : [];
+    setLast({ change, reports: earlierReports, result: null });
+    void runChange(id, change, {
+      ...options,
+      onProgress: (reports) => followed.current === run && setLast({ change, reports, result: null }),
+      onResult(result) {
+        if (followed.current !== run) return false;
+        run.isRunning = false;
+        setLast({ change, reports: result.reports.length > 0 ? result.reports : earlierReports, result });
+        if (result.outcome === 'done') onDone?.();
+        return navigation.isFocused();
+      },
+    });
+  }
+
+  return {
+    last,
+    isBusy: last?.result === null,
+    error: last?.result?.problem ?? null,
+    blockedBy: useWriteBlock(),
+    start,
+    reset() {
+      followed.current = null;
+      setLast(null);
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { create } from 'zustand';
+import { t } from '@/localization';
+import { changeKey } from '@/services/changes/kinds';
+import { wordsFor } from '@/services/changes/wording';
+import { messageOf } from '@/services/headscale/errors';
+import { buzz } from '@/stores/device/feedback';
+import { showToast } from '@/stores/device/toast';
+import { forgetRevocation, revocations } from '@/stores/nodes/revocations';
+import { policyDoubts } from '@/stores/policy/commit';
+import { drafts } from '@/stores/servers/serverRecords';
+import type { Change } from '@/types/change';
+import type { Server } from '@/types/server';
+import { attempt, type AttemptOptions, type ChangeResult } from './attempt';
+import { journal } from './journal';
+import { inTurn } from './turns';
+
+export interface RunOptions extends AttemptOptions {
+  /**
+   * Told the result, and told again once an unknown one is known. Gives whether the admin is
+   * looking at it; if not, a failure is shown wherever they are.
+   */
+  onResult?: (result: ChangeResult) => boolean;
+}
+
+export interface Run {
+  serverId: string;
+  change: Change;
+  options: RunOptions;
+}
+
+/** The change that is running on each server. It lives here so that leaving its screen does not hide it. */
+export const useRunningChanges = create<Record<string, Change | undefined>>(() => ({}));
+
+/** The runs whose outcome is unknown, until the server next answers. */
+export const unconfirmed = new Map<Run, ChangeResult>();
+
+export async function loadRecords(serverId: string): Promise<void> {
+  await Promise.all([drafts, journal, revocations, policyDoubts].map((records) => records.load(serverId)));
+}
+
+export function announce(run: Run, result: ChangeResult): void {
+  const { outcome, problem, caveat } = result;
+  const { title, done } = wordsFor(run.change);
+  const isSeen = run.options.onResult?.(result) ?? false;
+  buzz(outcome === 'done' ? 'success' : 'failure');
+  if (outcome === 'done') showToast(caveat && !isSeen ? t.change.withCaveat(done, caveat) : done);
+  else if (isSeen) return;
+  else if (outcome === 'unknown') showToast(t.change.unconfirmed(title));
+  else showToast(t.change.failed(title, problem ?? ''), { tone: 'danger' });
+}
+
+async function carryOut(server: Server, { change, options }: Run): Promise<ChangeResult> {
+  await loadRecords(server.id);
+  useRunningChanges.setState({ [server.id]: change });
+  try {
+    const result = await attempt(server, change, options);
+    if (change.kind === 'route' && change.approved && result.outcome !== 'refused')
+      await forgetRevocation(server.id, change);
+    if (change.kind !== 'rename' || result.outcome !== 'refused' || !result.isUnfinished) return result;
+    // A rename that the server will not make leaves nothing of itself behind.
+    const undoing = await attempt(server, { kind: 'undoRename', rename: change }, { resumes: true }).catch(
+      () => null,
+    );
+    return { ...result, isUnfinished: undoing?.outcome !== 'done' };
+  } finally {
+    useRunningChanges.setState({ [server.id]: undefined });
+  }
+}
+
+/** The one way to change a server. Nothing is sent twice, and it never fails: it gives an outcome. */
+export async function runChange(
+  serverId: string,
+  change: Change,
+  options: RunOptions = {},
+): Promise<ChangeResult> {
+  const run = { serverId, change, options };
+  const result = await inTurn(serverId, (server) => carryOut(server, run)).catch(
+    (error: unknown): ChangeResult => ({
+      outcome: 'notSent',
+      problem: messageOf(error),
+      reports: [],
+      isUnfinished: options.resumes ?? false,
+      caveat: null,
+      conflict: null,
+    }),
+  );
+  if (result.outcome === 'unknown') unconfirmed.set(run, result);
+  announce(run, result);
+  return result;
+}
+
+export const isRunning = (running: Change | undefined, change: Change): boolean =>
+  running !== undefined && changeKey(running) === changeKey(change);

@@ -1,0 +1,47 @@
+import { t } from '@/localization';
+import { dependsOnPolicy } from '@/services/changes/kinds';
+import { abilitiesOf } from '@/services/headscale/releases';
+import { unreadPolicy, type Situation } from '@/services/users/impact';
+import {
+  policyQuery,
+  queryClient,
+  rereadPolicy,
+  rereadTailnet,
+  tailnetQuery,
+} from '@/stores/servers/queries';
+import { serverById } from '@/stores/servers/servers';
+import type { Change } from '@/types/change';
+import type { StoredPolicy } from '@/types/policy';
+import type { Tailnet } from '@/types/tailnet';
+
+export function situationOf(
+  serverId: string,
+  tailnet: Tailnet | null | undefined,
+  policy: StoredPolicy | null | undefined,
+): Situation | null {
+  const server = serverById(serverId);
+  if (!server || !tailnet) return null;
+  return {
+    tailnet,
+    policy: policy ?? unreadPolicy(t.failure.unreachable),
+    abilities: abilitiesOf(server.release),
+  };
+}
+
+export const shownTailnet = (serverId: string): Tailnet | undefined =>
+  queryClient.getQueryData(tailnetQuery(serverId).queryKey);
+
+/** What the screens show. Null when that is not enough for this change. */
+export function shownSituation(serverId: string, change: Change): Situation | null {
+  const policy = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  return policy || !dependsOnPolicy(change) ? situationOf(serverId, shownTailnet(serverId), policy) : null;
+}
+
+/** What the server holds, as far as this change depends on it. Null when it does not answer. */
+export async function readSituation(serverId: string, change: Change): Promise<Situation | null> {
+  const [tailnet, policy] = await Promise.all([
+    rereadTailnet(serverId),
+    dependsOnPolicy(change) ? rereadPolicy(serverId) : null,
+  ]);
+  return situationOf(serverId, tailnet, policy);
+}

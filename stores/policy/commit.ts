@@ -1,0 +1,127 @@
+import { t } from '@/localization';
+import type { PolicyEdit, Writer } from '@/services/changes/steps';
+import { HeadscaleError, mayHaveLanded } from '@/services/headscale/errors';
+import { beforeWriting } from '@/services/headscale/notSent';
+import { PolicyLeftInForce } from '@/services/headscale/policyCalls';
+import { abilitiesOf } from '@/services/headscale/releases';
+import { starterPolicy } from '@/services/policy/edits/edits';
+import { readyForUpload } from '@/services/policy/text/cleanText';
+import { policyDoubtRecord } from '@/services/storage/changeRecords';
+import { clientOf } from '@/stores/servers/clients';
+import { notePolicy, policyQuery, queryClient } from '@/stores/servers/queries';
+import { drafts, reminders } from '@/stores/servers/serverRecords';
+import type { SavePolicy } from '@/types/change';
+import type { PolicyBase, StoredPolicy } from '@/types/policy';
+import type { Server } from '@/types/server';
+import { dropDraftIfSaved, rebaseDraft } from './drafts';
+
+// Every upload of the policy goes through here.
+
+export const policyDoubts = reminders(policyDoubtRecord);
+
+/** The policy was saved after the admin read it. */
+export class PolicyConflict extends Error {
+  constructor(readonly current: StoredPolicy) {
+    super(t.policy.conflictTitle);
+  }
+}
+
+interface Upload {
+  text: string;
+  /** What the server held when it was sent. */
+  previous: StoredPolicy;
+  /** A draft on this text carries on from the upload. */
+  standsFor: string;
+}
+
+/** The last upload to each server, until a version from it or after it has been seen. */
+const awaited = new Map<string, Upload>();
+
+const isSameVersion = (a: PolicyBase, b: PolicyBase): boolean =>
+  a.text === b.text && a.updatedAt === b.updatedAt;
+
+const isLater = (policy: StoredPolicy, than: { updatedAt: number | null }): boolean =>
+  (policy.updatedAt ?? 0) > (than.updatedAt ?? 0);
+
+/** Brings the draft and any doubt into line with a version of the policy, however that was learnt. */
+export async function followPolicy(serverId: string, policy: StoredPolicy): Promise<void> {
+  await Promise.all([drafts.load(serverId), policyDoubts.load(serverId)]);
+  const upload = awaited.get(serverId);
+  if (upload && isLater(policy, upload.previous)) {
+    awaited.delete(serverId);
+    if (upload.text === policy.text) rebaseDraft(serverId, upload.standsFor, policy);
+  }
+  dropDraftIfSaved(serverId, policy);
+  const doubt = policyDoubts.get(serverId);
+  if (doubt && (policy.mode === 'file' || isLater(policy, doubt))) await policyDoubts.keep(serverId, null);
+}
+
+export function writerFor(server: Server): Writer {
+  const { id, release } = server;
+  const client = clientOf(server);
+
+  async function hold(policy: StoredPolicy): Promise<void> {
+    await queryClient.cancelQueries(policyQuery(id));
+    notePolicy(id, policy);
+    await followPolicy(id, policy);
+  }
+
+  async function read(): Promise<StoredPolicy> {
+    const current = await beforeWriting(client.readPolicy());
+    await hold(current);
+    return current;
+  }
+
+  async function send(upload: Upload): Promise<void> {
+    awaited.set(id, upload);
+    await hold(await client.writePolicy(upload.text));
+  }
+
+  const sendAgain = (previous: StoredPolicy): Promise<void> =>
+    send({ text: previous.text || starterPolicy(), previous, standsFor: previous.text });
+
+  async function putBack(previous: StoredPolicy, refusal: PolicyLeftInForce): Promise<never> {
+    await policyDoubts.keep(id, { cause: 'refused', updatedAt: previous.updatedAt });
+    const inForce = await sendAgain(previous).then(
+      () => (previous.text ? t.policyDoubt.putBack : t.policyDoubt.putBackAllowAll),
+      () => t.policyDoubt.notPutBack,
+    );
+    throw new HeadscaleError('refused', { ...refusal.evidence, text: `${refusal.message}\n${inForce}` });
+  }
+
+  /** The doubt is stored first: a refusal whose answer is lost, or that meets a killed app, stays in force too. */
+  async function commit(text: string, previous: StoredPolicy, standsFor: string): Promise<void> {
+    const earlierDoubt = policyDoubts.get(id) ?? null;
+    if (abilitiesOf(release).refusedPolicyStays && !earlierDoubt)
+      await policyDoubts.keep(id, { cause: 'unanswered', updatedAt: previous.updatedAt });
+    try {
+      await send({ text: readyForUpload(text), previous, standsFor });
+    } catch (error) {
+      if (error instanceof PolicyLeftInForce) await putBack(previous, error);
+      if (!mayHaveLanded(error)) await policyDoubts.keep(id, earlierDoubt);
+      throw error;
+    }
+  }
+
+  return {
+    client,
+
+    async savePolicy({ base, text, isDraft }: SavePolicy) {
+      const current = await read();
+      if (current.text !== '' && current.text === readyForUpload(text)) return;
+      // The draft follows the app's own uploads, so it may be on a later version than when it was reviewed.
+      const draft = isDraft ? drafts.get(id) : undefined;
+      const seen = draft ? [base, { text: draft.baseText, updatedAt: draft.baseUpdatedAt }] : [base];
+      if (!seen.some((version) => isSameVersion(version, current))) throw new PolicyConflict(current);
+      await commit(text, current, draft?.baseText ?? text);
+    },
+
+    async editPolicy(edit: PolicyEdit) {
+      const current = await read();
+      const text = current.text && edit(current.text);
+      if (text !== current.text) await commit(text, current, text);
+    },
+
+    reloadPolicy: async () => sendAgain(await read()),
+  };
+}

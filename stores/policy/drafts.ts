@@ -1,0 +1,61 @@
+import { messageOf } from '@/services/headscale/errors';
+import { readyForUpload } from '@/services/policy/text/cleanText';
+import { showToast } from '@/stores/device/toast';
+import { policyQuery, queryClient } from '@/stores/servers/queries';
+import { drafts } from '@/stores/servers/serverRecords';
+import type { PolicyBase, PolicyDraft, StoredPolicy } from '@/types/policy';
+
+/** Typing is stored this long after the last keystroke; every other edit at once. */
+const TYPING_PAUSE_MS = 400;
+
+const storeTimers = new Map<string, ReturnType<typeof setTimeout>>();
+
+function storeDraft(serverId: string): void {
+  clearTimeout(storeTimers.get(serverId));
+  storeTimers.delete(serverId);
+  drafts.store(serverId).catch((error: unknown) => showToast(messageOf(error), { tone: 'danger' }));
+}
+
+/** For when the app leaves the foreground, where it can be ended without notice. */
+export const storeTyping = (): void => [...storeTimers.keys()].forEach(storeDraft);
+
+function keepDraft(serverId: string, draft: PolicyDraft | null, isTyping = false): void {
+  drafts.set(serverId, draft);
+  if (!isTyping) return storeDraft(serverId);
+  clearTimeout(storeTimers.get(serverId));
+  storeTimers.set(serverId, setTimeout(storeDraft, TYPING_PAUSE_MS, serverId));
+}
+
+export function editDraft(serverId: string, change: (text: string) => string, isTyping?: boolean): void {
+  const stored = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  const { baseText, baseUpdatedAt, draftText } = drafts.get(serverId) ?? {
+    baseText: stored?.text ?? '',
+    baseUpdatedAt: stored?.updatedAt ?? null,
+    draftText: stored?.text ?? '',
+  };
+  const next = change(draftText);
+  const isNoChange = next === (stored?.text ?? baseText) || next === baseText;
+  keepDraft(
+    serverId,
+    isNoChange ? null : { baseText, baseUpdatedAt, draftText: next, editedAt: Date.now() },
+    isTyping,
+  );
+}
+
+/** A draft that the server already holds is no longer one. */
+export function dropDraftIfSaved(serverId: string, { text, updatedAt }: StoredPolicy): void {
+  const draft = drafts.get(serverId);
+  const isNewer = draft && updatedAt !== null && updatedAt > (draft.baseUpdatedAt ?? 0);
+  if (isNewer && readyForUpload(draft.draftText) === text) keepDraft(serverId, null);
+}
+
+/**
+ * Moves the draft onto a version that the app saved itself, which is no conflict. `replaced` is the
+ * text whose place it takes: a draft on any other version stays where it is.
+ */
+export function rebaseDraft(serverId: string, replaced: string, { text, updatedAt }: PolicyBase): void {
+  const draft = drafts.get(serverId);
+  if (!draft || ![replaced, text].includes(draft.baseText)) return;
+  const isSaved = readyForUpload(draft.draftText) === text;
+  keepDraft(serverId, isSaved ? null : { ...draft, baseText: text, baseUpdatedAt: updatedAt });
+}
