@@ -1,0 +1,39 @@
+import { expect, test } from './support/test';
+
+const seed = {
+  policy: '{"acls": [{"action": "accept", "src": ["*"], "dst": ["*:1"]}]}',
+  users: [{ name: 'ana' }],
+  nodes: [
+    { name: 'router', owner: 1, routes: ['10.0.0.0/24'] },
+    { name: 'laptop', owner: 1 },
+  ],
+};
+
+test('on a small screen a chosen filter, a dialog’s error and the action bar all stay in view', async ({
+  app,
+  page,
+  open,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  const { fake } = await open(27, seed);
+  await app.press('Routes pending approval 1');
+  await expect(app.button('Has pending routes')).toBeInViewport({ ratio: 0.99 });
+
+  await app.tab('Policy');
+  await app.press('Text view');
+  const rules = Array.from({ length: 30 }, (_, n) => ({ action: 'accept', src: ['*'], dst: [`*:${n + 1}`] }));
+  await app.field('Policy text').fill(JSON.stringify({ acls: rules }));
+  await app.press('Save');
+  fake.fault = { kind: 'refusal', on: /^PUT/, times: 1 };
+  await app.confirm('Upload');
+  await expect(app.dialog.getByText('database is locked')).toBeInViewport({ ratio: 0.99 });
+
+  await app.confirm('Upload');
+  const cover = await page.getByTestId('toast').evaluate(async (toast) => {
+    await new Promise((resolve) => setTimeout(resolve, 300));
+    const { x, y, width, height, bottom } = toast.getBoundingClientRect();
+    return { bottom, takesTaps: toast.contains(document.elementFromPoint(x + width / 2, y + height / 2)) };
+  });
+  expect(cover.takesTaps).toBe(false);
+  expect(cover.bottom).toBeLessThan((await app.button('Save').boundingBox()).y);
+});
