@@ -52,15 +52,16 @@ function KeyExpiryDialog({ server, onClose }: { server: Server; onClose: () => v
 export function KeyExpiryRow({ server }: { server: Server }): ReactElement {
   const [isNoting, setNoting] = useState(false);
   const expiry = useKeyExpiry(server);
-  const isUnknown = expiry.phase === 'outlived';
+  const date = formatDate(expiry.at);
   return (
     <>
       <Row
         icon="hourglass-outline"
         tone={needsWarning(expiry) ? 'warning' : 'accent'}
         label={words.title}
-        value={isUnknown ? t.time.unknown : formatDate(expiry.at)}
-        detail={isUnknown ? words.outlived(formatDate(expiry.at)) : expiry.isAssumed ? words.assumed : null}
+        detail={
+          expiry.phase === 'outlived' ? words.outlived(date) : expiry.isAssumed ? words.assumed(date) : date
+        }
         onPress={() => setNoting(true)}
       />
       {isNoting && <KeyExpiryDialog server={server} onClose={() => setNoting(false)} />}
@@ -84,8 +85,8 @@ export function KeyExpiryWarning({
   return (
     <Notice tone="warning" icon="hourglass" title={words.warning(expiry)} body={`${basis} ${words.advice}`}>
       <ButtonRow>
-        <Button kind="link" icon="key-outline" label={t.serverDetails.replaceKey} onPress={onReplace} />
-        <Button kind="link" icon="calendar-outline" label={words.note} onPress={() => setNoting(true)} />
+        <Button kind="link" label={t.serverDetails.replaceKey} onPress={onReplace} />
+        <Button kind="link" label={words.note} onPress={() => setNoting(true)} />
       </ButtonRow>
       {isNoting && <KeyExpiryDialog server={server} onClose={() => setNoting(false)} />}
     </Notice>

@@ -35,7 +35,7 @@ export const connecting = {
       `“${label}” is saved. This address adds another server, with its own key.`,
     leaveSaved: (label: string) => `“${label}” is saved. What you have entered since is not.`,
     apiKey: 'API key',
-    keyKept: 'Leave empty to keep the saved key',
+    keyKept: 'Using saved key',
     secretsAgain:
       'The address has changed, so enter the key and any header values again. Saved secrets never go to a new address.',
     secretsMissing: 'This device no longer has the saved key or header values. Enter them again.',
@@ -71,13 +71,13 @@ export const connecting = {
     title: 'Key expiry',
     body: 'The app does not read it from the server. “headscale apikeys list” shows it. You are warned from 14 days before.',
     field: 'Expires',
-    example: 'YYYY-MM-DD, or a lifetime such as 365d',
+    example: 'YYYY-MM-DD or 365d',
     reads: (date: string) => `Expires on ${date}`,
     emptyHint: 'Left empty, the 90-day default is assumed.',
     unreadable: 'Write the date as year-month-day, or a lifetime such as 365d.',
     inThePast: 'That day has passed.',
-    assumed: 'Assumed from the 90-day default',
-    outlived: (date: string) => `The key still worked after ${date}`,
+    assumed: (date: string) => `${date}, assumed from the 90-day default`,
+    outlived: (date: string) => `Unknown: the key still worked after ${date}`,
     warning: ({ daysLeft, isAssumed }: { daysLeft: number; isAssumed: boolean }) => {
       if (daysLeft < 0) return isAssumed ? 'Key may have expired' : 'Key has expired';
       const when = ['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`;
@@ -87,7 +87,7 @@ export const connecting = {
       `This is an assumption: keys last 90 days by default, and this one was added on ${added}.`,
     noted: (date: string) => `You noted ${date}.`,
     advice: 'Only a new key, made on the server, lets the app in after that.',
-    note: 'Note the date',
+    note: 'Set date',
   },
   address: {
     missing: 'Enter the server’s address.',
@@ -113,7 +113,7 @@ export const connecting = {
     title: (place: number) => `header ${place}`,
     name: (place: number) => `Header ${place} name`,
     value: (place: number) => `Header ${place} value`,
-    valueKept: 'Leave empty to keep the saved value',
+    valueKept: 'Using saved value',
     badName: 'A header name has only letters, digits and hyphens.',
     badValue: 'A header value has only plain ASCII characters, on one line.',
     authorization: 'Authorization carries the API key, so it cannot be set here.',
