@@ -10,6 +10,8 @@ interface MoveEffectsProps {
   nodes: TailnetNode[];
   owner: TailnetUser;
   situation: Situation;
+  /** The old owner is deleted too, and their access with them. */
+  deletesOwner?: boolean;
   expireMoved: boolean;
   onExpireMoved: (expireMoved: boolean) => void;
 }
@@ -19,6 +21,7 @@ export function MoveEffects({
   nodes,
   owner,
   situation,
+  deletesOwner,
   expireMoved,
   onExpireMoved,
 }: MoveEffectsProps): ReactElement {
@@ -32,12 +35,14 @@ export function MoveEffects({
         <Notice tone="warning" icon="pricetag" title={losses.join('\n')} body={t.nodes.losesTagsHint} />
       )}
       {moveEffect(situation) === 'restart' && (
-        <Notice tone="warning" title={t.nodes.moveLags}>
-          <Checkbox
-            label={t.nodes.expireMoved(nodes.length)}
-            isChecked={expireMoved}
-            onChange={onExpireMoved}
-          />
+        <Notice tone="warning" title={deletesOwner ? t.nodes.moveLagsWithoutOwner : t.nodes.moveLags}>
+          {!deletesOwner && (
+            <Checkbox
+              label={t.nodes.expireMoved(nodes.length)}
+              isChecked={expireMoved}
+              onChange={onExpireMoved}
+            />
+          )}
         </Notice>
       )}
     </>

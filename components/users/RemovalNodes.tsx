@@ -52,6 +52,7 @@ export function RemovalNodes({ removal, view }: { removal: Removal; view: Tailne
           nodes={chosen}
           owner={moveTo}
           situation={situation}
+          deletesOwner={change.deleteUser}
           expireMoved={removal.expireMoved}
           onExpireMoved={(expireMoved) => set({ expireMoved })}
         />

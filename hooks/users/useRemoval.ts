@@ -61,7 +61,7 @@ export function useRemoval(user: TailnetUser, view: TailnetView): Removal {
     user,
     nodes: chosen.map(targetOf),
     moveTo: moves ? options.moveTo : null,
-    expireMoved: moves && options.expireMoved,
+    expireMoved: moves && !deleteUser && options.expireMoved,
     deleteUser,
     updatePolicy: deleteUser && policy.updatePolicy,
   };

@@ -72,6 +72,8 @@ export const nodes = {
     moveBody: (owner: string) => `It belongs to ${owner} now.`,
     moveLags:
       'On this release a moved node keeps its old owner’s access, and does not get the new one’s, until Headscale restarts.',
+    moveLagsWithoutOwner:
+      'On this release a moved node does not get its new owner’s access until Headscale restarts.',
     expireMoved: (count: number) =>
       `Also expire ${count === 1 ? 'its key' : 'their keys'}, to cut that access now`,
     expireNow: 'Cut that access now',

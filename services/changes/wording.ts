@@ -42,5 +42,6 @@ export function wordsFor(change: Change): { title: string; done: string } {
 /** What "done" leaves out: where the network does not follow the change yet. */
 export function caveatOf(change: Change, situation: Situation): string | null {
   const isMove = 'moveTo' in change && change.moveTo !== null && change.nodes.length > 0;
-  return isMove && moveEffect(situation) === 'restart' ? t.nodes.moveLags : null;
+  if (!isMove || moveEffect(situation) !== 'restart') return null;
+  return change.kind === 'remove' && change.deleteUser ? t.nodes.moveLagsWithoutOwner : t.nodes.moveLags;
 }
