@@ -270,6 +270,32 @@ test('after 80 days away, old data is in the past tense and the key is warned of
   await app.lacks(/Key (may )?expire/);
 });
 
+test('a new user leads to a device, with no call made, and a count opens its whole list', async ({
+  app,
+  page,
+  open,
+}) => {
+  const server = await open(28, seed, 'Users');
+  const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await app.field('Search').fill('maria@');
+  await expect(app.rows('user')).toHaveCount(1);
+  await app.tab('Overview');
+  await app.row('Users').click();
+  await expect(app.rows('user')).toHaveCount(3);
+
+  await app.press('Add user');
+  await app.field('Name').fill('alice');
+  await app.press('Save');
+  await expect(app.button('Details for alice')).toBeVisible();
+  await app.press('Connect a device');
+  await app.press('Copy instructions');
+  await expect.poll(copied).toContain(`tailscale up --login-server ${server.url}`);
+  await app.field('Sign-in link').fill(`${server.url}/register/Ab3dEf7-hI_lMnOpQrStUvWx`);
+  await app.press('Copy command');
+  await expect.poll(copied).toBe('headscale nodes register --key Ab3dEf7-hI_lMnOpQrStUvWx --user alice');
+  expect(server.writes()).toEqual(['POST /api/v1/user']);
+});
+
 test('a new address asks for the key again, and a new label needs no server', async ({ app, serve }) => {
   const [first, second] = [await serve(28), await serve(28)];
   await app.addServer(first);

@@ -59,6 +59,7 @@ test.each([
   ['/server/ID/users', 'Ana Silva'],
   ['/server/ID/add-user', 'group:family'],
   ['/server/ID/user/2', 'Tags they own'],
+  ['/server/ID/user/2/connect', 'A device for kenji'],
   ['/server/ID/user/2/rename', 'Named in 3 places'],
   ['/server/ID/user/2/remove', "Move or delete this user's nodes first"],
   ['/server/ID/change?change=none', 'Nothing here'],

@@ -6,7 +6,7 @@ import { Capped } from '@/components/ui/Capped';
 import { Checkbox, Field } from '@/components/ui/Field';
 import { Hero } from '@/components/ui/Hero';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
-import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
@@ -15,6 +15,7 @@ import { parsePolicy } from '@/services/policy/text/document';
 import { cleanTyped } from '@/services/typedText';
 import { hostClash, inheritedPlaces } from '@/services/users/impact';
 import { emailProblem, userNameProblem } from '@/services/users/names';
+import { showAllUsers } from '@/stores/users/userViews';
 import type { AddUser } from '@/types/change';
 import { NameField } from './NameField';
 import { InheritedAccess } from './PolicyPlaces';
@@ -23,6 +24,7 @@ const MAX_DISPLAY_NAME_LENGTH = 200;
 
 export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const { users } = view.tailnet;
+  const { id: serverId } = useServer();
   const abilities = useAbilities();
   const { situation, previewed, canEditPolicy } = useSituation(view);
   const run = useChange();
@@ -48,14 +50,18 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const isValid = userNameProblem(user.name, users, abilities) === null && emailError === null && !clash;
   const change: AddUser = { kind: 'add', user, groups: chosen, newestUserAt: null, created: null };
   const obstacle = useHeldBack(change) ?? (missing.length > 0 ? t.users.groupsMissing(missing) : null);
-  const add = (): void => run.start(change, { previewed, onDone: guard.close });
+  const finish = (): void => {
+    showAllUsers(serverId, user.name);
+    guard.close();
+  };
+  const add = (): void => run.start(change, { previewed, onDone: finish });
 
   return (
     <ChangeForm
       run={run}
       view={view}
       guard={guard}
-      onFinished={guard.close}
+      onFinished={finish}
       submit={{ label: t.action.save, disabled: !isValid || !situation || obstacle !== null, onPress: add }}
     >
       <Hero icon="person-add" title={t.users.addTitle} hint={t.users.addHint} />

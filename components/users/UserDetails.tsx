@@ -117,6 +117,11 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
       {run.error !== null && <Notice tone="danger" title={run.error} />}
       <Section title={t.users.actions}>
         <Row
+          icon="phone-portrait-outline"
+          label={t.devices.connect}
+          onPress={() => router.push(`/server/${serverId}/user/${user.id}/connect`)}
+        />
+        <Row
           icon="create-outline"
           label={t.action.rename}
           detail={noRename}
