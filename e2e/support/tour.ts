@@ -74,7 +74,7 @@ export async function tourDemo(app, visit) {
   await app.pick('New owner', 'infra');
   await visit('remove-user');
   await app.press('Move 2 nodes and delete user');
-  await app.sees('4 of 4 steps done');
+  await app.sees('5 of 5 steps done');
   await visit('removed-user');
   await app.press('Done');
   await app.tab('Policy');
