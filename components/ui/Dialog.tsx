@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
 import { useIsLocked } from '@/stores/device/lock';
+import { hidePassingToast } from '@/stores/device/toast';
 import { Button, ButtonRow, type ButtonKind } from './Button';
 import { EditContext, ErrorLine, Field } from './Field';
 import { Steady } from './TapGuard';
@@ -49,6 +50,7 @@ export function Dialog({
   const scroller = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [height, setHeight] = useState(0);
+  useEffect(() => hidePassingToast(), []);
   const isBusy = action?.isBusy ?? false;
   // An outcome is about what was sent, so the next edit puts it away.
   const [stage, setStage] = useState<'opened' | 'sent' | 'edited'>('opened');

@@ -16,6 +16,7 @@ import { useBackButton } from '@/hooks/ui/useBackButton';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped, foldText, search } from '@/services/typedText';
+import { hidePassingToast } from '@/stores/device/toast';
 import { IconButton } from './Button';
 import type { IconName } from './Icon';
 import { Remark, Row } from './Row';
@@ -79,6 +80,7 @@ export function PickerSheet({ title, options, onPick, onClose, fromTyped }: Pick
 
   useEffect(() => {
     Keyboard.dismiss();
+    hidePassingToast();
   }, []);
   useBackButton(onClose);
 

@@ -165,6 +165,20 @@ test('a failure stays until it is dismissed', () => {
   expect(screen.queryByText('Not renamed')).toBeNull();
 });
 
+test('a passing toast makes way for a dialog, and a failure does not', () => {
+  show(<Toast />);
+  act(() => (showToast('Not moved', { tone: 'danger' }), showToast('Moved')));
+  expect(screen.getByText('Moved')).toBeOnTheScreen();
+  screen.rerender(
+    <>
+      <Toast />
+      {dialog({})}
+    </>,
+  );
+  expect(screen.queryByText('Moved')).toBeNull();
+  expect(screen.getByText('Not moved')).toBeOnTheScreen();
+});
+
 test('the view beneath the lock is never flattened', () => {
   render(<LockGate />);
   expect(screen.root.props.collapsable).toBe(false);

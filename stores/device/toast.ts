@@ -32,3 +32,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 export const hideToast = (id: number): void =>
   useToast.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
+
+/** For when a dialog or sheet opens, whose buttons the message would cover. */
+export const hidePassingToast = (): void =>
+  useToast.setState(({ toasts }) => ({ toasts: toasts.filter(({ tone }) => tone === 'danger') }));
