@@ -101,6 +101,7 @@ test.each([true, false])('a node is moved through the sheet, with haptics %s', a
   await press('Move to user');
   expect(screen.queryByRole('button', { name: /^ana / })).toBeNull();
   await press('guest');
+  await press('Move');
   expect(await find('Moved ana-macbook to guest')).toBeOnTheScreen();
   expect(notificationAsync).toHaveBeenCalledTimes(haptics ? 1 : 0);
 });
