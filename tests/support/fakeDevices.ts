@@ -18,11 +18,10 @@ export function fakeDevices({ fake }) {
 
     observe: async (read) =>
       read({
-        names: [...ids.keys()],
         reaches: (from, to, port) =>
           [from, to].map(nodeOf).every(isLive) && fake.reaches(nodeOf(from).name, nodeOf(to).name, port),
         routesVia: (router) =>
-          (nodeOf(router)?.approved ?? []).filter((prefix) => nodeOf(router).routes.includes(prefix)),
+          (nodeOf(router)?.approved ?? []).filter((prefix) => nodeOf(router).routes.includes(prefix)).sort(),
       }),
 
     stop() {},

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { parse, parseCIDR } from 'ipaddr.js';
+import { parseCIDR } from 'ipaddr.js';
 import { createPreAuthKey } from './realSeed';
 
 const TCP = 6;
@@ -11,32 +11,34 @@ const QUIET_MS = 500;
 const PATIENCE_MS = 20_000;
 
 const ipv4Of = ({ addresses }) => addresses.find((address) => address.includes('.'));
-const covers = (prefix, view) =>
-  prefix.includes('.') && parse(ipv4Of(view).split('/')[0]).match(parseCIDR(prefix));
-const peerIn = (view, other) =>
-  view && other && view.peers.find((peer) => !peer.expired && ipv4Of(peer) === ipv4Of(other));
+const covers = (prefix, address) => prefix.includes('.') && parseCIDR(address)[0].match(parseCIDR(prefix));
 
-/** The network as the devices were told it. Each must know the other as a live peer, and the filter must admit it. */
-const networkOf = (views) => ({
-  names: Object.keys(views),
-  reaches: (from, to, port) =>
-    Boolean(peerIn(views[to], views[from]) && peerIn(views[from], views[to])) &&
-    views[to].filter.some(
-      ({ protocols, sources, destinations }) =>
-        protocols.some((protocol) => protocol === TCP || protocol === 'tcp') &&
-        sources?.some((prefix) => covers(prefix, views[from])) &&
-        destinations?.some(
-          ({ Net, Ports }) => covers(Net, views[to]) && Ports.First <= port && port <= Ports.Last,
-        ),
-    ),
-  routesVia(router, from) {
-    const peer = peerIn(views[from], views[router]);
-    return (peer?.routes ?? []).filter((prefix) => !peer.addresses.includes(prefix)).sort();
-  },
-});
+/** The network as the devices were told it. `addresses` outlive a device's connection. */
+function networkOf(views, addresses) {
+  const peerOf = (name, other) =>
+    views[name]?.peers.find((peer) => !peer.expired && ipv4Of(peer) === addresses[other]);
+  return {
+    // A device that the server has cut off keeps its old map, so then only the other end can stop it.
+    reaches: (from, to, port) =>
+      Boolean(peerOf(to, from) && (!views[from] || peerOf(from, to))) &&
+      views[to].filter.some(
+        ({ protocols, sources, destinations }) =>
+          protocols.some((protocol) => protocol === TCP || protocol === 'tcp') &&
+          sources?.some((prefix) => covers(prefix, addresses[from])) &&
+          destinations?.some(
+            ({ Net, Ports }) => covers(Net, addresses[to]) && Ports.First <= port && port <= Ports.Last,
+          ),
+      ),
+    routesVia(router, from) {
+      const peer = peerOf(from, router);
+      return (peer?.routes ?? []).filter((prefix) => !peer.addresses.includes(prefix)).sort();
+    },
+  };
+}
 
 /** Tailscale's own client code, joined to a real server by the program that DEVICES_BIN names. */
 export function realDevices(server) {
+  const addresses = {};
   let program;
   let address;
   async function call(route, body?) {
@@ -79,6 +81,7 @@ export function realDevices(server) {
       if (signIn) await approve(signIn, user);
       if (!(await until(async () => (await call('/views'))[name])))
         throw new Error(`${name} did not come online.`);
+      addresses[name] = ipv4Of((await call('/views'))[name]);
     },
 
     /**
@@ -89,7 +92,7 @@ export function realDevices(server) {
       let found;
       let since = Date.now();
       await until(async () => {
-        const latest = read(networkOf(await call('/views')));
+        const latest = read(networkOf(await call('/views'), addresses));
         if (!isDeepStrictEqual(latest, found)) [found, since] = [latest, Date.now()];
         return Date.now() - since >= QUIET_MS && (awaited === undefined || isDeepStrictEqual(found, awaited));
       });
