@@ -70,7 +70,7 @@ export function nodesCalled(state: FakeState, policy: FakePolicy, written: strin
   const owned = nodes.filter(
     (node) =>
       owners.includes(inForce.owners[node.id] ?? node.owner) &&
-      (includesTagged || tagsOf(state, node).length === 0),
+      (includesTagged || (minor >= 26 ? node.tags : tagsOf(state, node)).length === 0),
   );
   // Up to 0.25 a bare word is a host only if it is no user with nodes.
   const prefix = Object.hasOwn(policy.hosts, alias) ? (policy.hosts[alias] ?? '') : alias;

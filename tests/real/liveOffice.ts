@@ -10,6 +10,9 @@ const PORTS = [22, 443, 5432];
 /** The ports on the db that each device reaches at first. */
 export const AT_FIRST = { laptop: [5432], phone: [5432], desktop: [22] };
 
+/** With `autogroup:self`, 0.27 tells the db only of peers that the db itself may reach. */
+export const SELF_RULES = [accept('autogroup:member', 'autogroup:self:*'), accept('db', '*:1')];
+
 /** ana reaches the db on 5432 through her group, and bo on 22 by name. */
 export function policyOf(minor, { rules = [], ...sections } = {}) {
   const [ana, bo] = ['ana', 'bo'].map((name) => spelled(minor, name));

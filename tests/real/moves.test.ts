@@ -18,6 +18,12 @@ contract('moving a node', (start, minor) => {
     await expectLasting(moved, 'bo', [22]);
   }
 
+  testIf(!canMove)('is not sent where the release has no such call', async () => {
+    const { app, expectAccess } = await liveOffice(start, policyOf(minor));
+    expect((await app.run(moveOf(app.nodes('laptop'), app.user('bo')))).outcome).toBe('notSent');
+    await expectAccess(AT_FIRST);
+  });
+
   for (const policyMode of ['database', 'file']) {
     testIf(canMove)(`gives it the new owner's access when the app says, in ${policyMode} mode`, async () => {
       const office = await liveOffice(start, policyOf(minor), { policyMode });
@@ -56,7 +62,7 @@ contract('moving a node', (start, minor) => {
     expect(warnings).toEqual([['tag:hers'], []]);
     await app.run(moveOf(app.nodes('web', 'api'), app.user('bo')));
     await restart();
-    await expectAccess({ web: [22], api: [443] });
+    await expectAccess({ web: [22], api: minor >= 26 ? [22, 443] : [443] });
   });
 
   testIf(canMove)('in a removal is finished if it joined by approval', async () => {

@@ -3,7 +3,7 @@ import { contract, testIf } from '../contract/suite';
 import { manage, renameOf } from '../support/changes';
 import { spelled } from '../support/headscale';
 import { later } from '../support/office';
-import { AT_FIRST, DONE, intercept, liveOffice, policyOf, timeOut } from './liveOffice';
+import { AT_FIRST, DONE, intercept, liveOffice, policyOf, SELF_RULES, timeOut } from './liveOffice';
 
 contract('renaming a user', (start, minor) => {
   test('keeps everyone’s access, also when the old name is passed on', async () => {
@@ -57,7 +57,7 @@ contract('renaming a user', (start, minor) => {
   });
 
   test('keeps access while cut short, and comes back if the request lands after an undo', async () => {
-    const rules = minor >= 27 ? [accept('autogroup:member', 'autogroup:self:*')] : [];
+    const rules = minor >= 27 ? SELF_RULES : [];
     const policy = policyOf(minor, {
       groups: { 'group:dev': [spelled(minor, 'ana'), spelled(minor, 'bo')] },
       rules,

@@ -1,7 +1,6 @@
-import { accept } from '../contract/releaseFacts';
 import { contract, testIf } from '../contract/suite';
 import { additionOf, removalOf, renameOf } from '../support/changes';
-import { AT_FIRST, DONE, liveOffice, policyOf } from './liveOffice';
+import { AT_FIRST, DONE, liveOffice, policyOf, SELF_RULES } from './liveOffice';
 
 contract('a user', (start, minor) => {
   test('gets the access of the groups that they are added to', async () => {
@@ -22,7 +21,7 @@ contract('a user', (start, minor) => {
   testIf(minor >= 27)('leaves a group without cutting off its other members', async () => {
     const policy = policyOf(minor, {
       groups: { 'group:dev': ['ana@', 'bo@', 'cy@'] },
-      rules: [accept('autogroup:member', 'autogroup:self:*')],
+      rules: SELF_RULES,
     });
     const { app, expectAccess, expectLasting } = await liveOffice(start, policy);
     const access = { ...AT_FIRST, desktop: [22, 5432] };

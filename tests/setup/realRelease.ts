@@ -1,8 +1,7 @@
-import { startRealHeadscale } from '../support/realHeadscale';
+import { blankOf } from '../support/realHeadscale';
 
 /** Finds the real program's release once, so that each suite can choose its tests by it. */
 export default async function findRealRelease() {
-  const { minor, stop } = await startRealHeadscale(process.env.HEADSCALE_BIN, {});
+  const { minor } = await blankOf(process.env.HEADSCALE_BIN);
   process.env.HEADSCALE_MINOR = String(minor);
-  await stop();
 }

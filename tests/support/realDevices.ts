@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
 import { parseCIDR } from 'ipaddr.js';
 import { createPreAuthKey } from './realSeed';
 
@@ -9,6 +8,9 @@ const TCP = 6;
 /** Well over the time in which the server passes a change on. */
 const QUIET_MS = 500;
 const PATIENCE_MS = 20_000;
+
+// Node's own comparison tells Jest's arrays from those that `fetch` makes.
+const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const ipv4Of = ({ addresses }) => addresses.find((address) => address.includes('.'));
 const covers = (prefix, address) => prefix.includes('.') && parseCIDR(address)[0].match(parseCIDR(prefix));
@@ -93,8 +95,8 @@ export function realDevices(server) {
       let since = Date.now();
       await until(async () => {
         const latest = read(networkOf(await call('/views'), addresses));
-        if (!isDeepStrictEqual(latest, found)) [found, since] = [latest, Date.now()];
-        return Date.now() - since >= QUIET_MS && (awaited === undefined || isDeepStrictEqual(found, awaited));
+        if (!isSame(latest, found)) [found, since] = [latest, Date.now()];
+        return Date.now() - since >= QUIET_MS && (awaited === undefined || isSame(found, awaited));
       });
       return found;
     },

@@ -7,7 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { reservePort } from './loopback';
 import { rawApi } from './rawApi';
-import { needsDatabase, seedDatabase, seedThroughApi } from './realSeed';
+import { needsDatabase, seedDatabase, seedThroughApi, withCheapKey } from './realSeed';
 
 // Starts the program named by HEADSCALE_BIN with a config and database of its own, on loopback,
 // with update checks and outside DERP maps off. JSON is valid YAML.
@@ -82,35 +82,58 @@ async function minorOf(url, apiKey) {
   return apiKey.indexOf('.') === 7 ? 25 : 24;
 }
 
-export async function startRealHeadscale(program, seed) {
-  const { policy, policyMode = 'database' } = seed;
+/** A folder, a port and a config for one server, which `restart` starts. */
+async function prepare(program, { policy, policyMode = 'database' } = {}) {
   const folder = await mkdtemp(path.join(tmpdir(), 'headscale-'));
   const { port, release } = await reservePort();
   const { configPath, url } = await writeConfig(folder, port, policyMode, policy);
   let halt = async (_signal?) => {};
-  const restart = async (whileDown?) => {
-    await halt();
-    await whileDown?.();
-    halt = await launch(program, configPath, url);
+  return {
+    url,
+    configPath,
+    databasePath: path.join(folder, 'db.sqlite'),
+    halt: () => halt(),
+    async restart(whileDown?) {
+      await halt();
+      await whileDown?.();
+      halt = await launch(program, configPath, url);
+    },
+    async stop() {
+      await halt('SIGKILL');
+      await release();
+      await rm(folder, { recursive: true, force: true });
+    },
   };
-  const stop = async () => {
-    await halt('SIGKILL');
-    await release();
-    await rm(folder, { recursive: true, force: true });
-  };
+}
 
+/** The program's release, and an empty database with a key, from which each server starts. */
+async function makeBlank(program) {
+  const { url, configPath, databasePath, restart, halt, stop } = await prepare(program);
   try {
     await restart();
-    const apiKey = (await run(program, ['apikeys', 'create', '-c', configPath])).stdout
-      .trim()
-      .split('\n')
-      .at(-1);
+    const { stdout } = await run(program, ['apikeys', 'create', '-c', configPath]);
+    const apiKey = stdout.trim().split('\n').at(-1);
     const minor = await minorOf(url, apiKey);
-    const send = rawApi(url, apiKey);
+    await halt();
+    return { minor, ...(await withCheapKey(databasePath, apiKey)) };
+  } finally {
+    await stop();
+  }
+}
+
+const blanks = {};
+export const blankOf = (program) => (blanks[program] ??= makeBlank(program));
+
+export async function startRealHeadscale(program, seed) {
+  const { minor, apiKey, database } = await blankOf(program);
+  const { url, databasePath, restart, stop } = await prepare(program, seed);
+  const send = rawApi(url, apiKey);
+  const changePolicy = (text) => send('PUT', '/policy', { policy: text });
+  try {
+    await restart(() => writeFile(databasePath, database));
     await seedThroughApi({ send, minor }, seed);
-    if (needsDatabase(seed)) await restart(() => seedDatabase(path.join(folder, 'db.sqlite'), minor, seed));
-    const changePolicy = (text) => send('PUT', '/policy', { policy: text });
-    if (policy !== undefined && policyMode === 'database') await changePolicy(policy);
+    if (needsDatabase(seed)) await restart(() => seedDatabase(databasePath, minor, seed));
+    if (seed.policy !== undefined && seed.policyMode !== 'file') await changePolicy(seed.policy);
     return { url, apiKey, minor, send, changePolicy, restart, stop };
   } catch (error) {
     await stop();

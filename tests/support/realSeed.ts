@@ -4,6 +4,24 @@ import initSqlJs from 'sql.js';
 
 // Seeded nodes have no device behind them, and stay offline.
 
+const SECRET = 'k3y-Secr3t_'.repeat(6);
+/** Hashes of its first characters, for each length that a key's secret has had, at bcrypt's lowest cost. */
+const CHEAP_HASHES = {
+  32: '$2a$04$sBGHnUarl4WEfm61jJHoN.fZoLtDuTqNmURwJXaSakGe0jOIkTUbq',
+  43: '$2a$04$Vfd4utli6Y12JwM.YF0F.OvfTAr0RaJJTk.4O99lSuZTbDzwyu7Ki',
+  64: '$2a$04$nSG5VWWu94YZpXk6DW7M0OjmlcbbCULuptIToivyAaxSEXHXpuQ82',
+};
+
+const openDatabase = async (file) => new (await initSqlJs()).Database(await readFile(file));
+
+/** Checking a key takes most of every call's time, so it gets a secret whose hash is quick to check. */
+export async function withCheapKey(file, apiKey) {
+  const length = apiKey.split('.')[1]?.length ?? 64;
+  const database = await openDatabase(file);
+  database.run('UPDATE api_keys SET hash = ?', [Buffer.from(CHEAP_HASHES[length])]);
+  return { database: database.export(), apiKey: apiKey.slice(0, -length) + SECRET.slice(0, length) };
+}
+
 /** Makes a pre-auth key for a user, given as `{ id, name }`. */
 export async function createPreAuthKey({ send, minor }, user, { reusable = false, tags = [] } = {}) {
   const { preAuthKey } = await send('POST', '/preauthkey', {
@@ -36,7 +54,7 @@ export const needsDatabase = ({ users = [], nodes = [] }) =>
 
 /** What the API cannot set up: advertised routes, tags without a policy, OIDC users, past expiry. */
 export async function seedDatabase(file, minor, { users = [], nodes = [] }) {
-  const database = new (await initSqlJs()).Database(await readFile(file));
+  const database = await openDatabase(file);
   users.forEach(({ name, provider, providerId }, index) => {
     if (!provider || minor === 23) return;
     database.run('UPDATE users SET name = ?, provider = ?, provider_identifier = ? WHERE id = ?', [
