@@ -67,10 +67,11 @@ export function nodesCalled(state: FakeState, policy: FakePolicy, written: strin
 
   const owners = membersOf(state, policy, alias).map((member) => userCalled(state, member)?.id);
   const includesTagged = minor <= 25 && alias.startsWith('group:');
+  const isTagged = (node: FakeNode): boolean =>
+    (minor >= 26 ? node.tags : tagsOf(state, node)).length > 0 ||
+    (minor === 23 && node.requestTags.some((tag) => tag in policy.tagowners));
   const owned = nodes.filter(
-    (node) =>
-      owners.includes(inForce.owners[node.id] ?? node.owner) &&
-      (includesTagged || (minor >= 26 ? node.tags : tagsOf(state, node)).length === 0),
+    (node) => owners.includes(inForce.owners[node.id] ?? node.owner) && (includesTagged || !isTagged(node)),
   );
   // Up to 0.25 a bare word is a host only if it is no user with nodes.
   const prefix = Object.hasOwn(policy.hosts, alias) ? (policy.hosts[alias] ?? '') : alias;

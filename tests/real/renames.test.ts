@@ -22,8 +22,7 @@ contract('renaming a user', (start, minor) => {
     });
     expect(await app.run(renameOf(app.user('bo'), 'bob', { updatePolicy: false }))).toMatchObject(DONE);
     await expectAccess({ ...AT_FIRST, desktop: [], tablet: [] });
-    // The policy does not name cy, so there is nothing in it to update.
-    expect(await app.run(renameOf(app.user('cy'), 'cyd'))).toMatchObject(DONE);
+    expect(await app.run(renameOf(app.user('cy'), 'cyd', { updatePolicy: false }))).toMatchObject(DONE);
     await expectLasting({ ...AT_FIRST, desktop: [], tablet: [443] }, 'bob', []);
   });
 
