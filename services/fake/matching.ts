@@ -69,7 +69,7 @@ export function nodesCalled(state: FakeState, policy: FakePolicy, written: strin
   const includesTagged = minor <= 25 && alias.startsWith('group:');
   const isTagged = (node: FakeNode): boolean =>
     (minor >= 26 ? node.tags : tagsOf(state, node)).length > 0 ||
-    (minor === 23 && node.requestTags.some((tag) => tag in policy.tagowners));
+    (minor <= 25 && node.requestTags.some((tag) => tag in policy.tagowners));
   const owned = nodes.filter(
     (node) => owners.includes(inForce.owners[node.id] ?? node.owner) && (includesTagged || !isTagged(node)),
   );

@@ -63,7 +63,7 @@ contract('moving a node', (start, minor) => {
     await app.run(moveOf(app.nodes('web', 'api'), app.user('bo')));
     await restart();
     // The releases differ in whether a node that advertises a tag still counts as its owner's.
-    await expectAccess({ web: minor === 23 ? [] : [22], api: minor >= 26 ? [22, 443] : [443] });
+    await expectAccess({ web: minor <= 25 ? [] : [22], api: minor >= 26 ? [22, 443] : [443] });
   });
 
   testIf(canMove)('in a removal is finished if it joined by approval', async () => {

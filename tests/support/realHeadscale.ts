@@ -37,6 +37,7 @@ async function writeConfig(folder, port, policyMode, policy) {
     dns: { magic_dns: false, override_local_dns: false, base_domain: 'tailnet.test' },
     unix_socket: file('headscale.sock'),
     log: { level: 'warn' },
+    cli: { timeout: '60s' },
     tuning: { batch_change_delay: '50ms', node_store_batch_timeout: '20ms' },
   };
   await writeFile(file('config.yaml'), JSON.stringify(config));
