@@ -63,7 +63,7 @@ export interface MoveNodes {
   expireMoved: boolean;
 }
 
-export interface DeleteNodes {
+interface DeleteNodes {
   kind: 'delete';
   nodes: NodeTarget[];
 }

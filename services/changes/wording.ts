@@ -5,7 +5,7 @@ import { routeName } from '@/services/nodes/routes';
 import type { Situation } from '@/services/users/impact';
 import type { Change, NodeTarget } from '@/types/change';
 
-export const nodeNames = (nodes: NodeTarget[]): string => t.change.nodes(nodes.map(({ name }) => name));
+const nodeNames = (nodes: NodeTarget[]): string => t.change.nodes(nodes.map(({ name }) => name));
 
 /** A change as it is under way, and once it is done. */
 export function wordsFor(change: Change): { title: string; done: string } {
