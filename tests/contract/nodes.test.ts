@@ -1,5 +1,6 @@
 import { routesOf } from '@/services/nodes/routes';
 import { countTailnet, statusOf } from '@/services/nodes/status';
+import { manage, routeOf } from '../support/changes';
 import { contract } from './suite';
 
 const EXIT = ['0.0.0.0/0', '::/0'];
@@ -73,11 +74,13 @@ contract('nodes', (start) => {
   });
 
   test('take two approvals at once, and switch both exit prefixes together', async () => {
-    const { client, node } = await start(seed);
+    const server = await start(seed);
+    const { client, node } = server;
+    const app = await manage(server);
     const approved = async () => [...(await node('2')).approvedRoutes].sort();
     await Promise.all([
-      client.setRouteApproval('2', ['10.0.0.0/24'], true),
-      client.setRouteApproval('2', EXIT, true),
+      app.run(routeOf(app.nodes('router'), '10.0.0.0/24', true)),
+      app.run({ ...routeOf(app.nodes('router'), EXIT[0], true), prefixes: EXIT }),
     ]);
     expect(await approved()).toEqual(['0.0.0.0/0', '10.0.0.0/24', '10.2.0.0/24', '::/0']);
     expect(routesOf(await node('2')).map((route) => route.approved)).toEqual([true, false, true, true]);
