@@ -152,9 +152,7 @@ for (const target of targets([23, 26, 28])) {
       await app.lacks('Unsaved draft');
       await app.press('Text view');
       const rule = '    {"action": "accept", "src": ["group:dev"], "dst": ["tag:db:5432"]},\n';
-      await expect(app.field('Policy text')).toHaveValue(
-        policyFor(server.minor).replace('// ssh\n', `// ssh\n${rule}`),
-      );
+      await app.showsPolicy(policyFor(server.minor).replace('// ssh\n', `// ssh\n${rule}`));
     });
 
     check('10. a policy changed on the server is noticed', async ({ app, server }) => {

@@ -91,7 +91,7 @@ test('the text view names mistakes, takes pasted text, and never uploads nothing
   await app.confirm('Keep editing');
   await app.press('Discard');
   await app.confirm('Discard');
-  await expect(text).toHaveValue(CRLF.replaceAll('\r', ''));
+  await app.showsPolicy(CRLF);
 
   await text.fill('{"acls": [], "derpMap": {}}');
   await app.press('Save');

@@ -16,6 +16,10 @@ for (const platform of ['ios', 'android']) {
     holds('services/storage/keystore.ts') && !holds('keystore.web'),
     `${platform}: keys would not go to the keystore`,
   );
+  assert(
+    assets.some(({ ext }) => ext === 'html') && !holds('@codemirror/view'),
+    `${platform}: the text view should be a page of its own`,
+  );
   const fonts = assets.filter(({ ext }) => ext === 'ttf').map(({ path }) => path);
   assert.equal(fonts.length, 6, `${platform}: expected four Inter weights, JetBrains Mono and Ionicons`);
   console.log(`${platform}: ${sources.length} modules, ${megabytes(fonts)} MB of fonts`);

@@ -1,86 +1,122 @@
-import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { Button } from '@/components/ui/Button';
-import { VERBATIM } from '@/components/ui/Field';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { radius, space } from '@/constants/layout';
-import { typeScale } from '@/constants/typography';
-import { usePalette } from '@/hooks/ui/usePalette';
+import { space } from '@/constants/layout';
 import { usePolicyBase, usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useTypingLink } from '@/hooks/policy/useTypingLink';
+import { useAbilities } from '@/hooks/servers/useServer';
 import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
-import { cleanPastedText, withLineEndsOf } from '@/services/policy/text/cleanText';
-import { describeProblem } from '@/services/policy/text/document';
 import { problemsIntroduced } from '@/services/policy/checks/validate';
-import { ProblemNotice } from './ProblemNotice';
+import { positionOf } from '@/services/policy/text/tree';
+import { rangeOf } from '@/services/policy/text/typing';
+import type { Command, Mark, Matches } from '@/types/codeView';
+import { CodeFrame } from './text/CodeFrame';
+import type { CodeViewProps } from './text/CodeView';
+import { FindBar } from './text/FindBar';
+import { ProblemBar } from './text/ProblemBar';
 
-const CHECK_AFTER_MS = 350;
+/** A longer text takes longer to check, so its check waits for a longer pause. */
+const checkAfterMs = (text: string): number => 350 + Math.round(text.length / 100_000) * 100;
+const MOST_MARKS = 200;
 
-function SyntaxCheck({ text, canFix }: { text: string; canFix: boolean }): ReactElement {
-  const { id } = useServer();
-  const [first, ...rest] = problemsIntroduced(usePolicyBase(), text, useAbilities().policy);
-  if (!first) {
-    return (
-      <Text variant="caption" tone="good" role="status">
-        {t.policy.syntaxOk}
-      </Text>
-    );
-  }
-  return (
-    <ProblemNotice
-      serverId={id}
-      title={describeProblem(text, first)}
-      body={rest.length > 0 ? t.policy.moreProblems(rest.length) : null}
-      missing={canFix ? first.missing : undefined}
-    />
-  );
+interface TextEditorProps {
+  editor: PolicyDraftState;
+  /** A place in the text to go to, each time that this is a new object. */
+  reveal?: { offset: number };
 }
 
-export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDraftState }): ReactElement {
+export function TextEditor({ editor: { isEditable, edit }, reveal }: TextEditorProps): ReactElement {
   const text = usePolicyText();
-  const palette = usePalette();
+  const link = useTypingLink(text, edit);
   const hasKeyboard = useKeyboardState((keyboard) => keyboard.isVisible);
-  const checked = useSettled(text, CHECK_AFTER_MS);
-  // The field keeps its own text, since sending a large policy back to it on each keystroke lags.
-  // It starts afresh only when the text changes from elsewhere.
-  const [field, setField] = useState({ generation: 0, initial: text, latest: text });
-  if (text !== field.latest) setField({ generation: field.generation + 1, initial: text, latest: text });
+  const [query, setQuery] = useState<string | null>(null);
+  const [matches, setMatches] = useState<Matches>({ current: 0, total: 0 });
+  const [command, setCommand] = useState<CodeViewProps['command']>(null);
+  const run = (next: Command): void => setCommand((last) => ({ ...next, id: (last?.id ?? 0) + 1 }));
 
-  const onChangeText = (typed: string): void => {
-    const latest = withLineEndsOf(field.initial, cleanPastedText(typed));
-    setField({ ...field, latest });
-    edit(() => latest, true);
-  };
+  const [revealed, setRevealed] = useState<TextEditorProps['reveal']>();
+  if (reveal !== revealed) {
+    setRevealed(reveal);
+    if (reveal) run({ name: 'reveal', at: positionOf(text, reveal.offset) });
+  }
+
+  const checked = useSettled(text, checkAfterMs(text));
+  const [base, dialect] = [usePolicyBase(), useAbilities().policy];
+  const problems = useMemo(() => problemsIntroduced(base, checked, dialect), [base, checked, dialect]);
+  const marks = useMemo(
+    () =>
+      problems.slice(0, MOST_MARKS).map((problem): Mark => ({
+        ...rangeOf(checked, problem),
+        severity: 'error',
+        message: problem.message,
+      })),
+    [checked, problems],
+  );
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
       <View style={styles.frame}>
-        <TextInput
-          key={field.generation}
-          {...VERBATIM}
-          aria-label={t.policy.textLabel}
-          multiline
-          readOnly={!isEditable}
-          defaultValue={field.initial}
-          onChangeText={onChangeText}
-          // The only way to turn off iOS's curly quotes and long dashes.
-          keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'default'}
-          keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-          selectionColor={palette.accent}
-          style={[
-            styles.input,
-            { color: palette.strong, backgroundColor: palette.field, borderColor: palette.hairline },
-          ]}
+        <CodeFrame
+          {...link}
+          isEditable={isEditable}
+          marks={marks}
+          query={query ?? ''}
+          command={command}
+          onMatches={setMatches}
         />
-        <View style={styles.below}>
-          <View style={styles.fill}>
-            <SyntaxCheck text={checked} canFix={isEditable} />
+        {query === null && (
+          <ProblemBar
+            text={checked}
+            problems={problems}
+            canFix={isEditable}
+            isBrief={hasKeyboard}
+            onReveal={({ offset }) => run({ name: 'reveal', at: positionOf(checked, offset) })}
+          />
+        )}
+        {query !== null ? (
+          <FindBar
+            query={query}
+            matches={matches}
+            onQuery={setQuery}
+            run={run}
+            onClose={() => setQuery(null)}
+          />
+        ) : (
+          <View style={styles.tools}>
+            <Text
+              variant="caption"
+              tone={problems.length > 0 ? 'danger' : 'good'}
+              role="status"
+              style={styles.fill}
+            >
+              {problems.length > 0 ? t.policyText.problems(problems.length) : t.policy.syntaxOk}
+            </Text>
+            {isEditable && (
+              <>
+                <IconButton
+                  repeats
+                  icon="arrow-undo"
+                  label={t.policyText.undo}
+                  onPress={() => run({ name: 'undo' })}
+                />
+                <IconButton
+                  repeats
+                  icon="arrow-redo"
+                  label={t.policyText.redo}
+                  onPress={() => run({ name: 'redo' })}
+                />
+              </>
+            )}
+            <IconButton icon="search" label={t.policyText.find} onPress={() => setQuery('')} />
+            {/* The keyboard covers Save, and only the page can close one that it has opened. */}
+            {hasKeyboard && (
+              <Button kind="link" label={t.action.done} onPress={() => run({ name: 'blur' })} />
+            )}
           </View>
-          {/* Return makes a new line here, and the keyboard covers Save. */}
-          {hasKeyboard && <Button label={t.action.done} onPress={Keyboard.dismiss} />}
-        </View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );
@@ -88,14 +124,6 @@ export function TextEditor({ editor: { isEditable, edit } }: { editor: PolicyDra
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  below: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  frame: { flex: 1, gap: space.sm, paddingHorizontal: space.edge, paddingBottom: space.sm },
-  input: {
-    ...typeScale.mono,
-    flex: 1,
-    padding: space.md,
-    borderWidth: 1.5,
-    borderRadius: radius.field,
-    textAlignVertical: 'top',
-  },
+  frame: { flex: 1, gap: space.xs, paddingHorizontal: space.edge, paddingBottom: space.xs },
+  tools: { flexDirection: 'row', alignItems: 'center' },
 });

@@ -23,7 +23,13 @@ export class App {
   field = (name, scope = this.page) =>
     scope
       .getByLabel(name, { exact: true })
-      .and(this.page.locator(':is(input, textarea):visible:not([inert] *)'));
+      .and(this.page.locator(':is(input, textarea, [role="textbox"]):visible:not([inert] *)'));
+
+  /** The lines that the text view has drawn, which are all of a short policy. */
+  showsPolicy = (text) =>
+    expect
+      .poll(() => this.field('Policy text').locator('.cm-line').allTextContents())
+      .toEqual(text.split(/\r?\n/));
 
   /** Screens beneath the current one stay in the page, hidden from assistive technology. */
   text = (text) =>

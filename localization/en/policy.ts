@@ -18,7 +18,6 @@ export const policy = {
     views: { visual: 'Visual editor', text: 'Text view' },
     textLabel: 'Policy text',
     syntaxOk: 'No problems found',
-    moreProblems: (count: number) => `and ${counted(count, 'more problem')}`,
     needsText: 'The visual editor cannot show this policy',
     draft: 'Unsaved draft',
     draftUnreadable: 'The saved draft cannot be read',

@@ -30,3 +30,17 @@ jest.mock('expo-screen-capture', () => ({
 
 // A test presses at once what a person would first have read. The guard has tests of its own.
 jest.mock('@/hooks/ui/useIsSteady', () => ({ useIsSteady: () => true }));
+
+jest.mock('expo/src/dom/base', () => ({ getBaseURL: () => 'www.bundle' }));
+
+// `injected` holds the scripts that the app has sent to the page.
+jest.mock('@expo/dom-webview', () => {
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
+  const injected = [];
+  function WebView({ ref, ...props }) {
+    useImperativeHandle(ref, () => ({ injectJavaScript: (script) => injected.push(script) }));
+    return <View testID="web-view" {...props} />;
+  }
+  return { WebView, injected };
+});

@@ -36,7 +36,18 @@ export const textOf = (node: Node | undefined): string =>
 
 export const textsOf = (node: Node | undefined): string[] => itemsOf(node).map(textOf);
 
+// Every problem of a text asks for its line.
+let indexed = { text: '', lineStarts: [0] };
+
 export function positionOf(text: string, offset: number): { line: number; column: number } {
-  const lines = text.slice(0, offset).split('\n');
-  return { line: lines.length, column: (lines.at(-1)?.length ?? 0) + 1 };
+  if (indexed.text !== text)
+    indexed = { text, lineStarts: [0, ...Array.from(text.matchAll(/\n/g), ({ index }) => index + 1)] };
+  const { lineStarts } = indexed;
+  let [line, beyond] = [0, lineStarts.length];
+  while (beyond - line > 1) {
+    const middle = (line + beyond) >> 1;
+    if ((lineStarts[middle] ?? 0) <= offset) line = middle;
+    else beyond = middle;
+  }
+  return { line: line + 1, column: offset - (lineStarts[line] ?? 0) + 1 };
 }
