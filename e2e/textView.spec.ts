@@ -31,11 +31,15 @@ test('a long policy is searched, typed in and replaced, and its other lines keep
   await expect(line('*:859')).toBeInViewport();
   await app.press('Close find');
 
-  await text.focus();
-  await page.keyboard.type('*:1“, “group:gone:2“, “');
+  const typeAfterPort = async (typed) => {
+    await line('*:859').getByText(']}').click();
+    for (const key of ['End', 'ArrowLeft', 'ArrowLeft', 'ArrowLeft']) await page.keyboard.press(key);
+    await page.keyboard.type(typed);
+  };
+  await typeAfterPort(', “group:gone:2”');
   await page.keyboard.press('Control+Home');
   await expect(line('group:gone')).toBeHidden();
-  await app.button(/^Line 861, column 55: .*group:gone/).click();
+  await app.button(/^Line 861, column 57: .*group:gone/).click();
   await expect(text.locator('.cm-lintRange-error')).toHaveText('"group:gone:2"');
   await expect(line('group:gone')).toBeInViewport();
 
@@ -45,12 +49,11 @@ test('a long policy is searched, typed in and replaced, and its other lines keep
     await app.press('Undo typing');
     await expect(page.getByTestId('draft-flag')).toBeHidden({ timeout: 500 });
   }).toPass();
-  await text.focus();
-  await page.keyboard.type('*:7", "');
+  await typeAfterPort(', "*:7"');
   await page.keyboard.press('End');
   await page.keyboard.press('Enter');
   await page.keyboard.type('// new');
-  expect(await upload()).toBe(MIXED.replace(rule(859), `${rule('7", "*:859')}\r\n    // new`));
+  expect(await upload()).toBe(MIXED.replace(rule(859), `${rule('859", "*:7')}\r\n    // new`));
 
   await app.sees('No problems found');
   await text.fill(`{"acls": [\n${rule(1)}\n]}`);

@@ -130,6 +130,10 @@ test('the text view’s page is handed the policy alone, and what it types is th
   await call('load');
   expect(sent()).toContain('// typed');
 
+  await press('Save');
+  await call('onEdit', 0, [{ from: start, to: start, insert: '#' }]);
+  expect(await find('Fix this before saving')).toBeOnTheScreen();
+
   await act(() => drafts.discard(id));
   await call('onEdit', 0, [{ from: start, to: start, insert: 'late' }]);
   expect(drafts.get(id)).toBeUndefined();

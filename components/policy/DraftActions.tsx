@@ -16,6 +16,7 @@ import type { PolicyDraft, PolicyProblem } from '@/types/policy';
 import { ChangeSummary } from './ChangeSummary';
 import { ConflictDialog } from './ConflictDialog';
 import { openDefinition } from './links';
+import { LateTyping } from './text/LateTyping';
 
 /** Throws the draft away, after asking. */
 export function DiscardDraft({
@@ -115,6 +116,7 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
           <ChangeSummary summary={summariseChange(review.draft.baseText, review.draft.draftText, dialect)} />
         </Dialog>
       )}
+      {review && <LateTyping reviewed={review.draft.draftText} onArrive={open} />}
       <ConflictDialog saving={saving} onClose={close} onReload={reload} />
     </>
   );

@@ -3,6 +3,9 @@ import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
 import { hasOddSpaces, oddSpaceMends } from '@/services/policy/text/cleanText';
 
+// On Android CodeMirror would take input through EditContext, which skips the events handled here.
+Object.assign(EditorView, { EDIT_CONTEXT: false });
+
 const mendOddSpaces = EditorState.transactionFilter.of((transaction) => {
   let bringsOne = false;
   transaction.changes.iterChanges((_fromA, _toA, _fromB, _toB, inserted) => {
@@ -25,13 +28,19 @@ const straightenTypedQuotes = EditorView.inputHandler.of((view, from, to, text) 
   return true;
 });
 
-/** The browser reports its own Select All late, and input that follows at once would miss it. */
-function catchUpWithSelectAll(_event: Event, view: EditorView): void {
+function catchUp(_event: Event, view: EditorView): void {
   const { anchorNode, anchorOffset, focusNode, focusOffset } = getSelection() ?? {};
   const { contentDOM } = view;
   const isAll = anchorOffset === 0 && focusOffset === contentDOM.childNodes.length;
   if (isAll && anchorNode === contentDOM && focusNode === contentDOM) selectAll(view);
 }
+
+/** The browser reports its own Select All late, and input that came first would miss it. */
+const keepSelectAll = EditorView.domEventObservers({
+  beforeinput: catchUp,
+  keydown: catchUp,
+  focus: (event, view) => queueMicrotask(() => catchUp(event, view)),
+});
 
 /** Dictation and a keyboard's clipboard insert whole texts, which the browser would do to the drawn lines only. */
 const insertWholeTexts = EditorView.domEventHandlers({
@@ -44,13 +53,4 @@ const insertWholeTexts = EditorView.domEventHandlers({
   },
 });
 
-export const tidyInput: Extension = [
-  mendOddSpaces,
-  straightenTypedQuotes,
-  EditorView.domEventObservers({
-    beforeinput: catchUpWithSelectAll,
-    keydown: catchUpWithSelectAll,
-    focus: (event, view) => queueMicrotask(() => catchUpWithSelectAll(event, view)),
-  }),
-  insertWholeTexts,
-];
+export const tidyInput: Extension = [mendOddSpaces, straightenTypedQuotes, keepSelectAll, insertWholeTexts];
