@@ -20,7 +20,7 @@ const RELOADS: Record<EngineEvent, Record<'users' | 'owners', (minor: number) =>
 };
 
 /** Why the policy in memory does not compile. Until it does, no device can join. */
-export function engineFault(state: FakeState): string | null {
+function engineFault(state: FakeState): string | null {
   const { policy } = state.inForce;
   const objection = policy === '' ? null : objectionTo(state, policy, []);
   return objection?.stage === 'compile' ? objection.reason : null;
