@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULES = 'p-limit|yocto-queue';
+const ES_MODULES = 'p-limit|yocto-queue|node-diff3';
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
@@ -11,6 +11,7 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  transform: { '\\.mjs$': 'babel-jest' },
   testMatch: ['<rootDir>/**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
@@ -40,6 +41,7 @@ module.exports = {
       // The phone presets stub fetch, so everything that speaks HTTP is tested here.
       displayName: 'node',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/setup/storage.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}|expo/src)/)`],

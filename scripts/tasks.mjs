@@ -36,6 +36,20 @@ function buildDevices() {
   return program;
 }
 
+async function runScript(entry, args) {
+  const { build } = await import('esbuild');
+  const outfile = `build/scripts/${path.parse(entry).name}.cjs`;
+  await build({
+    entryPoints: [entry],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    mainFields: ['module', 'main'],
+    external: ['sql.js'],
+  });
+  run(`node ${[outfile, ...args].map((word) => JSON.stringify(word)).join(' ')}`);
+}
+
 function inBrowser(project, extra = '') {
   installChromium();
   buildWeb();
@@ -93,6 +107,13 @@ const TASKS = {
     );
     inBrowser('browser', 'acceptance');
   },
+
+  async 'test:access'([folder]) {
+    if (!existsSync(folder ?? '')) throw new Error('Name a folder of recordings: npm run test:access -- FOLDER');
+    await runScript('tests/access/replay.ts', [folder]);
+  },
+
+  'record:access': (args) => runScript('tests/access/record.ts', args),
 
   bench() {
     inBrowser('bench', '--workers 1');

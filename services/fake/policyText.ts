@@ -1,5 +1,5 @@
 import { parse, visit, type ParseError } from 'jsonc-parser';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 // The fake reads policies by itself: with the app's reader, it would share the app's mistakes.
 
@@ -7,54 +7,50 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Go matches field names in any case, and reads `null` as an absent field. */
-const struct = <Shape extends z.ZodRawShape>(
+const struct = <Shape extends v.ObjectEntries>(
   shape: Shape,
-): z.ZodType<z.infer<z.ZodObject<Shape, z.core.$loose>>> =>
-  z.preprocess(
-    (value) =>
-      isRecord(value)
-        ? Object.fromEntries(
-            Object.entries(value)
-              .filter(([, field]) => field !== null)
-              .map(([key, field]) => [key.toLowerCase().replace(/[_-]/g, ''), field]),
-          )
-        : value,
-    z.looseObject(shape),
+): v.GenericSchema<unknown, v.InferOutput<v.LooseObjectSchema<Shape, undefined>>> =>
+  v.pipe(
+    v.custom<Record<string, unknown>>(isRecord),
+    v.transform((value): unknown =>
+      Object.fromEntries(
+        Object.entries(value)
+          .filter(([, field]) => field !== null)
+          .map(([key, field]) => [key.toLowerCase().replace(/[_-]/g, ''), field]),
+      ),
+    ),
+    v.looseObject(shape),
   );
 
-const names = z.array(z.string()).default([]);
-const namedLists = z
-  .record(
-    z.string(),
-    names.nullable().transform((list) => list ?? []),
-  )
-  .default({});
+const word = v.optional(v.string(), '');
+const names = v.nullish(v.array(v.string()), []);
+const namedLists = v.optional(v.record(v.string(), names), {});
 const rule = struct({
-  action: z.string().default(''),
-  proto: z.coerce.string().default(''),
+  action: word,
+  proto: v.optional(v.pipe(v.unknown(), v.transform(String)), ''),
   src: names,
   dst: names,
 });
-const test = struct({ src: z.string().default(''), accept: names, deny: names, dst: names });
+const test = struct({ src: word, accept: names, deny: names, dst: names });
 
 const SECTIONS = {
   groups: namedLists,
   tagowners: namedLists,
-  hosts: z.record(z.string(), z.string()).default({}),
-  acls: z.array(rule).optional(),
-  ssh: z.array(rule).default([]),
-  autoapprovers: struct({ routes: namedLists, exitnode: names }).default({ routes: {}, exitnode: [] }),
+  hosts: v.optional(v.record(v.string(), v.string()), {}),
+  acls: v.optional(v.array(rule)),
+  ssh: v.optional(v.array(rule), []),
+  autoapprovers: v.optional(struct({ routes: namedLists, exitnode: names }), {}),
 };
 const SECTIONS_FROM_29 = {
-  grants: z.array(rule).optional(),
-  nodeattrs: z.array(struct({ target: names, attr: names })).default([]),
-  tests: z.array(test).default([]),
-  sshtests: z.array(test).default([]),
-  randomizeclientport: z.boolean().optional(),
+  grants: v.optional(v.array(rule)),
+  nodeattrs: v.optional(v.array(struct({ target: names, attr: names })), []),
+  tests: v.optional(v.array(test), []),
+  sshtests: v.optional(v.array(test), []),
+  randomizeclientport: v.optional(v.boolean()),
 };
 const policyShape = struct({ ...SECTIONS, ...SECTIONS_FROM_29 });
 
-export type FakePolicy = z.infer<typeof policyShape>;
+export type FakePolicy = v.InferOutput<typeof policyShape>;
 
 function duplicateKeyIn(text: string): string | undefined {
   const open: Set<string>[] = [];
@@ -94,10 +90,11 @@ function decode(minor: number, text: string): FakePolicy | string {
   const unknown = minor >= 27 && Object.keys(json).find((key) => !isKnown(key));
   if (unknown) return `unknown field${minor >= 29 ? ':' : ''} "${unknown}"`;
 
-  const { data, error } = policyShape.safeParse(
+  const decoded = v.safeParse(
+    policyShape,
     Object.fromEntries(Object.entries(json).filter(([key]) => isKnown(key))),
   );
-  return data ?? `cannot unmarshal ${error.issues[0]?.path.join('.')}`;
+  return decoded.success ? decoded.output : `cannot unmarshal ${v.getDotPath(decoded.issues[0])}`;
 }
 
 let latest: { minor: number; text: string; policy: FakePolicy | string } | undefined;

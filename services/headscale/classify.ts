@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { HeadscaleError, type Evidence, type FailureKind } from './errors';
 
 export interface Reply {
@@ -9,21 +9,25 @@ export interface Reply {
 
 const EXCERPT_LENGTH = 300;
 
-const gatewayError = z.object({ code: z.number(), message: z.string() }).transform(({ message }) => message);
+const gatewayError = v.pipe(
+  v.object({ code: v.number(), message: v.string() }),
+  v.transform(({ message }) => message),
+);
 
 // From 0.30 `detail` is often only the context, and the reason is in `errors`.
-const problemError = z
-  .object({
-    status: z.number(),
-    title: z.string(),
-    detail: z.string().optional(),
-    errors: z.array(z.object({ message: z.string() })).nullish(),
-  })
-  .transform(({ title, detail, errors }) =>
+const problemError = v.pipe(
+  v.object({
+    status: v.number(),
+    title: v.string(),
+    detail: v.optional(v.string()),
+    errors: v.nullish(v.array(v.object({ message: v.string() }))),
+  }),
+  v.transform(({ title, detail, errors }) =>
     [detail ?? title, ...(errors ?? []).map((e) => e.message)].join(': '),
-  );
+  ),
+);
 
-const headscaleError = z.union([gatewayError, problemError]);
+const headscaleError = v.union([gatewayError, problemError]);
 
 function parseJson(body: string): unknown {
   try {
@@ -65,17 +69,18 @@ function failureKind({ status, body }: Reply, isWrite: boolean, fromHeadscale: b
 /** Gives the reply's data, or throws what the reply means. */
 export function readReply<T>(
   reply: Reply,
-  schema: z.ZodType<T>,
+  schema: v.GenericSchema<unknown, T>,
   isWrite: boolean,
   blankSecrets: (text: string) => string,
 ): T {
   const json = parseJson(reply.body);
   if (json === undefined && isCutShort(reply)) throw new HeadscaleError('unreachable', { cut: true });
   if (reply.status === 200) {
-    const decoded = schema.safeParse(json);
-    if (decoded.success) return decoded.data;
+    const decoded = v.safeParse(schema, json, { abortEarly: true });
+    if (decoded.success) return decoded.output;
   }
-  const reason = reply.status >= 400 ? headscaleError.safeParse(json).data : undefined;
+  const refusal = v.safeParse(headscaleError, json);
+  const reason = reply.status >= 400 && refusal.success ? refusal.output : undefined;
   const header = (name: string): string | undefined => {
     const value = reply.header(name);
     return value && blankSecrets(value);

@@ -1,14 +1,14 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
 
 /** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
 export const TAGGED_DEVICES_ID = '2147455555';
 
 // Id 0 is refused: up to 0.26 the server reads it as "the first node".
-const id = z.string().regex(/^[1-9]\d*$/);
-const text = z.string().nullish();
-const texts = z.array(z.string()).nullish();
-const time = z.unknown().optional();
+const id = v.pipe(v.string(), v.regex(/^[1-9]\d*$/));
+const text = v.nullish(v.string());
+const texts = v.nullish(v.array(v.string()));
+const time = v.optional(v.unknown());
 
 /** Year 1 is Go's "unset". Fractions are cut to the milliseconds that every engine parses. */
 export function toMoment(value: unknown): Moment {
@@ -17,7 +17,7 @@ export function toMoment(value: unknown): Moment {
   return parsed >= 0 ? parsed : null;
 }
 
-const wireUser = z.object({
+const wireUser = v.object({
   id,
   name: text,
   displayName: text,
@@ -28,23 +28,23 @@ const wireUser = z.object({
 });
 
 // Only the fields named here get past this point, which drops the key's secret.
-const wirePreAuthKey = z.object({
+const wirePreAuthKey = v.object({
   id: text,
-  user: z.union([z.string(), z.object({ id: z.string() })]).nullish(),
-  reusable: z.boolean().nullish(),
-  ephemeral: z.boolean().nullish(),
+  user: v.nullish(v.union([v.string(), v.object({ id: v.string() })])),
+  reusable: v.nullish(v.boolean()),
+  ephemeral: v.nullish(v.boolean()),
   expiration: time,
 });
 
-const wireNode = z.object({
+const wireNode = v.object({
   id,
   name: text,
   givenName: text,
-  user: z.object({ id: z.string() }).nullish(),
+  user: v.nullish(v.object({ id: v.string() })),
   ipAddresses: texts,
   machineKey: text,
   nodeKey: text,
-  online: z.boolean().nullish(),
+  online: v.nullish(v.boolean()),
   lastSeen: time,
   expiry: time,
   createdAt: time,
@@ -55,30 +55,33 @@ const wireNode = z.object({
   approvedRoutes: texts,
   subnetRoutes: texts,
   registerMethod: text,
-  preAuthKey: wirePreAuthKey.nullish(),
+  preAuthKey: v.nullish(wirePreAuthKey),
 });
 
-const wireRoute = z.object({
+const wireRoute = v.object({
   id,
-  node: z.object({ id: z.string() }).nullish(),
-  prefix: z.string(),
-  advertised: z.boolean(),
-  enabled: z.boolean(),
-  isPrimary: z.boolean().nullish(),
+  node: v.nullish(v.object({ id: v.string() })),
+  prefix: v.string(),
+  advertised: v.boolean(),
+  enabled: v.boolean(),
+  isPrimary: v.nullish(v.boolean()),
 });
 
-export type WireUser = z.infer<typeof wireUser>;
-export type WireNode = z.infer<typeof wireNode>;
-export type WireRoute = z.infer<typeof wireRoute>;
+export type WireUser = v.InferOutput<typeof wireUser>;
+export type WireNode = v.InferOutput<typeof wireNode>;
+export type WireRoute = v.InferOutput<typeof wireRoute>;
 
-export const usersReply = z.object({ users: z.array(wireUser) });
-export const userReply = z.object({ user: wireUser });
-export const nodesReply = z.object({ nodes: z.array(wireNode) });
-export const nodeReply = z.object({ node: wireNode });
-export const routesReply = z.object({ routes: z.array(wireRoute) });
-export const policyReply = z.object({ policy: z.string(), updatedAt: time });
-export const versionReply = z.object({ version: z.string() });
-export const anyObjectReply = z.object({});
+export const usersReply = v.object({ users: v.array(wireUser) });
+export const userReply = v.object({ user: wireUser });
+export const nodesReply = v.object({ nodes: v.array(wireNode) });
+export const nodeReply = v.object({ node: wireNode });
+export const routesReply = v.object({ routes: v.array(wireRoute) });
+export const policyReply = v.object({ policy: v.string(), updatedAt: time });
+export const versionReply = v.object({ version: v.string() });
+// The library's own object schema takes a list too.
+export const anyObjectReply = v.custom<object>(
+  (reply) => typeof reply === 'object' && reply !== null && !Array.isArray(reply),
+);
 
 export function toUser(user: WireUser): TailnetUser {
   return {
@@ -104,7 +107,7 @@ const JOINED_BY: Partial<Record<string, TailnetNode['joinedBy']>> = {
 const keyOwnerName = ({ email, name, providerId, id }: TailnetUser): string =>
   email || name || providerId || id;
 
-function toJoinKey(key: z.infer<typeof wirePreAuthKey>, userIds: Map<string, string>): JoinKey {
+function toJoinKey(key: v.InferOutput<typeof wirePreAuthKey>, userIds: Map<string, string>): JoinKey {
   return {
     id: key.id ?? '',
     ownerId: (typeof key.user === 'string' ? userIds.get(key.user) : key.user?.id) ?? null,

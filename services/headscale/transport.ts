@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { GenericSchema } from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { t } from '@/localization';
 import { HeadscaleError } from './errors';
@@ -15,7 +15,7 @@ interface Call {
   onDate?: (date: string | undefined) => void;
 }
 
-export type Transport = <T>(call: Call, schema: z.ZodType<T>) => Promise<T>;
+export type Transport = <T>(call: Call, schema: GenericSchema<unknown, T>) => Promise<T>;
 
 /** Builds a path under `/api/v1` in which each value stays one segment. */
 export function api(parts: TemplateStringsArray, ...values: string[]): string {
@@ -59,7 +59,7 @@ export function createTransport(endpoint: Endpoint): Transport {
   const http = createHttp(endpoint);
   return async <T>(
     { method = 'GET', path, body, signal, preparesWrite = false, onDate }: Call,
-    schema: z.ZodType<T>,
+    schema: GenericSchema<unknown, T>,
   ) => {
     const request = {
       method,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { PolicyDraft, StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import { REFRESH_CHOICES, THEME_CHOICES, type Settings } from '@/types/settings';
@@ -8,35 +8,35 @@ import type { Migration, StoredRecord } from './records';
 // With changeRecords.ts, everything that the app keeps outside the keystore. A change to a record's shape needs one more
 // migration in that record.
 
-export const text = z.string();
-export const texts = z.array(text);
-export const moment = z.number().nullable();
+export const text = v.string();
+export const texts = v.array(text);
+export const moment = v.nullable(v.number());
 
-const server = z.object({
+const server = v.object({
   id: text,
   label: text,
-  baseUrl: z.url(),
+  baseUrl: v.pipe(text, v.url()),
   keyRef: text,
-  keyAddedAt: z.number(),
+  keyAddedAt: v.number(),
   keyExpiresAt: moment,
   headerNames: texts,
-  release: z.object({
-    oldest: z.number(),
-    newest: z.number(),
+  release: v.object({
+    oldest: v.number(),
+    newest: v.number(),
     version: text,
-    source: z.enum(['reported', 'shape', 'probe']),
+    source: v.picklist(['reported', 'shape', 'probe']),
   }),
-  policyMode: z.enum(['database', 'file', 'unknown']),
-  status: z.enum(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
+  policyMode: v.picklist(['database', 'file', 'unknown']),
+  status: v.picklist(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
   lastSyncAt: moment,
   policyReadAt: moment,
-  onlineCount: z.number().nullable(),
-  responseMs: z.number().nullable(),
-  createdAt: z.number(),
-  isDemo: z.boolean(),
+  onlineCount: v.nullable(v.number()),
+  responseMs: v.nullable(v.number()),
+  createdAt: v.number(),
+  isDemo: v.boolean(),
 });
 
-export const user = z.object({
+export const user = v.object({
   id: text,
   name: text,
   displayName: text,
@@ -46,38 +46,38 @@ export const user = z.object({
   createdAt: moment,
 });
 
-const node = z.object({
+const node = v.object({
   id: text,
   givenName: text,
   hostname: text,
-  userId: text.nullable(),
+  userId: v.nullable(text),
   ipAddresses: texts,
   machineKey: text,
   nodeKey: text,
   tags: texts,
   advertisedTags: texts,
-  online: z.boolean(),
+  online: v.boolean(),
   lastSeen: moment,
   expiry: moment,
   createdAt: moment,
   availableRoutes: texts,
   approvedRoutes: texts,
   servedRoutes: texts,
-  joinedBy: z.enum(['key', 'approval', 'oidc', 'unknown']),
-  preAuthKey: z
-    .object({
+  joinedBy: v.picklist(['key', 'approval', 'oidc', 'unknown']),
+  preAuthKey: v.nullable(
+    v.object({
       id: text,
-      ownerId: text.nullable(),
-      isReusable: z.boolean(),
-      isEphemeral: z.boolean(),
+      ownerId: v.nullable(text),
+      isReusable: v.boolean(),
+      isEphemeral: v.boolean(),
       expiry: moment,
-    })
-    .nullable(),
+    }),
+  ),
 });
 
 export const serversRecord: StoredRecord<Server[]> = {
   key: 'servers',
-  schema: z.array(server),
+  schema: v.array(server),
   migrations: [
     (servers: object[]) => servers.map((saved) => ({ ...saved, keyExpiresAt: null, policyReadAt: null })),
   ],
@@ -85,18 +85,18 @@ export const serversRecord: StoredRecord<Server[]> = {
 
 export const settingsRecord: StoredRecord<Settings> = {
   key: 'settings',
-  schema: z.object({
-    theme: z.enum(THEME_CHOICES),
-    haptics: z.boolean(),
-    refreshSeconds: z.literal(REFRESH_CHOICES),
-    appLock: z.boolean(),
+  schema: v.object({
+    theme: v.picklist(THEME_CHOICES),
+    haptics: v.boolean(),
+    refreshSeconds: v.picklist(REFRESH_CHOICES),
+    appLock: v.boolean(),
   }),
 };
 
 export type PerServer<T> = (serverId: string) => StoredRecord<T>;
 
 export const perServer =
-  <T>(name: string, schema: z.ZodType<T>, ...migrations: Migration[]): PerServer<T> =>
+  <T>(name: string, schema: v.GenericSchema<unknown, T>, ...migrations: Migration[]): PerServer<T> =>
   (serverId) => ({ key: `server/${serverId}/${name}`, schema, migrations });
 
 /** The server that a storage key belongs to, if it belongs to one. */
@@ -104,12 +104,12 @@ export const serverIdIn = (key: string): string | undefined => /^server\/([^/]+)
 
 export const draftRecord = perServer<PolicyDraft>(
   'draft',
-  z.object({ baseText: text, baseUpdatedAt: moment, draftText: text, editedAt: z.number() }),
+  v.object({ baseText: text, baseUpdatedAt: moment, draftText: text, editedAt: v.number() }),
 );
 
 export const tailnetCache = perServer<Tailnet>(
   'cache/tailnet',
-  z.object({ nodes: z.array(node), users: z.array(user), fetchedAt: z.number(), serverTime: z.number() }),
+  v.object({ nodes: v.array(node), users: v.array(user), fetchedAt: v.number(), serverTime: v.number() }),
   (tailnet: { nodes: object[]; fetchedAt: number }) => ({
     ...tailnet,
     serverTime: tailnet.fetchedAt,
@@ -126,5 +126,5 @@ export const tailnetCache = perServer<Tailnet>(
 
 export const policyCache = perServer<StoredPolicy>(
   'cache/policy',
-  z.object({ mode: z.enum(['database', 'file']), text, updatedAt: moment, unreadable: text.nullable() }),
+  v.object({ mode: v.picklist(['database', 'file']), text, updatedAt: moment, unreadable: v.nullable(text) }),
 );

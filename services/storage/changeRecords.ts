@@ -1,46 +1,46 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import type { JournalEntry, PolicyDoubt, Revocation } from '@/types/change';
 import { moment, perServer, text, texts, user } from './catalog';
 
 // What the app keeps of its own writes.
 
-const target = z.object({
+const target = v.object({
   id: text,
   name: text,
-  machineKey: text.nullable(),
-  ownerId: text.nullable(),
-  isTagged: z.boolean(),
+  machineKey: v.nullable(text),
+  ownerId: v.nullable(text),
+  isTagged: v.boolean(),
 });
-const nodes = z.array(target);
+const nodes = v.array(target);
 
-const change = z.discriminatedUnion('kind', [
-  z.object({
-    kind: z.literal('add'),
-    user: z.object({ name: text, displayName: text.optional(), email: text.optional() }),
+const change = v.variant('kind', [
+  v.object({
+    kind: v.literal('add'),
+    user: v.object({ name: text, displayName: v.optional(text), email: v.optional(text) }),
     groups: texts,
     newestUserAt: moment,
-    created: user.nullable(),
+    created: v.nullable(user),
   }),
-  z.object({
-    kind: z.literal('rename'),
+  v.object({
+    kind: v.literal('rename'),
     user,
     newName: text,
     sharedWith: texts,
-    updatePolicy: z.boolean(),
-    isUnmarked: z.boolean().optional(),
+    updatePolicy: v.boolean(),
+    isUnmarked: v.optional(v.boolean()),
   }),
-  z.object({
-    kind: z.literal('remove'),
+  v.object({
+    kind: v.literal('remove'),
     user,
     nodes,
-    moveTo: user.nullable(),
-    expireMoved: z.boolean(),
-    deleteUser: z.boolean(),
-    updatePolicy: z.boolean(),
+    moveTo: v.nullable(user),
+    expireMoved: v.boolean(),
+    deleteUser: v.boolean(),
+    updatePolicy: v.boolean(),
   }),
-  z.object({ kind: z.literal('expire'), nodes, user: user.nullable() }),
-  z.object({ kind: z.literal('move'), nodes, moveTo: user, expireMoved: z.boolean() }),
-  z.object({ kind: z.literal('delete'), nodes }),
+  v.object({ kind: v.literal('expire'), nodes, user: v.nullable(user) }),
+  v.object({ kind: v.literal('move'), nodes, moveTo: user, expireMoved: v.boolean() }),
+  v.object({ kind: v.literal('delete'), nodes }),
 ]);
 
 interface Format1Change {
@@ -71,16 +71,16 @@ const fromFormat1 = (changes: Format1Change[]): unknown =>
 
 export const journalRecord = perServer<JournalEntry[]>(
   'user-changes',
-  z.array(z.object({ change, acknowledged: texts, mayLandUntil: z.number(), watchUntil: moment })),
+  v.array(v.object({ change, acknowledged: texts, mayLandUntil: v.number(), watchUntil: moment })),
   fromFormat1,
 );
 
 export const revocationsRecord = perServer<Revocation[]>(
   'revocations',
-  z.array(z.object({ node: target, nodeKey: text, prefixes: texts.nullable() })),
+  v.array(v.object({ node: target, nodeKey: text, prefixes: v.nullable(texts) })),
 );
 
 export const policyDoubtRecord = perServer<PolicyDoubt>(
   'policy-doubt',
-  z.object({ cause: z.enum(['refused', 'unanswered']), updatedAt: moment }),
+  v.object({ cause: v.picklist(['refused', 'unanswered']), updatedAt: moment }),
 );

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 /** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
 const PART_LENGTH = 500_000;
 
 export interface StoredRecord<T> {
   key: string;
-  schema: z.ZodType<T>;
+  schema: v.GenericSchema<unknown, T>;
   /** The first turns format 1 into format 2, and so on. The schema checks what comes out of the last. */
   migrations?: Migration[];
 }
@@ -19,10 +19,10 @@ const formatOf = ({ migrations = [] }: StoredRecord<unknown>): number => migrati
 export type Reading<T> = { state: 'found'; data: T } | { state: 'missing' | 'unreadable'; data?: never };
 
 /** A small record is its own head. A large one is in parts, which a new head switches to in one write. */
-const head = z.object({
-  format: z.int().min(1),
-  data: z.unknown().optional(),
-  parts: z.array(z.string()).optional(),
+const head = v.object({
+  format: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.optional(v.unknown()),
+  parts: v.optional(v.array(v.string())),
 });
 
 const inOrder = pLimit(1);
@@ -55,13 +55,13 @@ export const readRecord = <T>(record: StoredRecord<T>): Promise<Reading<T>> =>
     try {
       const stored = await AsyncStorage.getItem(key);
       if (stored === null) return { state: 'missing' };
-      const { format, data, parts } = head.parse(JSON.parse(stored));
+      const { format, data, parts } = v.parse(head, JSON.parse(stored));
       const texts = await Promise.all((parts ?? []).map((part) => AsyncStorage.getItem(part)));
       if (texts.includes(null) || format > formatOf(record)) return { state: 'unreadable' };
       const current = migrations
         .slice(format - 1)
         .reduce((older, migrate) => migrate(older as never), parts ? JSON.parse(texts.join('')) : data);
-      return { state: 'found', data: schema.parse(current) };
+      return { state: 'found', data: v.parse(schema, current) };
     } catch {
       return { state: 'unreadable' };
     }

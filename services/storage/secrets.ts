@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as v from 'valibot';
 import { originOf } from '@/services/connection/address';
 import type { Credentials, Server } from '@/types/server';
 import { keystore } from './keystore';
@@ -10,8 +10,8 @@ const HIGHEST_SLOT = 'highest-slot';
 const slotName = (slot: number): string => `key.${slot}`;
 const headersName = (keyRef: string): string => `${keyRef}.headers`;
 
-const keyEntry = z.object({ serverId: z.string(), origin: z.string(), apiKey: z.string() });
-const headersEntry = z.array(z.object({ name: z.string(), value: z.string() }));
+const keyEntry = v.object({ serverId: v.string(), origin: v.string(), apiKey: v.string() });
+const headersEntry = v.array(v.object({ name: v.string(), value: v.string() }));
 
 type Owner = Pick<Server, 'id' | 'baseUrl'>;
 
@@ -40,9 +40,9 @@ export async function readCredentials({
 }: Owner & Pick<Server, 'keyRef'>): Promise<Credentials | null> {
   const [key, headers] = await Promise.all([keystore.get(keyRef), keystore.get(headersName(keyRef))]);
   try {
-    const { serverId, origin, apiKey } = keyEntry.parse(JSON.parse(key ?? ''));
+    const { serverId, origin, apiKey } = v.parse(keyEntry, JSON.parse(key ?? ''));
     if (serverId !== id || origin !== originOf(baseUrl)) return null;
-    return { apiKey, headers: headersEntry.parse(JSON.parse(headers ?? '')) };
+    return { apiKey, headers: v.parse(headersEntry, JSON.parse(headers ?? '')) };
   } catch {
     // The parser's error would quote the entry.
     return null;

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { draftRecord, settingsRecord, tailnetCache } from '@/services/storage/catalog';
 import { readRecord, writeRecord } from '@/services/storage/records';
 import { readCredentials } from '@/services/storage/secrets';
@@ -48,7 +48,7 @@ test('what format 1 stored opens whole', async () => {
 test('a record that gains a field is migrated by itself, and the others stay as they are', async () => {
   const grown = {
     ...settingsRecord,
-    schema: settingsRecord.schema.extend({ sounds: z.boolean() }),
+    schema: v.object({ ...settingsRecord.schema.entries, sounds: v.boolean() }),
     migrations: [...(settingsRecord.migrations ?? []), (settings) => ({ ...settings, sounds: true })],
   };
   const expected = { theme: 'dark', haptics: false, refreshSeconds: 300, appLock: true, sounds: true };
