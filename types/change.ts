@@ -74,6 +74,13 @@ export interface RenameNode {
   newName: string;
 }
 
+export interface SetExpiry {
+  kind: 'setExpiry';
+  node: NodeTarget;
+  /** Null for never. */
+  expiry: Moment;
+}
+
 export interface SwitchRoute {
   kind: 'route';
   node: NodeTarget;
@@ -95,7 +102,7 @@ export type LongChange = AddUser | RenameUser | RemoveUser | ExpireNodes | MoveN
 
 /** Everything that the app does to a server. */
 export type Change =
-  LongChange | UndoRename | RenameNode | SwitchRoute | SavePolicy | { kind: 'restorePolicy' };
+  LongChange | UndoRename | RenameNode | SetExpiry | SwitchRoute | SavePolicy | { kind: 'restorePolicy' };
 
 /** A change that is kept on the device, from before its first write. */
 export interface JournalEntry {

@@ -12,6 +12,7 @@ export const changes = {
     reloadPolicy: 'Reload the policy, so that access follows',
     deleteNode: (node: string) => `Delete node ${node}`,
     expireNode: (node: string) => `Expire ${node}`,
+    setExpiry: (node: string) => `Set when ${node} expires`,
     approveRoute: (route: string) => `Approve ${route}`,
     withdrawRoute: (route: string) => `Withdraw ${route}`,
     leavePolicy: (name: string) => `Take ${name} out of the policy`,
@@ -56,6 +57,11 @@ export const changes = {
       move: (nodes: string, owner: string) =>
         words(`Moving ${nodes} to ${owner}`, `Moved ${nodes} to ${owner}`),
       delete: (nodes: string) => words(`Deleting ${nodes}`, `Deleted ${nodes}`),
+      setExpiry: (node: string, date: string | null) =>
+        words(
+          `Setting when ${node} expires`,
+          date === null ? `${node} never expires` : `${node} expires on ${date}`,
+        ),
       approve: (route: string, node: string) =>
         words(`Approving ${route} on ${node}`, `Approved ${route} on ${node}`),
       withdraw: (route: string, node: string) =>

@@ -59,6 +59,7 @@ export const common = {
     incompatible: 'Not a compatible server API',
     redirect: 'Not a compatible server API',
     cancelled: 'Cancelled',
+    cannotSetExpiry: 'Headscale keeps a chosen expiry only from 0.29.',
     cannotMove: 'Headscale removed moving nodes in 0.28.',
     emptyPolicy:
       'The policy is empty. An empty policy is never uploaded: the server would allow all traffic after its next restart.',

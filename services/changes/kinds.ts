@@ -41,7 +41,7 @@ export function standsInTheWay(unfinished: Change, next: Change): boolean {
   return (next.kind === 'rename' || next.kind === 'remove') && next.user.id === unfinished.user.id;
 }
 
-const APART_FROM_POLICY: Change['kind'][] = ['expire', 'delete', 'renameNode', 'route'];
+const APART_FROM_POLICY: Change['kind'][] = ['expire', 'delete', 'renameNode', 'setExpiry', 'route'];
 
 export const dependsOnPolicy = ({ kind }: Change): boolean => !APART_FROM_POLICY.includes(kind);
 

@@ -1,6 +1,13 @@
 import { t } from '@/localization';
 import { messageOf } from '@/services/headscale/errors';
-import { deleteSteps, expireSteps, moveSteps, renameNodeStep, routeStep } from '@/services/nodes/plans';
+import {
+  deleteSteps,
+  expireSteps,
+  moveSteps,
+  renameNodeStep,
+  routeStep,
+  setExpiryStep,
+} from '@/services/nodes/plans';
 import { readyForUpload } from '@/services/policy/text/cleanText';
 import { planAdd } from '@/services/users/addPlan';
 import { planRemove } from '@/services/users/removePlan';
@@ -44,6 +51,8 @@ export function planChange(change: Change, context: PlanContext): Step[] {
       return deleteSteps(change.nodes, context);
     case 'renameNode':
       return [renameNodeStep(change, context)];
+    case 'setExpiry':
+      return [setExpiryStep(change, context)];
     case 'route':
       return [routeStep(change, context)];
     case 'policy':

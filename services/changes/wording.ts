@@ -2,6 +2,7 @@ import { t } from '@/localization';
 import { nameOf } from '@/services/directory';
 import { moveEffect } from '@/services/nodes/moves';
 import { routeName } from '@/services/nodes/routes';
+import { formatDate } from '@/services/time';
 import type { Situation } from '@/services/users/impact';
 import type { Change, NodeTarget } from '@/types/change';
 
@@ -30,6 +31,8 @@ export function wordsFor(change: Change): { title: string; done: string } {
       return words.delete(nodeNames(change.nodes));
     case 'renameNode':
       return words.rename(change.node.name, change.newName);
+    case 'setExpiry':
+      return words.setExpiry(change.node.name, change.expiry === null ? null : formatDate(change.expiry));
     case 'route':
       return words[change.approved ? 'approve' : 'withdraw'](routeName(change.prefixes), change.node.name);
     case 'policy':

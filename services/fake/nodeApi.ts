@@ -1,6 +1,6 @@
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { restoreAtRestart, tellEngine } from './engine';
-import { nowOn, numericId, Refusal, type ApiRoute, type FakeNode, type FakeState } from './state';
+import { nowOn, numericId, Refusal, UNSET_TIME, type ApiRoute, type FakeNode, type FakeState } from './state';
 import { userNamed, userWithId } from './userApi';
 import { nodeOnWire, nodesOnWire, ROUTES_PER_NODE, routesOnWire } from './wire';
 
@@ -101,9 +101,11 @@ export const nodeApi: ApiRoute[] = [
     checkName(state, node, name);
     node.name = name;
   }),
-  update('POST /node/:/expire', (node, state) => {
+  update('POST /node/:/expire', (node, state, { query }) => {
     if (savesPartly(state)) restoreAtRestart(state, node, { expiry: node.expiry });
-    node.expiry = new Date(nowOn(state)).toISOString();
+    const chosen = state.minor >= 27 ? query.get('expiry') : null;
+    const isNever = state.minor >= 29 && query.get('disableExpiry') === 'true';
+    node.expiry = isNever ? UNSET_TIME : (chosen ?? new Date(nowOn(state)).toISOString());
   }),
   {
     ...update('POST /node/:/user', (node, state, { query, body }) => {

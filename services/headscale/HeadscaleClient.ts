@@ -1,6 +1,6 @@
 import type { StoredPolicy } from '@/types/policy';
 import type { Release } from '@/types/server';
-import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
+import type { Moment, NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
 
 interface ReadOptions {
   /** Find out the release afresh, as the server may have been upgraded. */
@@ -14,6 +14,8 @@ export interface HeadscaleClient {
 
   renameNode(nodeId: string, name: string): Promise<void>;
   expireNode(nodeId: string): Promise<void>;
+  /** Null is never. */
+  setNodeExpiry(nodeId: string, expiry: Moment): Promise<void>;
   moveNode(nodeId: string, owner: TailnetUser): Promise<void>;
   deleteNode(nodeId: string): Promise<void>;
   /** Approves or withdraws these prefixes and leaves the node's other routes as they are. */

@@ -9,7 +9,7 @@ import type { ConfirmUser } from './userCalls';
 
 type NodeCalls = Pick<
   HeadscaleClient,
-  'renameNode' | 'expireNode' | 'moveNode' | 'deleteNode' | 'setRouteApproval'
+  'renameNode' | 'expireNode' | 'setNodeExpiry' | 'moveNode' | 'deleteNode' | 'setRouteApproval'
 >;
 
 export function nodeCalls(
@@ -50,6 +50,15 @@ export function nodeCalls(
     async expireNode(nodeId) {
       const { node } = await call({ method: 'POST', path: api`/node/${nodeId}/expire` }, nodeReply);
       onServerTime(toMoment(node.expiry) ?? 0);
+    },
+
+    async setNodeExpiry(nodeId, expiry) {
+      if (!abilitiesOf(await release()).keepsChosenExpiry) throw new Error(t.failure.cannotSetExpiry);
+      const [name, value] =
+        expiry === null ? ['disableExpiry', true] : ['expiry', new Date(expiry).toISOString()];
+      // 0.29 reads the query and 0.30 the body. Each expires the node at once if it finds nothing there.
+      const path = `${api`/node/${nodeId}/expire`}?${name}=${encodeURIComponent(value)}`;
+      await call({ method: 'POST', path, body: { [name]: value } }, nodeReply);
     },
 
     async moveNode(nodeId, owner) {

@@ -25,6 +25,8 @@ export interface Abilities {
   refusedPolicyStays: boolean;
   /** An expiry, and the withdrawal of a node's last route, are kept in memory only. */
   restartUndoesRevoking: boolean;
+  /** An expiry can be a date, or never. Earlier releases expire the node at once, or forget the date. */
+  keepsChosenExpiry: boolean;
   taggedNodesBlockDelete: boolean;
   userDeleteErasesAllPreAuthKeys: boolean;
   userNames: { refusesUnderscore: boolean; refusesShortOrLeadingDigit: boolean };
@@ -47,6 +49,7 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
     usedKeysBlockDelete: within(24, 27),
     refusedPolicyStays: within(24, 26) || within(29),
     restartUndoesRevoking: within(27, 28),
+    keepsChosenExpiry: within(29),
     taggedNodesBlockDelete: within(28, 28),
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },

@@ -3,7 +3,7 @@ import { reloadStep, throwawayUserSteps } from '@/services/changes/sharedSteps';
 import type { PlanContext, Step } from '@/services/changes/steps';
 import { isSameDevice, nodeAt, nodeChange, userChange } from '@/services/changes/targets';
 import { nameOf } from '@/services/directory';
-import type { MoveNodes, NodeTarget, RenameNode, Revocation, SwitchRoute } from '@/types/change';
+import type { MoveNodes, NodeTarget, RenameNode, Revocation, SetExpiry, SwitchRoute } from '@/types/change';
 import type { TailnetNode } from '@/types/tailnet';
 import { moveEffect } from './moves';
 import { isApproved, routeName } from './routes';
@@ -116,6 +116,18 @@ export const renameNodeStep = ({ node: target, newName }: RenameNode, context: P
       label: t.steps.rename(target.name, newName),
       shows: (node) => node.givenName === newName,
       run: ({ client }) => client.renameNode(target.id, newName),
+    },
+    context,
+  );
+
+export const setExpiryStep = ({ node: target, expiry }: SetExpiry, context: PlanContext): Step =>
+  nodeStep(
+    target,
+    {
+      verb: 'set-expiry',
+      label: t.steps.setExpiry(target.name),
+      shows: (node) => node.expiry === expiry,
+      run: ({ client }) => client.setNodeExpiry(target.id, expiry),
     },
     context,
   );

@@ -65,6 +65,18 @@ contract('nodes', (start) => {
     }
   });
 
+  test('take an expiry date, or never, from 0.29, and are not logged out by one before', async () => {
+    const { client, node, minor } = await start(seed);
+    const date = Date.UTC(2040, 5, 1, 12);
+    const outcome = await client.setNodeExpiry('1', date).catch((error) => error.message);
+    await client.setNodeExpiry('3', null).catch(() => {});
+    expect([outcome, (await node('1')).expiry, (await node('3')).expiry]).toEqual(
+      minor >= 29
+        ? [undefined, date, null]
+        : ['Headscale keeps a chosen expiry only from 0.29.', null, Date.UTC(2020, 0, 1)],
+    );
+  });
+
   test('move to another user up to 0.27', async () => {
     const { client, node, user, minor } = await start(seed);
     const outcome = await client.moveNode('1', await user('2')).catch((error) => error.message);

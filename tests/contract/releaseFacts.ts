@@ -8,15 +8,11 @@ export const named = (...names) => ({ users: names.map((name) => ({ name })) });
 export const accept = (src, ...dst) => ({ action: 'accept', src: [src].flat(), dst });
 
 const fails = async (attempt) => !(await succeeds(attempt));
-const withLaptop = { ...named('ana', 'bo'), nodes: [{ name: 'laptop', owner: 1, preAuthKey: { owner: 1 } }] };
-const firstNode = async ({ send }) => (await send('GET', '/node')).nodes[0];
-
-/** Whether the server takes a policy, made by `build` from a speller of user names. */
-const takes = (build) => async (start) => {
-  const { raw, minor } = await start(withLaptop);
-  return succeeds(raw.putPolicy(build((name) => spelled(minor, name))));
+export const withLaptop = {
+  ...named('ana', 'bo'),
+  nodes: [{ name: 'laptop', owner: 1, preAuthKey: { owner: 1 } }],
 };
-const refuses = (build) => async (start) => !(await takes(build)(start));
+const firstNode = async ({ send }) => (await send('GET', '/node')).nodes[0];
 
 /** A server on which ana-silva's laptop and bo's db are online under a policy. */
 export async function startPair(start, build) {
@@ -28,7 +24,6 @@ export async function startPair(start, build) {
   const isOpen = (awaited?) => server.devices.observe(({ reaches }) => reaches('laptop', 'db', 22), awaited);
   return { ...server, isOpen };
 }
-const opens = (build) => async (start, expected) => (await startPair(start, build)).isOpen(expected);
 
 const appliesMove = (act) => async (start, expected) => {
   const build = (user) => ({ acls: [accept(user('ana-silva'), '*:22')] });
@@ -42,7 +37,7 @@ const appliesMove = (act) => async (start, expected) => {
   return !(await isOpen(!expected));
 };
 
-export const FACTS = {
+export const API_FACTS = {
   moveNodes: async (start) => succeeds((await start(withLaptop)).raw.moveNode('laptop', 'bo')),
 
   async userProfiles(start) {
@@ -85,6 +80,14 @@ export const FACTS = {
     return !(Date.parse((await firstNode(server)).expiry) > 0);
   },
 
+  async keepsChosenExpiry(start) {
+    const server = await start(withLaptop);
+    const expiry = '2040-01-01T00:00:00Z';
+    await server.send('POST', `/node/1/expire?expiry=${expiry}`, { expiry });
+    await server.restart();
+    return Date.parse((await firstNode(server)).expiry) === Date.parse(expiry);
+  },
+
   async refusedPolicyStays(start) {
     const { raw } = await start(withLaptop);
     // Each release that has such a refusal has it for one of these.
@@ -122,43 +125,4 @@ export const FACTS = {
     fails((await start(withLaptop)).raw.renameNode('laptop', 'a')),
   'nodeNames.refusesEdgeHyphen': async (start) =>
     fails((await start(withLaptop)).raw.renameNode('laptop', 'ab-')),
-
-  'policy.strictNames': refuses(() => ({ acls: [accept('ana', '*:22')] })),
-  'policy.matchesEmail': opens(() => ({ acls: [accept('ana@example.com', '*:22')] })),
-  'policy.normalisesMembers': opens(() => ({
-    groups: { 'group:dev': ['Ana_Silva@example.org'] },
-    acls: [accept('group:dev', '*:22')],
-  })),
-  'policy.trimsAliases': opens((user) => ({ acls: [accept(`${user('ana-silva')} `, '*:22')] })),
-  'policy.refusesDuplicateKeys': refuses(() => '{"hosts": {"nas": "10.0.0.1"}, "acls": [], "acls": []}'),
-  'policy.refusesEmptyPolicy': refuses(() => ({ acls: [] })),
-  'policy.allowsAllWithoutRules': opens(() => ({ hosts: { nas: '10.0.0.1' } })),
-  'policy.actionIsOptional': takes(() => ({ acls: [{ src: ['*'], dst: ['*:22'] }] })),
-  'policy.acceptsPortZero': takes(() => ({ acls: [accept('*', '*:0')] })),
-  'policy.hasGrants': opens(() => ({
-    hosts: { nas: '10.0.0.1' },
-    acls: [],
-    grants: [{ src: ['*'], dst: ['*'], ip: ['22'] }],
-  })),
-  'policy.pairsSshUsers': refuses((user) => ({
-    acls: [accept('*', '*:22')],
-    ssh: [{ ...accept(user('bo'), user('ana')), users: ['root'] }],
-  })),
-
-  async 'policy.dropsBrokenGroups'(start, expected) {
-    const { isOpen, minor } = await startPair(start, (user) => ({
-      groups: { 'group:dev': [user('ana-silva'), user('nobody')] },
-      acls: [accept('group:dev', `${user('bo')}:22`), accept('autogroup:member', 'autogroup:self:*')],
-    }));
-    // Earlier releases have no `autogroup:self`, and refuse the policy.
-    return minor >= 27 && !(await isOpen(!expected));
-  },
-
-  async 'policy.needsKnownUsers'(start) {
-    const attributeOf = (name) => (user) => ({
-      acls: [accept('*', '*:22')],
-      nodeAttrs: [{ target: [user(name)], attr: ['drive:share'] }],
-    });
-    return (await takes(attributeOf('ana'))(start)) && refuses(attributeOf('nobody'))(start);
-  },
 };

@@ -1,6 +1,9 @@
 import { abilitiesFor, MINORS } from '../support/headscale';
-import { FACTS } from './releaseFacts';
+import { POLICY_FACTS } from './policyFacts';
+import { API_FACTS } from './releaseFacts';
 import { contract } from './suite';
+
+const FACTS = { ...API_FACTS, ...POLICY_FACTS };
 
 const entryFor = (minor, path) => path.split('.').reduce((table, key) => table[key], abilitiesFor(minor));
 
