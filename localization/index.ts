@@ -1,10 +1,15 @@
+import { access } from './en/access';
 import { changes } from './en/changes';
 import { common } from './en/common';
 import { connecting } from './en/connecting';
 import { devices } from './en/devices';
 import { nodes } from './en/nodes';
+import { overview } from './en/overview';
 import { policy } from './en/policy';
+import { policyChecks } from './en/policyChecks';
+import { policySaving } from './en/policySaving';
 import { policyText } from './en/policyText';
+import { routes } from './en/routes';
 import { servers } from './en/servers';
 import { users } from './en/users';
 
@@ -14,9 +19,14 @@ export const t = {
   ...connecting,
   ...servers,
   ...devices,
+  ...overview,
   ...nodes,
+  ...routes,
   ...users,
   ...changes,
   ...policy,
+  ...policyChecks,
+  ...policySaving,
   ...policyText,
+  ...access,
 };

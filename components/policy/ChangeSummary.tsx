@@ -50,20 +50,20 @@ export function ChangeSummary({ summary }: { summary: PolicySummary }): ReactEle
       {(changesTraffic || trafficAfter === 'none') && (
         <Notice
           tone="warning"
-          title={t.policy.traffic[trafficAfter]}
-          body={t.policy.trafficWas[trafficBefore]}
+          title={t.saving.traffic[trafficAfter]}
+          body={t.saving.trafficWas[trafficBefore]}
         />
       )}
-      <RuleLines title={t.policy.added(added.length)} tone="good" lines={added.map(describe)} />
-      <RuleLines title={t.policy.removed(removed.length)} tone="danger" lines={removed.map(describe)} />
+      <RuleLines title={t.saving.added(added.length)} tone="good" lines={added.map(describe)} />
+      <RuleLines title={t.saving.removed(removed.length)} tone="danger" lines={removed.map(describe)} />
       <RuleLines
-        title={t.policy.changed(changed.length)}
+        title={t.saving.changed(changed.length)}
         tone="warning"
-        lines={changed.map(({ before, after }) => `${describe(after)}\n${t.policy.was(describe(before))}`)}
+        lines={changed.map(({ before, after }) => `${describe(after)}\n${t.saving.was(describe(before))}`)}
       />
-      {reordered && <Text variant="label">{t.policy.reordered}</Text>}
-      {otherSections.length > 0 && <Text variant="label">{t.policy.alsoChanged(otherSections)}</Text>}
-      {isCosmetic && <Text tone="quiet">{t.policy.onlyLayout}</Text>}
+      {reordered && <Text variant="label">{t.saving.reordered}</Text>}
+      {otherSections.length > 0 && <Text variant="label">{t.saving.alsoChanged(otherSections)}</Text>}
+      {isCosmetic && <Text tone="quiet">{t.saving.onlyLayout}</Text>}
     </>
   );
 }

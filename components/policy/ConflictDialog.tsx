@@ -21,14 +21,14 @@ export function ConflictDialog({ saving, onReload, onClose }: ConflictDialogProp
   const overwrite = (): void => saving.save({ ...change, base: current });
   return (
     <Dialog
-      title={t.policy.conflictTitle}
-      body={t.policy.conflictBody}
+      title={t.saving.conflictTitle}
+      body={t.saving.conflictBody}
       action={saving}
       onClose={onClose}
-      alternative={{ label: t.policy.reload, onPress: onReload }}
-      confirm={{ label: t.policy.overwrite, kind: 'danger', onPress: overwrite }}
+      alternative={{ label: t.saving.reload, onPress: onReload }}
+      confirm={{ label: t.saving.overwrite, kind: 'danger', onPress: overwrite }}
     >
-      <Text variant="label">{t.policy.overwriteEffect}</Text>
+      <Text variant="label">{t.saving.overwriteEffect}</Text>
       <ChangeSummary summary={summariseChange(current.text, change.text, dialect)} />
     </Dialog>
   );

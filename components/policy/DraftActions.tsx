@@ -76,7 +76,7 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
       base: { text: baseText, updatedAt: baseUpdatedAt },
       text: draftText,
       isDraft: true,
-      doneMessage: t.policy.saved,
+      doneMessage: t.saving.saved,
     });
   const reload = (): void => {
     close();
@@ -99,7 +99,7 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
       />
       {review?.problem && (
         <Dialog
-          title={t.policy.fixFirst}
+          title={t.saving.fixFirst}
           onClose={close}
           confirm={{ label: missing ? t.policy.define(missing.name) : t.general.keepEditing, onPress: fix }}
         >
@@ -108,10 +108,10 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
       )}
       {review && !review.problem && !saving.conflict && (
         <Dialog
-          title={t.policy.summaryTitle}
+          title={t.saving.summaryTitle}
           action={saving}
           onClose={close}
-          confirm={{ label: t.policy.upload, onPress: () => upload(review.draft) }}
+          confirm={{ label: t.saving.upload, onPress: () => upload(review.draft) }}
         >
           <ChangeSummary summary={summariseChange(review.draft.baseText, review.draft.draftText, dialect)} />
         </Dialog>

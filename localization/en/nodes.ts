@@ -1,18 +1,6 @@
 import { listed } from './plural';
 
 export const nodes = {
-  overview: {
-    nodes: 'Nodes',
-    total: 'Total',
-    online: 'Online',
-    expired: 'Expired',
-    tailnet: 'Tailnet',
-    users: 'Users',
-    pendingRoutes: 'Routes pending approval',
-    server: 'Server',
-    version: 'Server version',
-    lastRefresh: 'Last refresh',
-  },
   nodes: {
     status: { online: 'Online', offline: 'Offline', expired: 'Expired' },
     filterLabel: 'Filter nodes',

@@ -1,37 +1,9 @@
 import type { Endpoint } from '@/services/headscale/http';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { adapterFor } from './adapter';
+import { DEMO_POLICY } from './demoPolicy';
 import { FakeHeadscale } from './FakeHeadscale';
 import type { Seed } from './state';
-
-const POLICY = `{
-  "groups": {
-    "group:admins": ["ana@"],
-    "group:dev": ["ana@", "kenji@", "priya@example.com"],
-    "group:family": ["marta@"],
-  },
-  "tagOwners": {
-    "tag:server": ["group:admins"],
-    "tag:db": ["group:admins", "kenji@"],
-  },
-  "hosts": {
-    "home-lan": "192.168.1.0/24",
-    "nas": "100.64.0.4",
-  },
-  "acls": [
-    // Admins reach everything.
-    {"action": "accept", "src": ["group:admins"], "dst": ["*:*"]},
-    // Developers reach the staging servers.
-    {"action": "accept", "src": ["group:dev"], "dst": ["tag:server:22,80,443"]},
-    {"action": "accept", "src": ["kenji@"], "dst": ["tag:db:5432"]},
-    // Films and the printer.
-    {"action": "accept", "src": ["group:family"], "dst": ["nas:8096", "home-lan:631"]},
-  ],
-  "ssh": [
-    {"action": "accept", "src": ["group:admins"], "dst": ["tag:server"], "users": ["root"]},
-  ],
-}
-`;
 
 function demoSeed(): Seed {
   const daysAgo = (days: number): string => new Date(Date.now() - days * 86_400_000).toISOString();
@@ -69,7 +41,7 @@ function demoSeed(): Seed {
     { name: 'living-room-tv', owner: 4, lastSeen: daysAgo(0.6) },
   ];
   return {
-    policy: POLICY,
+    policy: DEMO_POLICY,
     users: [
       { name: 'ana', displayName: 'Ana Silva', email: 'ana@example.com', createdAt: daysAgo(410) },
       { name: 'kenji', displayName: 'Kenji Mori', createdAt: daysAgo(260) },

@@ -22,7 +22,7 @@ export const policyDoubts = reminders(policyDoubtRecord);
 /** The policy was saved after the admin read it. */
 export class PolicyConflict extends Error {
   constructor(readonly current: StoredPolicy) {
-    super(t.policy.conflictTitle);
+    super(t.saving.conflictTitle);
   }
 }
 
