@@ -86,6 +86,18 @@ export function realDevices(server) {
       addresses[name] = ipv4Of((await call('/views'))[name]);
     },
 
+    /** Disconnects a device for good. The server shows it offline up to some ten seconds later. */
+    leave: (name) => call(`/leave/${name}`, {}),
+
+    /** What each device is told when it connects anew, so that no update can still be on its way. */
+    async freshViews() {
+      await call('/reconnect', {});
+      let views;
+      const isBack = async () => Object.values((views = await call('/views'))).every(Boolean);
+      if (!(await until(isBack))) throw new Error('A device did not come back online.');
+      return views;
+    },
+
     /**
      * What `read` finds in the network once it has stopped changing. Given `awaited`, it also waits a
      * while for that, since a busy server can be slow to pass a change on.
