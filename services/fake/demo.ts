@@ -3,11 +3,17 @@ import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { adapterFor } from './adapter';
 import { DEMO_POLICY } from './demoPolicy';
 import { FakeHeadscale } from './FakeHeadscale';
-import type { Seed } from './state';
+import type { Seed, SeedNode } from './state';
 
 function demoSeed(): Seed {
   const daysAgo = (days: number): string => new Date(Date.now() - days * 86_400_000).toISOString();
-  const nodes: Seed['nodes'] = [
+  const routerFor = (subnet: string): Omit<SeedNode, 'name'> => ({
+    owner: 5,
+    routes: [subnet],
+    approved: [subnet],
+  });
+  const runnerKey = { id: 1, owner: 5, reusable: true, expiration: daysAgo(-200) };
+  const nodes: SeedNode[] = [
     { name: 'ana-macbook', hostname: 'Anas-MacBook-Air', owner: 1, online: true, expiry: daysAgo(-120) },
     { name: 'ana-phone', hostname: 'iPhone', owner: 1, online: true, expiry: daysAgo(-64) },
     {
@@ -35,10 +41,22 @@ function demoSeed(): Seed {
       hostname: 'DESKTOP-4F2K9',
       owner: 3,
       lastSeen: daysAgo(2),
-      expiry: daysAgo(-12),
+      expiry: daysAgo(-4),
     },
     { name: 'marta-ipad', hostname: 'iPad', owner: 4, lastSeen: daysAgo(19), expiry: daysAgo(6) },
     { name: 'living-room-tv', owner: 4, lastSeen: daysAgo(0.6) },
+    // The office has failed over to its second router, the cabin is down, and the home has a standby.
+    { name: 'office-router-a', ...routerFor('10.10.0.0/16'), lastSeen: daysAgo(0.03) },
+    { name: 'office-router-b', ...routerFor('10.10.0.0/16'), online: true },
+    { name: 'cabin-router', ...routerFor('192.168.50.0/24'), lastSeen: daysAgo(0.13) },
+    { name: 'home-pi', ...routerFor('192.168.1.0/24'), online: true },
+    ...[1, 2].map((number) => ({
+      name: `old-runner-${number}`,
+      owner: 5,
+      preAuthKey: runnerKey,
+      createdAt: daysAgo(70 - number),
+      lastSeen: daysAgo(60),
+    })),
   ];
   return {
     policy: DEMO_POLICY,
@@ -59,7 +77,7 @@ function demoSeed(): Seed {
     ],
     nodes: nodes.map((node, index) => ({
       lastSeen: daysAgo(0),
-      createdAt: daysAgo(90 - index * 5),
+      createdAt: daysAgo(90 - index),
       ...node,
     })),
   };

@@ -20,6 +20,8 @@ export interface SeedUser {
 }
 
 interface SeedKey {
+  /** For a key that several nodes joined with. Any other has its node's id. */
+  id?: number;
   /** The id of the user whom the key was made for. */
   owner: number;
   reusable?: boolean;

@@ -51,7 +51,7 @@ function preAuthKeyOnWire(state: FakeState, { id, preAuthKey, createdAt }: FakeN
   const { reusable = false, ephemeral = false, expiration = UNSET_TIME } = preAuthKey;
   const owner = state.users.find((user) => user.id === preAuthKey.owner);
   return {
-    id: String(id),
+    id: String(preAuthKey.id ?? id),
     user: state.minor <= 25 ? owner?.email || owner?.name || '' : owner ? userOnWire(state, owner) : null,
     key: state.minor <= 27 ? `preauth-secret-${id}` : 'hskey-auth-AbCdEfGhIjKl-***',
     reusable,

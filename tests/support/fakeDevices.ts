@@ -16,6 +16,10 @@ export function fakeDevices({ fake }) {
       ids.set(name, state.nodes.at(-1).id);
     },
 
+    async leave(name) {
+      Object.assign(nodeOf(name), { online: false, lastSeen: new Date().toISOString() });
+    },
+
     observe: async (read) =>
       read({
         reaches: (from, to, port) =>
