@@ -53,6 +53,8 @@ export interface Tailnet {
   fetchedAt: number;
   /** The same moment by the server's clock, which is the one that expiries go by. */
   serverTime: number;
+  /** Writes have been put in since it was read, without their wider effects, such as a failover. */
+  isProvisional?: true;
 }
 
 export interface NewUser {
@@ -62,3 +64,11 @@ export interface NewUser {
 }
 
 export type NodeStatus = 'online' | 'offline' | 'expired';
+
+/** What the reply to a write shows of one node or user. Null means that it is gone. */
+export type Proof =
+  | { userId: string; user: TailnetUser | null }
+  | { nodeId: string; fields: Partial<TailnetNode> | null }
+  | { nodeId: string; expired: DeviceKeys };
+
+export type DeviceKeys = Pick<TailnetNode, 'machineKey' | 'nodeKey'>;

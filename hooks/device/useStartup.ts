@@ -7,6 +7,7 @@ import { AppState } from 'react-native';
 import { FONT_FILES } from '@/constants/typography';
 import { followServers } from '@/stores/changes/followUp';
 import { storeTyping } from '@/stores/policy/drafts';
+import { storeSyncTimes } from '@/stores/servers/queries';
 import { loadServers } from '@/stores/servers/servers';
 import { loadSettings } from '@/stores/device/settings';
 
@@ -21,7 +22,9 @@ export function useStartup(): boolean {
     const subscription = AppState.addEventListener('change', (state) => {
       // Polling stops while the app is not in front.
       focusManager.setFocused(state === 'active');
-      if (state !== 'active') storeTyping();
+      if (state === 'active') return;
+      storeTyping();
+      storeSyncTimes();
     });
     return () => subscription.remove();
   }, []);

@@ -4,6 +4,7 @@ import type { HeadscaleClient } from '@/services/headscale/HeadscaleClient';
 import { NotSent } from '@/services/headscale/notSent';
 import type { Situation } from '@/services/users/impact';
 import type { Revocation, SavePolicy } from '@/types/change';
+import type { Proof } from '@/types/tailnet';
 
 export type PolicyEdit = (text: string) => string;
 
@@ -40,7 +41,7 @@ export interface Step {
   /** What to say when it was accepted, and its result is gone. */
   whenUndone?: string;
   revokes?: Revocation;
-  run: (writer: Writer) => Promise<void>;
+  run: (writer: Writer) => Promise<Proof | void>;
 }
 
 export type Outcome = 'done' | 'refused' | 'notSent' | 'unknown';
@@ -74,9 +75,10 @@ export async function runSteps(
   steps: Step[],
   writer: Writer,
   { onProgress, onDone }: StepEvents,
-): Promise<{ reports: StepReport[]; errors: unknown[] }> {
+): Promise<{ reports: StepReport[]; errors: unknown[]; proofs: Proof[] }> {
   const reports = steps.map(reportOf);
   const errors: unknown[] = [];
+  const proofs: Proof[] = [];
   let doneCount = 0;
   let isBarred = false;
   for (const [index, step] of steps.entries()) {
@@ -95,7 +97,8 @@ export async function runSteps(
     report({ state: 'running' });
     onProgress([...reports]);
     try {
-      await step.run(writer);
+      const proof = await step.run(writer);
+      if (proof) proofs.push(proof);
     } catch (error) {
       errors.push(error);
       report(failureOf(error));
@@ -105,5 +108,5 @@ export async function runSteps(
     report({ state: 'done' });
     await onDone(step);
   }
-  return { reports, errors };
+  return { reports, errors, proofs };
 }

@@ -16,6 +16,8 @@ export interface Endpoint {
   baseUrl: string;
   /** Asked before each request, so that nothing outside the keystore holds on to the key. */
   credentials: () => Promise<Credentials | null>;
+  /** Lets a client that reads again and again pass over a reply that it has decoded before. */
+  digest?: (text: string) => Promise<string>;
   /** Stands in for the network, for the demo server and tests. */
   adapter?: AxiosAdapter;
   timeoutMs?: number;
@@ -52,14 +54,24 @@ async function authorize(
   return Object.assign(config, { blankSecrets: secretBlanker(secrets) });
 }
 
-function decode(response: AxiosResponse): AxiosResponse {
+/** A reply with status 200, whose body has yet to be checked. */
+export interface Unread<T> {
+  body: string;
+  date: string | undefined;
+  read: () => T;
+}
+
+function receive(response: AxiosResponse): AxiosResponse<Unread<unknown>> {
   const { expects, blankSecrets } = response.config as Config;
   const reply = {
     status: response.status,
     body: response.data ?? '',
     header: (name: string) => response.headers[name]?.toString(),
   };
-  return { ...response, data: readReply(reply, expects.schema, expects.isWrite, blankSecrets) };
+  const read = (): unknown => readReply(reply, expects.schema, expects.isWrite, blankSecrets);
+  // Reading any other reply throws what it means.
+  if (reply.status !== 200) read();
+  return { ...response, data: { body: reply.body, date: reply.header('date'), read } };
 }
 
 /** The system puts the useful words in the innermost cause. */
@@ -98,6 +110,6 @@ export function createHttp(endpoint: Endpoint): AxiosInstance {
     headers: { Accept: 'application/json', 'Cache-Control': 'no-store' },
   });
   http.interceptors.request.use((config) => authorize(config, endpoint));
-  http.interceptors.response.use(decode, explain);
+  http.interceptors.response.use(receive, explain);
   return http;
 }

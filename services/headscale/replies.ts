@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { DeviceKeys, JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
 
 /** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
 export const TAGGED_DEVICES_ID = '2147455555';
@@ -117,8 +117,14 @@ function toJoinKey(key: v.InferOutput<typeof wirePreAuthKey>, userIds: Map<strin
   };
 }
 
+export const toDeviceKeys = ({ machineKey, nodeKey }: WireNode): DeviceKeys => ({
+  machineKey: machineKey ?? '',
+  nodeKey: nodeKey?.slice(0, NODE_KEY_KEPT) ?? '',
+});
+
 function toNode(node: WireNode, userIds: Map<string, string>): TailnetNode {
   const ownerId = node.user?.id;
+  const { machineKey, nodeKey } = toDeviceKeys(node);
   const forcedTags = node.forcedTags ?? [];
   const advertisedTags = (node.validTags ?? []).filter((tag) => !forcedTags.includes(tag));
   return {
@@ -127,8 +133,8 @@ function toNode(node: WireNode, userIds: Map<string, string>): TailnetNode {
     hostname: node.name ?? '',
     userId: !ownerId || ownerId === '0' || ownerId === TAGGED_DEVICES_ID ? null : ownerId,
     ipAddresses: node.ipAddresses ?? [],
-    machineKey: node.machineKey ?? '',
-    nodeKey: node.nodeKey?.slice(0, NODE_KEY_KEPT) ?? '',
+    machineKey,
+    nodeKey,
     tags: node.tags ?? [...forcedTags, ...advertisedTags],
     advertisedTags,
     online: node.online ?? false,
@@ -143,6 +149,17 @@ function toNode(node: WireNode, userIds: Map<string, string>): TailnetNode {
   };
 }
 
+export type NodeRoutes = Pick<TailnetNode, 'availableRoutes' | 'approvedRoutes' | 'servedRoutes'>;
+
+export function addRouteRow(routes: NodeRoutes, { prefix, advertised, enabled, isPrimary }: WireRoute): void {
+  if (advertised) routes.availableRoutes.push(prefix);
+  if (enabled) routes.approvedRoutes.push(prefix);
+  // Exit routes are never primary, and disabling a route can leave it so.
+  if (enabled && (isPrimary || isExitPrefix(prefix))) routes.servedRoutes.push(prefix);
+}
+
+export const isExitPrefix = (prefix: string): boolean => prefix.endsWith('/0');
+
 /** Puts the separate routes resource of 0.23-0.25 into the nodes, where later releases keep it. */
 export function toNodes(wireNodes: WireNode[], routes: WireRoute[], users: TailnetUser[]): TailnetNode[] {
   const userIds = new Map(users.map((user) => [keyOwnerName(user), user.id]));
@@ -151,11 +168,7 @@ export function toNodes(wireNodes: WireNode[], routes: WireRoute[], users: Tailn
   const byId = new Map(nodes.map((node) => [node.id, node]));
   for (const route of routes) {
     const node = byId.get(route.node?.id ?? '');
-    if (route.advertised) node?.availableRoutes.push(route.prefix);
-    if (route.enabled) node?.approvedRoutes.push(route.prefix);
-    // Exit routes are never primary, and disabling a route can leave it so.
-    if (route.enabled && (route.isPrimary || route.prefix.endsWith('/0')))
-      node?.servedRoutes.push(route.prefix);
+    if (node) addRouteRow(node, route);
   }
   return nodes;
 }

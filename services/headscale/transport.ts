@@ -2,7 +2,7 @@ import type { GenericSchema } from 'valibot';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { t } from '@/localization';
 import { HeadscaleError } from './errors';
-import { createHttp, type Endpoint } from './http';
+import { createHttp, type Endpoint, type Unread } from './http';
 
 interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
@@ -11,11 +11,12 @@ interface Call {
   signal?: AbortSignal;
   /** A read made for a write: Headscale's error to it is a refusal, and no outage. */
   preparesWrite?: boolean;
-  /** Given the reply's `Date` header. */
-  onDate?: (date: string | undefined) => void;
 }
 
-export type Transport = <T>(call: Call, schema: GenericSchema<unknown, T>) => Promise<T>;
+export interface Transport {
+  <T>(call: Call, schema: GenericSchema<unknown, T>): Promise<T>;
+  unread: <T>(call: Call, schema: GenericSchema<unknown, T>) => Promise<Unread<T>>;
+}
 
 /** Builds a path under `/api/v1` in which each value stays one segment. */
 export function api(parts: TemplateStringsArray, ...values: string[]): string {
@@ -57,10 +58,11 @@ function withDeadline<T>(
 
 export function createTransport(endpoint: Endpoint): Transport {
   const http = createHttp(endpoint);
-  return async <T>(
-    { method = 'GET', path, body, signal, preparesWrite = false, onDate }: Call,
+
+  async function unread<T>(
+    { method = 'GET', path, body, signal, preparesWrite = false }: Call,
     schema: GenericSchema<unknown, T>,
-  ) => {
+  ): Promise<Unread<T>> {
     const request = {
       method,
       url: path,
@@ -68,12 +70,15 @@ export function createTransport(endpoint: Endpoint): Transport {
       headers: method === 'GET' ? {} : { 'Content-Type': 'application/json' },
       expects: { schema, isWrite: preparesWrite || method !== 'GET' },
     };
-    const { data, headers } = await withDeadline(
-      (deadline) => http.request<T>({ ...request, signal: deadline }),
+    const { data } = await withDeadline(
+      (deadline) => http.request<Unread<T>>({ ...request, signal: deadline }),
       endpoint.timeoutMs ?? REQUEST_TIMEOUT_MS,
       signal,
     );
-    onDate?.(headers.date?.toString());
     return data;
-  };
+  }
+
+  const read = async <T>(call: Call, schema: GenericSchema<unknown, T>): Promise<T> =>
+    (await unread(call, schema)).read();
+  return Object.assign(read, { unread });
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { t } from '@/localization';
 import type { Release } from '@/types/server';
-import type { TailnetUser } from '@/types/tailnet';
+import type { Proof, TailnetUser } from '@/types/tailnet';
 import { reasonOf } from './errors';
 import type { HeadscaleClient } from './HeadscaleClient';
 import { beforeWriting } from './notSent';
@@ -11,6 +11,7 @@ import {
   nodeReply,
   nodesReply,
   toMoment,
+  toUser,
   userReply,
   usersReply,
   type WireUser,
@@ -32,6 +33,8 @@ const PARALLEL_LOOKUPS = 4;
 const addressOf = ({ id, name, displayName }: WireUser): string =>
   displayName === undefined ? (name ?? '') : id;
 
+const proofOf = ({ user }: { user: WireUser }): Proof => ({ userId: user.id, user: toUser(user) });
+
 export function userCalls(
   call: Transport,
   release: () => Promise<Release>,
@@ -52,20 +55,24 @@ export function userCalls(
   const calls: UserCalls = {
     async createUser({ name, displayName, email }) {
       const body = { name, ...(displayName && { displayName }), ...(email && { email }) };
-      await call({ method: 'POST', path: api`/user`, body }, userReply);
+      return proofOf(await call({ method: 'POST', path: api`/user`, body }, userReply));
     },
 
     async renameUser(user, name) {
-      await call({ method: 'POST', path: api`/user/${await confirm(user)}/rename/${name}` }, userReply);
+      const path = api`/user/${await confirm(user)}/rename/${name}`;
+      return proofOf(await call({ method: 'POST', path }, userReply));
     },
 
     async deleteUser(user) {
       await call({ method: 'DELETE', path: api`/user/${await confirm(user)}` }, anyObjectReply);
+      return { userId: user.id, user: null };
     },
 
     async deleteUserNamed(name) {
       const user = (await listUsers()).find((each) => each.name === name && !each.provider);
-      if (user) await call({ method: 'DELETE', path: api`/user/${addressOf(user)}` }, anyObjectReply);
+      if (!user) return undefined;
+      await call({ method: 'DELETE', path: api`/user/${addressOf(user)}` }, anyObjectReply);
+      return { userId: user.id, user: null };
     },
 
     async findHiddenNodes(user, { nodes, users }) {

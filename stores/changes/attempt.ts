@@ -12,9 +12,10 @@ import { PolicyConflict, writerFor } from '@/stores/policy/commit';
 import type { Change } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
+import type { Proof } from '@/types/tailnet';
 import { whyNotResume, whyNotStart } from './admission';
 import { entryAt, openTrace, unfinishedIn } from './journal';
-import { readSituation, shownSituation } from './situation';
+import { provenSituation, readSituation, showTailnet, shownSituation } from './situation';
 
 export interface AttemptOptions {
   /** Goes on with the stored change of the same name. */
@@ -32,6 +33,8 @@ export interface ChangeResult extends Verdict {
   caveat: string | null;
   /** The policy that the server holds in place of the one that the admin saw. */
   conflict: StoredPolicy | null;
+  /** It is done by the server's replies, and no read has followed yet. */
+  awaitsRead: boolean;
 }
 
 const pinned = (change: Change, situation: Situation | null): Change =>
@@ -47,6 +50,20 @@ export async function judge(
   const held = context && tryPlan(change, context).steps;
   if (held) await noteRevocations(serverId, held);
   return held ? asHeld(sent, held) : sent;
+}
+
+/** Shows the result at once, if the replies prove all of it. Reading every node again takes far longer. */
+async function showIfProven(
+  serverId: string,
+  change: Change,
+  proofs: Proof[],
+  acknowledged: string[],
+): Promise<Situation | null> {
+  const proven = await provenSituation(serverId, change, proofs);
+  const held = proven && tryPlan(change, { ...proven, acknowledged }).steps;
+  if (!proven || !held?.every(({ isDone }) => isDone)) return null;
+  showTailnet(serverId, proven.tailnet);
+  return proven;
 }
 
 /** Plans a change, sends its writes and judges them. Throws only before the first write. */
@@ -65,12 +82,18 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
   const change = pinned(resumed && isLong(asked) ? resumed.change : asked, before);
   const steps = planChange(change, { ...before, acknowledged: resumed?.acknowledged ?? [] });
   const { acknowledged, acknowledge, close } = await openTrace(id, change, steps, resumed !== undefined);
-  const { reports: sent, errors } = await runSteps(steps, writerFor(server), {
+  const {
+    reports: sent,
+    errors,
+    proofs,
+  } = await runSteps(steps, writerFor(server), {
     onProgress,
     onDone: acknowledge,
   });
 
-  const after = await readSituation(id, change);
+  const wasAllWritten = steps.every((step, index) => !step.isDone && sent[index]?.state === 'done');
+  const proven = wasAllWritten ? await showIfProven(id, change, proofs, acknowledged) : null;
+  const after = proven ?? (await readSituation(id, change));
   // Without that read, the replies are all there is to go by.
   if (!after)
     await noteRevocations(
@@ -90,5 +113,6 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
     isUnfinished: await close({ change: pinned(change, after), isDone, hasWritten, hasLostWrite }),
     caveat: isDone ? caveatOf(change, before) : null,
     conflict: errors.find((error) => error instanceof PolicyConflict)?.current ?? null,
+    awaitsRead: proven !== null,
   };
 }

@@ -26,15 +26,18 @@ async function confirm(run: Run, earlier: ChangeResult, situation: Situation): P
   unconfirmed.delete(run);
   const reports = await judge(serverId, change, earlier.reports, {
     ...situation,
-    acknowledged: entry?.acknowledged ?? [],
+    acknowledged: earlier.awaitsRead ? earlier.reports.map(({ id }) => id) : (entry?.acknowledged ?? []),
   });
   const verdict = verdictOn(reports);
   const isDone = verdict.outcome === 'done';
+  if (isDone && earlier.awaitsRead) return;
   if (isDone && entry) await noteEntry(serverId, key, onceDone(entry));
-  announce(run, {
+  // Its screen has moved on from a change that it was told is done.
+  announce(earlier.awaitsRead ? { ...run, options: {} } : run, {
     ...earlier,
     ...verdict,
     reports,
+    awaitsRead: false,
     isUnfinished: earlier.isUnfinished && !isDone,
     caveat: isDone ? caveatOf(change, situation) : null,
   });

@@ -4,9 +4,10 @@ import { changeKey } from '@/services/changes/kinds';
 import { wordsFor } from '@/services/changes/wording';
 import { messageOf } from '@/services/headscale/errors';
 import { buzz } from '@/stores/device/feedback';
-import { showToast } from '@/stores/device/toast';
+import { showToast, type ToastMessage } from '@/stores/device/toast';
 import { forgetRevocation, revocations } from '@/stores/nodes/revocations';
 import { policyDoubts } from '@/stores/policy/commit';
+import { rereadTailnet } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { Change } from '@/types/change';
 import type { Server } from '@/types/server';
@@ -20,6 +21,8 @@ export interface RunOptions extends AttemptOptions {
    * looking at it; if not, a failure is shown wherever they are.
    */
   onResult?: (result: ChangeResult) => boolean;
+  /** Offered with the message that says it is done. */
+  doneAction?: ToastMessage['action'];
 }
 
 export interface Run {
@@ -31,7 +34,7 @@ export interface Run {
 /** The change that is running on each server. It lives here so that leaving its screen does not hide it. */
 export const useRunningChanges = create<Record<string, Change | undefined>>(() => ({}));
 
-/** The runs whose outcome is unknown, until the server next answers. */
+/** The runs whose outcome is unknown, or rests on replies alone, until the server is next read. */
 export const unconfirmed = new Map<Run, ChangeResult>();
 
 export async function loadRecords(serverId: string): Promise<void> {
@@ -43,7 +46,10 @@ export function announce(run: Run, result: ChangeResult): void {
   const { title, done } = wordsFor(run.change);
   const isSeen = run.options.onResult?.(result) ?? false;
   buzz(outcome === 'done' ? 'success' : 'failure');
-  if (outcome === 'done') showToast(caveat && !isSeen ? t.change.withCaveat(done, caveat) : done);
+  if (outcome === 'done')
+    showToast(caveat && !isSeen ? t.change.withCaveat(done, caveat) : done, {
+      action: run.options.doneAction,
+    });
   else if (isSeen) return;
   else if (outcome === 'unknown') showToast(t.change.unconfirmed(title));
   else showToast(t.change.failed(title, problem ?? ''), { tone: 'danger' });
@@ -67,6 +73,15 @@ async function carryOut(server: Server, { change, options }: Run): Promise<Chang
   }
 }
 
+async function takeTurn(server: Server, run: Run): Promise<ChangeResult> {
+  // This change may rightly undo what an earlier one proved.
+  for (const [earlier, { awaitsRead }] of unconfirmed)
+    if (awaitsRead && earlier.serverId === server.id) unconfirmed.delete(earlier);
+  const result = await carryOut(server, run);
+  if (result.outcome === 'unknown' || result.awaitsRead) unconfirmed.set(run, result);
+  return result;
+}
+
 /** The one way to change a server. Nothing is sent twice, and it never fails: it gives an outcome. */
 export async function runChange(
   serverId: string,
@@ -74,7 +89,7 @@ export async function runChange(
   options: RunOptions = {},
 ): Promise<ChangeResult> {
   const run = { serverId, change, options };
-  const result = await inTurn(serverId, (server) => carryOut(server, run)).catch(
+  const result = await inTurn(serverId, (server) => takeTurn(server, run)).catch(
     (error: unknown): ChangeResult => ({
       outcome: 'notSent',
       problem: messageOf(error),
@@ -82,10 +97,11 @@ export async function runChange(
       isUnfinished: options.resumes ?? false,
       caveat: null,
       conflict: null,
+      awaitsRead: false,
     }),
   );
-  if (result.outcome === 'unknown') unconfirmed.set(run, result);
   announce(run, result);
+  if (result.awaitsRead) void rereadTailnet(serverId);
   return result;
 }
 

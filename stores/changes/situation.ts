@@ -1,5 +1,6 @@
 import { t } from '@/localization';
 import { dependsOnPolicy } from '@/services/changes/kinds';
+import { withProofs } from '@/services/changes/proofs';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { unreadPolicy, type Situation } from '@/services/users/impact';
 import {
@@ -12,7 +13,7 @@ import {
 import { serverById } from '@/stores/servers/servers';
 import type { Change } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
-import type { Tailnet } from '@/types/tailnet';
+import type { Proof, Tailnet } from '@/types/tailnet';
 
 export function situationOf(
   serverId: string,
@@ -45,3 +46,19 @@ export async function readSituation(serverId: string, change: Change): Promise<S
   ]);
   return situationOf(serverId, tailnet, policy);
 }
+
+/** What the screens show, with what the replies have proved since, and the policy read afresh if it matters. */
+export async function provenSituation(
+  serverId: string,
+  change: Change,
+  proofs: Proof[],
+): Promise<Situation | null> {
+  const policy = dependsOnPolicy(change) ? await rereadPolicy(serverId) : null;
+  // A read under way may predate the writes.
+  await queryClient.cancelQueries(tailnetQuery(serverId));
+  const shown = shownTailnet(serverId);
+  return situationOf(serverId, shown && withProofs(shown, proofs), policy);
+}
+
+export const showTailnet = (serverId: string, tailnet: Tailnet): void =>
+  void queryClient.setQueryData(tailnetQuery(serverId).queryKey, tailnet);

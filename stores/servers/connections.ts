@@ -10,6 +10,7 @@ import { readCredentials } from '@/services/storage/secrets';
 import type { Credentials, Server } from '@/types/server';
 import { demoEndpoint, endpointOf, forgetClient } from './clients';
 import {
+  forgetCopies,
   notePolicy,
   noteTailnet,
   policyQuery,
@@ -18,7 +19,7 @@ import {
   restoreCopies,
   tailnetQuery,
 } from './queries';
-import { noteServer, removeServer, saveServer, serverById, useServers } from './servers';
+import { noteServer, removeServer, saveServer, serverById, storeServerNotes, useServers } from './servers';
 import { noteSession } from './sessions';
 
 /** What was typed, with anything left empty filled from the secrets of `saved`. */
@@ -66,6 +67,7 @@ export async function adoptServer(
     existingId,
   );
   if (before) forgetClient(before);
+  forgetCopies(id);
   // A read still under way went to the old address, or with the old key.
   await queryClient.cancelQueries({ queryKey: [id] });
   queryClient.setQueryData(tailnetQuery(id).queryKey, tailnet);
@@ -76,6 +78,7 @@ export async function adoptServer(
   if (policy) notePolicy(id, policy);
   else if (before?.baseUrl !== identity.baseUrl) {
     noteServer(id, { policyReadAt: null });
+    storeServerNotes();
     await Promise.all([queryClient.resetQueries(policyQuery(id)), removeRecord(policyCache(id))]);
   }
   return id;
@@ -108,13 +111,17 @@ export async function addDemoServer(): Promise<string> {
 export async function deleteServer(server: Server): Promise<void> {
   await removeServer(server.id);
   forgetClient(server);
+  forgetCopies(server.id);
   queryClient.removeQueries({ queryKey: [server.id] });
 }
 
 export async function clearCachedData(): Promise<void> {
   await queryClient.cancelQueries();
   queryClient.clear();
-  for (const { id } of useServers.getState().servers)
+  for (const { id } of useServers.getState().servers) {
     noteServer(id, { onlineCount: null, policyReadAt: null });
+    forgetCopies(id);
+  }
+  storeServerNotes();
   await removeRecordsWhere(isCacheKey);
 }

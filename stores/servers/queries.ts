@@ -1,6 +1,7 @@
 import {
   QueryClient,
   queryOptions,
+  replaceEqualDeep,
   type DataTag,
   type QueryKey,
   type UseQueryOptions,
@@ -11,15 +12,14 @@ import { diagnose } from '@/services/connection/diagnosis';
 import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/errors';
 import { isDifferentRelease } from '@/services/headscale/releases';
 import { countTailnet } from '@/services/nodes/status';
-import { policyCache, tailnetCache, type PerServer } from '@/services/storage/catalog';
-import { readRecord, removeRecord, writeRecord } from '@/services/storage/records';
+import { policyCache, tailnetCache } from '@/services/storage/catalog';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
 import { clientOf } from './clients';
-import { noteServer, serverById } from './servers';
+import { copiesIn, type Copies } from './copies';
+import { noteServer, serverById, storeServerNotes, useServers } from './servers';
 import { noteSession, sessionOf } from './sessions';
-import { showToast } from '@/stores/device/toast';
 
 // By default the library retries, and holds writes while offline to replay them later.
 export const queryClient = new QueryClient({
@@ -41,13 +41,11 @@ function existing(serverId: string): Server {
   return server;
 }
 
-function keepCopy<T>(cache: PerServer<T>, serverId: string, data: T): void {
-  // After the screen has drawn it. The demo starts afresh each time, so a copy of it would mislead.
-  setTimeout(() => {
-    if (serverById(serverId)?.isDemo === false)
-      writeRecord(cache(serverId), data).catch(() => showToast(t.failure.cacheNotSaved));
-  });
-}
+const tailnetCopies = copiesIn(tailnetCache, (a, b) => a.nodes === b.nodes && a.users === b.users);
+const policyCopies = copiesIn(policyCache, (a, b) => replaceEqualDeep(a, b) === a);
+
+const shownTailnet = (serverId: string): Tailnet | undefined =>
+  queryClient.getQueryData(tailnetQuery(serverId).queryKey);
 
 export function noteTailnet(
   serverId: string,
@@ -58,7 +56,7 @@ export function noteTailnet(
   const onlineCount = countTailnet(tailnet, tailnet.serverTime).online;
   noteServer(serverId, { status: 'ok', release, responseMs, lastSyncAt: Date.now(), onlineCount });
   noteSession(serverId, { isIdentified: true, failure: null, failuresInARow: 0, changedFrom });
-  keepCopy(tailnetCache, serverId, tailnet);
+  if (tailnetCopies.keepIfNews(serverId, tailnet) || before.version !== release.version) storeServerNotes();
 }
 
 /** The one place where a server's status is decided: every other failure leads to this read. */
@@ -69,6 +67,7 @@ async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tail
     const { tailnet, release } = await clientOf(server).readTailnet({
       identify: !sessionOf(serverId).isIdentified,
       signal,
+      shown: () => shownTailnet(serverId),
     });
     if (signal.aborted) return tailnet;
     noteTailnet(serverId, { tailnet, release, responseMs: Date.now() - startedAt });
@@ -92,7 +91,12 @@ async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tail
 type Query<T> = UseQueryOptions<T, Error, T, string[]> & { queryKey: DataTag<string[], T, Error> };
 
 export const tailnetQuery = (serverId: string): Query<Tailnet> =>
-  queryOptions({ queryKey: [serverId, 'tailnet'], queryFn: ({ signal }) => fetchTailnet(serverId, signal) });
+  queryOptions({
+    queryKey: [serverId, 'tailnet'],
+    queryFn: ({ signal }) => fetchTailnet(serverId, signal),
+    // The client has matched nodes by id. The library would go by position, and through all of them.
+    structuralSharing: false,
+  });
 
 export const policyQuery = (serverId: string): Query<StoredPolicy> =>
   queryOptions({
@@ -112,7 +116,7 @@ export const policyQuery = (serverId: string): Query<StoredPolicy> =>
 export function notePolicy(serverId: string, policy: StoredPolicy): void {
   queryClient.setQueryData(policyQuery(serverId).queryKey, policy);
   noteServer(serverId, { policyMode: policy.mode, policyReadAt: Date.now() });
-  keepCopy(policyCache, serverId, policy);
+  if (policyCopies.keepIfNews(serverId, policy)) storeServerNotes();
 }
 
 /** With 0, a clock that is set back would make the last answer pass for fresh. */
@@ -154,16 +158,28 @@ export function reidentify(serverId: string): Promise<Tailnet | null> {
   return rereadTailnet(serverId);
 }
 
-async function restoreCopy<T>(cache: PerServer<T>, serverId: string, queryKey: QueryKey): Promise<void> {
+async function restoreCopy<T>(copies: Copies<T>, serverId: string, queryKey: QueryKey): Promise<void> {
   if (queryClient.getQueryData(queryKey)) return;
-  const record = cache(serverId);
-  const { state, data } = await readRecord(record);
-  if (state === 'unreadable') await removeRecord(record).catch(() => undefined);
+  const copy = await copies.read(serverId);
   // The server may have answered in the meantime.
-  if (data && !queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, data);
+  if (copy && !queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, copy);
 }
 
 export async function restoreCopies(serverId: string): Promise<void> {
-  await restoreCopy(tailnetCache, serverId, tailnetQuery(serverId).queryKey);
-  await restoreCopy(policyCache, serverId, policyQuery(serverId).queryKey);
+  await restoreCopy(tailnetCopies, serverId, tailnetQuery(serverId).queryKey);
+  await restoreCopy(policyCopies, serverId, policyQuery(serverId).queryKey);
+}
+
+export function forgetCopies(serverId: string): void {
+  tailnetCopies.forget(serverId);
+  policyCopies.forget(serverId);
+}
+
+/** A refresh that changes nothing stores nothing, so its time is stored when the app leaves the foreground. */
+export function storeSyncTimes(): void {
+  storeServerNotes();
+  for (const { id } of useServers.getState().servers) {
+    const tailnet = shownTailnet(id);
+    if (tailnet && !tailnet.isProvisional) tailnetCopies.keep(id, tailnet);
+  }
 }

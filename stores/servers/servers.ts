@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
@@ -121,9 +122,13 @@ export const removeServer = (id: string): Promise<void> =>
     await sweep();
   }).catch(failedToStore);
 
-/** Records what a request found out. It shows at once, and is found out again if it cannot be stored. */
+/** Shows what a request found out. */
 export function noteServer(id: string, patch: Partial<Server>): void {
-  useServers.setState(({ servers }) => ({ servers: patched(id, patch)(servers) }));
+  useServers.setState(({ servers }) => ({ servers: replaceEqualDeep(servers, patched(id, patch)(servers)) }));
+}
+
+/** What cannot be stored is found out again. */
+export function storeServerNotes(): void {
   if (inOrder.pendingCount === 0) inOrder(commit, (servers) => servers).catch(() => undefined);
 }
 

@@ -68,7 +68,10 @@ contract('nodes', (start) => {
   test('take an expiry date, or never, from 0.29, and are not logged out by one before', async () => {
     const { client, node, minor } = await start(seed);
     const date = Date.UTC(2040, 5, 1, 12);
-    const outcome = await client.setNodeExpiry('1', date).catch((error) => error.message);
+    const outcome = await client.setNodeExpiry('1', date).then(
+      () => {},
+      (error) => error.message,
+    );
     await client.setNodeExpiry('3', null).catch(() => {});
     expect([outcome, (await node('1')).expiry, (await node('3')).expiry]).toEqual(
       minor >= 29
@@ -79,7 +82,10 @@ contract('nodes', (start) => {
 
   test('move to another user up to 0.27', async () => {
     const { client, node, user, minor } = await start(seed);
-    const outcome = await client.moveNode('1', await user('2')).catch((error) => error.message);
+    const outcome = await client.moveNode('1', await user('2')).then(
+      () => {},
+      (error) => error.message,
+    );
     expect([outcome, (await node('1')).userId]).toEqual(
       minor <= 27 ? [undefined, '2'] : ['Headscale removed moving nodes in 0.28.', '1'],
     );

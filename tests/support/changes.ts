@@ -7,7 +7,7 @@ import { loadRecords, runChange } from '@/stores/changes/runner';
 import { readSituation, shownTailnet } from '@/stores/changes/situation';
 import { useToast } from '@/stores/device/toast';
 import { adoptServer } from '@/stores/servers/connections';
-import { policyQuery, queryClient } from '@/stores/servers/queries';
+import { policyQuery, queryClient, rereadTailnet } from '@/stores/servers/queries';
 import { loadServers } from '@/stores/servers/servers';
 import { resetDevice } from './device';
 import { endpointFor } from './headscale';
@@ -42,6 +42,12 @@ export async function manage(server) {
   );
   await loadRecords(id);
   const policy = () => queryClient.getQueryData(policyQuery(id).queryKey);
+  /** Also waits for the read that follows a change. */
+  async function run(change, options?) {
+    const result = await runChange(id, change, options);
+    if (result.awaitsRead) await rereadTailnet(id).then(() => followUp(id));
+    return result;
+  }
   return {
     id,
     policy,
@@ -49,11 +55,11 @@ export async function manage(server) {
     user: (name) => shownTailnet(id).users.find((user) => user.name === name),
     nodes: (...names) =>
       names.map((name) => targetOf(shownTailnet(id).nodes.find((node) => node.givenName === name))),
-    run: (change, options?) => runChange(id, change, options),
-    finish: (change) => runChange(id, change, { resumes: true }),
-    undo: (rename) => runChange(id, { kind: 'undoRename', rename }, { resumes: true }),
+    run,
+    finish: (change) => run(change, { resumes: true }),
+    undo: (rename) => run({ kind: 'undoRename', rename }, { resumes: true }),
     savePolicy: (text, base = policy()) =>
-      runChange(id, { kind: 'policy', base, text, isDraft: true, doneMessage: 'Policy saved' }),
+      run({ kind: 'policy', base, text, isDraft: true, doneMessage: 'Policy saved' }),
     unfinished: () => unfinishedIn(id),
     /** Gives what the server holds, once the app has drawn its conclusions. */
     async refresh() {

@@ -1,0 +1,46 @@
+import { t } from '@/localization';
+import type { PerServer } from '@/services/storage/catalog';
+import { readRecord, removeRecord, writeRecord } from '@/services/storage/records';
+import { showToast } from '@/stores/device/toast';
+import { serverById } from './servers';
+
+/** The stored copy of something that each server was last seen to hold. */
+export interface Copies<T> {
+  read: (serverId: string) => Promise<T | undefined>;
+  /** Stores it if it says something that the copy does not, and gives whether it does. */
+  keepIfNews: (serverId: string, data: T) => boolean;
+  /** Stores it also when it is only more recent. */
+  keep: (serverId: string, data: T) => void;
+  /** For when the stored copy has been removed. */
+  forget: (serverId: string) => void;
+}
+
+export function copiesIn<T>(cache: PerServer<T>, saysTheSame: (a: T, b: T) => boolean): Copies<T> {
+  const stored = new Map<string, T>();
+
+  function keep(serverId: string, data: T): void {
+    // The demo starts afresh each time, so a copy of it would mislead.
+    if (stored.get(serverId) === data || serverById(serverId)?.isDemo !== false) return;
+    stored.set(serverId, data);
+    writeRecord(cache(serverId), data).catch(() => showToast(t.failure.cacheNotSaved));
+  }
+
+  return {
+    keep,
+    async read(serverId) {
+      const record = cache(serverId);
+      const { state, data } = await readRecord(record);
+      if (state === 'unreadable') await removeRecord(record).catch(() => undefined);
+      if (data && !stored.has(serverId)) stored.set(serverId, data);
+      return data;
+    },
+    keepIfNews(serverId, data) {
+      const copy = stored.get(serverId);
+      if (copy && saysTheSame(copy, data)) return false;
+      // After the screen has drawn it.
+      setTimeout(keep, 0, serverId, data);
+      return true;
+    },
+    forget: (serverId) => void stored.delete(serverId),
+  };
+}
