@@ -36,7 +36,7 @@ export function ReplaceKeyDialog({ server, reason, onRetry, onClose }: ReplaceKe
       body={[reason, t.serverDetails.replaceKeyBody].filter(Boolean).join(' ')}
       action={{ isBusy, error }}
       onClose={onClose}
-      alternative={onRetry && { label: t.action.retry, onPress: onRetry }}
+      alternatives={onRetry && [{ label: t.action.retry, onPress: onRetry }]}
       confirm={{ label: t.action.save, disabled: !reading.needsTest, onPress: () => void replace() }}
     >
       <KeyField

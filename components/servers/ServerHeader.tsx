@@ -15,8 +15,10 @@ import { withoutScheme } from '@/services/connection/address';
 import { useServers } from '@/stores/servers/servers';
 import { STATUS_TONE } from './ServerPills';
 
+const TABS_WITH_POLICY = ['overview', 'policy'];
+
 function RefreshButton(): ReactElement {
-  const { refresh, isRefreshing } = useRefresh(useSegments().at(-1) === 'policy');
+  const { refresh, isRefreshing } = useRefresh(TABS_WITH_POLICY.includes(useSegments().at(-1) ?? ''));
   return <IconButton framed icon="refresh" label={t.action.refresh} busy={isRefreshing} onPress={refresh} />;
 }
 

@@ -21,8 +21,9 @@ interface DialogProps {
   /** Drawn outside the screen, so they cannot use the open server's hooks. */
   children?: ReactNode;
   confirm: { label: string; onPress: () => void; kind?: ButtonKind; disabled?: boolean };
-  /** A second way to go on. */
   alternative?: { label: string; onPress: () => void };
+  /** Other ways to go on. */
+  alternatives?: { label: string; onPress: () => void; kind?: ButtonKind }[];
   cancelLabel?: string;
   onClose: () => void;
   /** The work that confirming sets off. */
@@ -38,6 +39,7 @@ export function Dialog({
   children,
   confirm,
   alternative,
+  alternatives = alternative && [alternative],
   cancelLabel,
   onClose,
   action,
@@ -105,7 +107,9 @@ export function Dialog({
           <Steady isNew look={`${title} ${height}`}>
             <ButtonRow>
               <Button grows label={cancelLabel ?? t.action.cancel} onPress={onClose} />
-              {alternative && <Button grows {...alternative} disabled={isBusy} />}
+              {alternatives?.map((each) => (
+                <Button key={each.label} grows {...each} disabled={isBusy} />
+              ))}
               <Button
                 grows
                 kind="main"

@@ -23,6 +23,8 @@ interface ListProps<T> extends Pick<
   renderItem: (item: T) => ReactElement;
   /** The search and filter behind `items`. When it changes, the list starts from the top. */
   view?: string;
+  /** An item to scroll to, each time that this is a new object. */
+  reveal?: { index: number };
   pull?: Refresh;
   empty?: ReactElement;
 }
@@ -38,13 +40,24 @@ function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): Rea
   return <View {...props} onLayout={(event) => index < count.current && onLayout?.(event)} />;
 }
 
-export function List<T>({ items, renderItem, view, pull, empty, ...props }: ListProps<T>): ReactElement {
+export function List<T>({
+  items,
+  renderItem,
+  view,
+  reveal,
+  pull,
+  empty,
+  ...props
+}: ListProps<T>): ReactElement {
   const list = useRef<FlashListRef<T>>(null);
   const [batch, setBatch] = useState({ view, size: FIRST_BATCH });
-  const size = batch.view === view ? batch.size : FIRST_BATCH;
+  const size = Math.max(batch.view === view ? batch.size : 0, (reveal?.index ?? 0) + FIRST_BATCH);
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  useEffect(() => {
+    if (reveal) void list.current?.scrollToIndex({ index: reveal.index, animated: false });
+  }, [reveal]);
   const data = items.slice(0, size);
   const count = useRef(0);
   useLayoutEffect(() => {

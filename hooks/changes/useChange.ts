@@ -7,7 +7,7 @@ import { runChange, type RunOptions } from '@/stores/changes/runner';
 import type { Change } from '@/types/change';
 import { useWriteBlock } from './useWriteBlock';
 
-interface StartOptions extends Pick<RunOptions, 'resumes' | 'previewed'> {
+interface StartOptions extends Pick<RunOptions, 'resumes' | 'previewed' | 'doneAction'> {
   onDone?: () => void;
 }
 

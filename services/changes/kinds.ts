@@ -1,3 +1,4 @@
+import { digestOf } from '@/services/digest';
 import type { Change, LongChange, NodeTarget } from '@/types/change';
 
 const LONG_KINDS = ['add', 'rename', 'remove', 'expire', 'move', 'delete'] satisfies LongChange['kind'][];
@@ -20,8 +21,8 @@ export function changeKey(change: Change): string {
   if (change.kind === 'undoRename') return changeKey(change.rename);
   if (change.kind === 'add') return `add-${change.user.name}`;
   if ('user' in change && change.user) return `${change.kind}-${change.user.id}`;
-  const nodes = nodesOf(change);
-  return `${change.kind}-${nodes.length}-from-${nodes[0]?.id}`;
+  const ids = nodesOf(change).map(({ id }) => id);
+  return `${change.kind}-nodes-${digestOf(ids.join())}`;
 }
 
 /** It changes who the policy names, and so cannot be mixed with another such change that is half done. */

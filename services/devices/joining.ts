@@ -9,7 +9,7 @@ import type { TailnetUser } from '@/types/tailnet';
 const LONGEST_PASTE = 10_000;
 
 /** One word to any POSIX shell, whatever the text holds. */
-const shellWord = (text: string): string =>
+export const shellWord = (text: string): string =>
   /^[\w@:./-]+$/.test(text) ? text : `'${text.replaceAll("'", String.raw`'\''`)}'`;
 
 const loginCommand = (baseUrl: string): string => `tailscale up --login-server ${shellWord(baseUrl)}`;

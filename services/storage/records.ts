@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import * as v from 'valibot';
 
 /** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
@@ -25,9 +25,12 @@ const head = v.object({
   parts: v.optional(v.array(v.string())),
 });
 
-const inOrder = pLimit(1);
-
 export const isCacheKey = (key: string): boolean => key.includes('/cache/');
+
+// A large cache takes a while to write, and a draft must not wait behind it.
+const cacheLane = pLimit(1);
+const workLane = pLimit(1);
+const laneOf = (key: string): LimitFunction => (isCacheKey(key) ? cacheLane : workLane);
 
 async function removeWhere(isDoomed: (key: string) => boolean): Promise<void> {
   const doomed = (await AsyncStorage.getAllKeys()).filter(isDoomed);
@@ -35,7 +38,7 @@ async function removeWhere(isDoomed: (key: string) => boolean): Promise<void> {
 }
 
 export const removeRecordsWhere = (isDoomed: (key: string) => boolean): Promise<void> =>
-  inOrder(removeWhere, isDoomed);
+  workLane(() => cacheLane(removeWhere, isDoomed));
 
 const belongsTo =
   (key: string) =>
@@ -43,14 +46,14 @@ const belongsTo =
     other === key || other.startsWith(`${key}#`);
 
 export const removeRecord = ({ key }: { key: string }): Promise<void> =>
-  inOrder(async () => {
+  laneOf(key)(async () => {
     // The head goes first, so that a kill leaves stray parts and not a broken record.
     await AsyncStorage.removeItem(key);
     await removeWhere(belongsTo(key));
   });
 
 export const readRecord = <T>(record: StoredRecord<T>): Promise<Reading<T>> =>
-  inOrder(async () => {
+  laneOf(record.key)(async () => {
     const { key, schema, migrations = [] } = record;
     try {
       const stored = await AsyncStorage.getItem(key);
@@ -97,13 +100,24 @@ async function write(key: string, format: number, json: string): Promise<void> {
   await removeWhere((other) => other.startsWith(`${key}#`) && !names.includes(other));
 }
 
-/** When storage is full, caches make way: a cache for its own successor, and all of them for anything else. */
+type KeyFilter = (key: string) => boolean;
+
+const isHistoryKey: KeyFilter = (key) => key.includes('/policy-history');
+
+/** What makes way when storage is full, in order. A cache displaces only its own predecessor. */
+function expendableFor(key: string): KeyFilter[] {
+  if (isCacheKey(key)) return [belongsTo(key)];
+  return isHistoryKey(key) ? [isCacheKey] : [isCacheKey, isHistoryKey];
+}
+
 export const writeRecord = <T>(record: StoredRecord<T>, data: T): Promise<void> =>
-  inOrder(async () => {
-    const { key } = record;
+  laneOf(record.key)(() => {
     const json = JSON.stringify(data);
-    await write(key, formatOf(record), json).catch(async () => {
-      await removeWhere(isCacheKey(key) ? belongsTo(key) : isCacheKey);
-      await write(key, formatOf(record), json);
-    });
+    const attempt = ([next, ...rest]: KeyFilter[]): Promise<void> =>
+      write(record.key, formatOf(record), json).catch(async (error: unknown) => {
+        if (!next) throw error;
+        await removeWhere(next);
+        await attempt(rest);
+      });
+    return attempt(expendableFor(record.key));
   });
