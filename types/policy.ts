@@ -22,9 +22,36 @@ export interface PolicyDraft {
 export interface Rule {
   action: string;
   src: string[];
-  /** Each in `target:ports` form. */
+  /** In `acls`, each in `target:ports` form. */
   dst: string[];
   proto: string;
+}
+
+export const RULE_SECTIONS = ['acls', 'grants', 'ssh'] as const;
+
+export type RuleSection = (typeof RULE_SECTIONS)[number];
+
+export interface RulePlace {
+  section: RuleSection;
+  index: number;
+}
+
+/** A rule, a grant or an SSH rule. The fields that its section lacks are empty. */
+export interface RuleContent extends Rule {
+  comment: string;
+  /** SSH login names. */
+  users: string[];
+  checkPeriod: string;
+  /** A grant's ports and protocols. */
+  ip: string[];
+  via: string[];
+}
+
+/** An item of a list that is being edited. */
+export interface ListEntry {
+  value: string;
+  /** Its place in the list as written, unless it is new. */
+  origin?: number;
 }
 
 export interface PolicyModel {
@@ -38,9 +65,11 @@ export interface PolicyModel {
 
 export const NAMED_SECTIONS = ['groups', 'tagOwners', 'hosts'] as const;
 
+export type NamedSection = (typeof NAMED_SECTIONS)[number];
+
 /** A group, a tag or a host. */
 export interface Definition {
-  section: (typeof NAMED_SECTIONS)[number];
+  section: NamedSection;
   name: string;
 }
 

@@ -15,7 +15,7 @@ import { starterPolicy } from '@/services/policy/edits/edits';
 import { formatDateTime } from '@/services/time';
 import type { StoredPolicy } from '@/types/policy';
 import { DiscardDraft, SaveDraft } from './DraftActions';
-import { openRule } from './links';
+import { openNewRule } from './links';
 import { PolicyDoubtNotice } from './PolicyDoubtNotice';
 import { TextEditor } from './TextEditor';
 import { VisualEditor } from './VisualEditor';
@@ -123,7 +123,7 @@ export function PolicyTab(): ReactElement {
         <Footer overTabs>
           {editor.hasDraft && <DiscardDraft editor={editor} />}
           {view === 'visual' && (
-            <Button grows icon="add" label={t.policy.addRule} onPress={() => openRule(id)} />
+            <Button grows icon="add" label={t.policy.addRule} onPress={() => openNewRule(id)} />
           )}
           <SaveDraft editor={editor} />
         </Footer>

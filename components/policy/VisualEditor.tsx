@@ -65,9 +65,9 @@ export function VisualEditor({ editor: { isEditable, edit } }: { editor: PolicyD
   if (problem) return <NeedsTextView text={text} problem={problem} />;
 
   const actions: RuleActions = {
-    edit: (index) => openRule(id, index),
+    edit: (index) => openRule(id, { section: 'acls', index }, 'draft'),
     remove: (index) => setDoomed({ index, text }),
-    swapWithNext: (index) => edit((current) => swapRuleWithNext(current, index)),
+    swapWithNext: (index) => edit((current) => swapRuleWithNext(current, { section: 'acls', index })),
   };
   const renderItem = (item: Item): ReactElement => {
     switch (item.type) {
@@ -96,7 +96,7 @@ export function VisualEditor({ editor: { isEditable, edit } }: { editor: PolicyD
   };
   const remove = (index: number): void => {
     setDoomed(null);
-    edit((current) => (current === text ? deleteRule(current, index) : current));
+    edit((current) => (current === text ? deleteRule(current, { section: 'acls', index }) : current));
   };
 
   return (

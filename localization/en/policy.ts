@@ -37,6 +37,11 @@ export const policy = {
       listed: 'No rules here: grants decide what is allowed.',
     },
     rule: (place: number) => `Rule ${place}`,
+    ruleName: {
+      acls: (place: number) => `Rule ${place}`,
+      grants: (place: number) => `Grant ${place}`,
+      ssh: (place: number) => `SSH rule ${place}`,
+    },
     from: 'From',
     to: 'To',
     addRule: 'Add rule',

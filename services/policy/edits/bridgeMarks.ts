@@ -1,5 +1,6 @@
 import type { Edit, Node } from 'jsonc-parser';
 import { STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
+import { RENAME_MARK } from '@/services/policy/text/comments';
 import { slotOf } from '@/services/policy/text/slots';
 import { insertAt, replaceRange } from '@/services/policy/text/splices';
 import { listsHolding } from './withdrawals';
@@ -18,7 +19,6 @@ export type Addition = 'twin' | 'standIn';
 /** The start of a pause by version 1.0.0, which does not say whose it is. */
 export const UNNAMED_PAUSE = '/* paused for a rename: ';
 
-const ANY_MARK = /^\/\* (?:added|standing in|paused) for a rename(?: of \S* to \S|: )/;
 const TOKENS = new RegExp(`${STRING_OR_COMMENT}|[^\\s"/]`, 'g');
 
 // Encoded, so that no name can end the comment.
@@ -32,7 +32,7 @@ export const pauseOf = (names: Names): string => `/* paused ${label(names)}: `;
 /** Whether any rename has left a mark or a pause in the text. */
 export const hasBridge = (text: string): boolean =>
   text.includes(' for a rename') &&
-  (text.match(new RegExp(STRING_OR_COMMENT, 'g')) ?? []).some((token) => ANY_MARK.test(token));
+  (text.match(new RegExp(STRING_OR_COMMENT, 'g')) ?? []).some((token) => RENAME_MARK.test(token));
 
 export const hasMarksOf = (text: string, names: Names): boolean =>
   [markOf('twin', names), markOf('standIn', names), pauseOf(names)].some((mark) => text.includes(mark));

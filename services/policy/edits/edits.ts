@@ -1,118 +1,96 @@
-import type { Node } from 'jsonc-parser';
-import { t } from '@/localization';
-import type { Rule } from '@/types/policy';
-import { lineEndOf } from '@/services/policy/text/cleanText';
+import { lineEndAt } from '@/services/policy/text/cleanText';
 import { openPolicy } from '@/services/policy/text/document';
-import {
-  appendItem,
-  removalEdits,
-  separateNeighbours,
-  swapNeighbours,
-} from '@/services/policy/text/listEdits';
+import { appendItems, removalEdits, type Layout } from '@/services/policy/text/listEdits';
+import { separateNeighbours, swapNeighbours } from '@/services/policy/text/listMoves';
+import { EMPTY_RULE, RULE_FIELDS, ruleTitle } from '@/services/policy/text/rules';
 import { indentUnitOf } from '@/services/policy/text/slots';
-import { applyEdits, replaceNode } from '@/services/policy/text/splices';
-import { fieldOf, fieldsNamed, itemsOf, membersOf, textOf, textsOf } from '@/services/policy/text/tree';
+import { applyEdits, insertAt } from '@/services/policy/text/splices';
+import { endOf, itemsOf } from '@/services/policy/text/tree';
+import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
+import {
+  fieldIn,
+  nameIn,
+  need,
+  quote,
+  sectionNamed,
+  setList,
+  setText,
+  withField,
+  type WantedList,
+} from './fields';
+import { entryOfRule, locateRule, setRuleComment } from './ruleComments';
 
-// Each edit takes the policy's text and gives it back with only the bytes changed that must.
-
-export type RuleEnds = Pick<Rule, 'src' | 'dst'>;
 export type NamedListSection = 'groups' | 'tagOwners';
 
-/** Finds a node afresh, as every edit moves the offsets. */
-type Locate = (root: Node) => Node | undefined;
-
-const quote = (value: string): string => JSON.stringify(value);
-const renderList = (values: string[]): string => `[${values.map(quote).join(', ')}]`;
-const locateIn = (text: string, locate: Locate): Node | undefined => locate(openPolicy(text).root);
-
-function need(text: string, locate: Locate, type: Node['type']): Node {
-  const node = locateIn(text, locate);
-  if (node?.type !== type) throw new Error(t.policyProblem.unexpectedShape);
-  return node;
-}
-
-/** Makes sure that a field is there and not `null`. */
-function withField(text: string, parent: Locate, field: Locate, name: string, empty: string): string {
-  const node = locateIn(text, field);
-  if (node) return node.type === 'null' ? applyEdits(text, [replaceNode(node, empty)]) : text;
-  return appendItem(text, need(text, parent, 'object'), () => `${quote(name)}: ${empty}`, true);
-}
-
-const section =
-  (name: string): Locate =>
-  (root) =>
-    fieldOf(root, name);
-
-const withSection = (text: string, name: string, empty: string): string =>
-  withField(text, (root) => root, section(name), name, empty);
-
-/** Removes what is not wanted and appends what is new, so that kept items stay as they are written. */
-function setList(text: string, locate: Locate, wanted: string[]): string {
-  const present = new Set(textsOf(need(text, locate, 'array')));
-  const added = [...new Set(wanted)].filter((value) => !present.has(value));
-  const grown = added.reduce(
-    (next, value) => appendItem(next, need(next, locate, 'array'), () => quote(value), false),
-    text,
-  );
-  const list = need(grown, locate, 'array');
-  const doomed = new Set(itemsOf(list).filter((item) => !wanted.includes(textOf(item))));
-  return applyEdits(grown, removalEdits(grown, list, doomed, true));
-}
-
-const entryOf =
-  (name: string, key: string): Locate =>
-  (root) =>
-    fieldsNamed(root, name)
-      .flatMap(({ value }) => membersOf(value))
-      .findLast((member) => member.key === key)?.value;
+/** What is left out stays as it is. */
+export type RuleChanges = {
+  [Name in keyof RuleContent]?: RuleContent[Name] extends string ? string : WantedList;
+};
 
 /** Sets a group's members or a tag's owners, and defines it if it is new. */
-export function setNamedList(text: string, name: NamedListSection, key: string, values: string[]): string {
-  const entry = entryOf(name, key);
-  return setList(withField(withSection(text, name, '{}'), section(name), entry, key, '[]'), entry, values);
+export function setNamedList(text: string, section: NamedListSection, name: string, wanted: WantedList): string {
+  const field = nameIn(sectionNamed(section), name);
+  return setList(withField(text, field, '[]'), field, wanted);
 }
 
-export function defineHost(text: string, name: string, address: string): string {
-  const entry = entryOf('hosts', name);
-  const defined = withField(withSection(text, 'hosts', '{}'), section('hosts'), entry, name, '""');
-  return applyEdits(defined, [replaceNode(need(defined, entry, 'string'), quote(address))]);
+export const defineHost = (text: string, name: string, address: string): string =>
+  setText(text, nameIn(sectionNamed('hosts'), name), address);
+
+function writtenFields(rule: RuleContent, section: RuleSection): string[] {
+  return RULE_FIELDS[section].flatMap((name) => {
+    const value = rule[name];
+    if (value.length === 0) return [];
+    return `"${name}": ${typeof value === 'string' ? quote(value) : `[${value.map(quote).join(', ')}]`}`;
+  });
 }
 
-export function addRule(text: string, { src, dst }: RuleEnds): string {
-  const ready = withSection(text, 'acls', '[]');
-  const list = need(ready, section('acls'), 'array');
+export function addRule(text: string, content: Partial<RuleContent>, section: RuleSection = 'acls'): string {
+  const rule = { ...EMPTY_RULE, action: 'accept', ...content };
+  const ready = withField(text, sectionNamed(section), '[]');
+  const list = need(ready, sectionNamed(section), 'array');
   const last = itemsOf(list).at(-1);
-  const spansLines = last !== undefined && ready.slice(last.offset, last.offset + last.length).includes('\n');
-  const fields = ['"action": "accept"', `"src": ${renderList(src)}`, `"dst": ${renderList(dst)}`];
-  const eol = lineEndOf(ready);
-  const render = (indent: string): string =>
-    spansLines
-      ? `{${fields.map((field) => eol + indent + indentUnitOf(ready) + field).join(',')}${eol}${indent}}`
-      : `{${fields.join(', ')}}`;
-  return appendItem(ready, list, render, true);
+  const spansLines = last !== undefined && ready.slice(last.offset, endOf(last)).includes('\n');
+  const fields = writtenFields(rule, section);
+  const render = ({ indent, lineEnd }: Layout): string[] => {
+    if (!spansLines) return [`{${fields.join(', ')}}`];
+    const lineStart = lineEnd + indent + indentUnitOf(ready);
+    return [`{${lineStart}${fields.join(`,${lineStart}`)}${lineEnd}${indent}}`];
+  };
+  const place = { section, index: itemsOf(list).length };
+  const added = appendItems(ready, list, render, true);
+  return rule.comment === '' ? added : setRuleComment(added, place, rule.comment);
 }
 
-const ruleAt =
-  (index: number): Locate =>
-  (root) =>
-    itemsOf(fieldOf(root, 'acls'))[index];
-
-export function updateRule(text: string, index: number, ends: RuleEnds): string {
-  return (['src', 'dst'] as const).reduce((next, name) => {
-    const field: Locate = (root) => fieldOf(ruleAt(index)(root), name);
-    return setList(withField(next, ruleAt(index), field, name, '[]'), field, ends[name]);
+export function updateRule(text: string, place: RulePlace, changes: RuleChanges): string {
+  const updated = RULE_FIELDS[place.section].reduce((next, name) => {
+    const [field, value] = [fieldIn(locateRule(place), name), changes[name]];
+    if (value === undefined) return next;
+    return typeof value === 'string' ? setText(next, field, value) : setList(next, field, value);
   }, text);
+  return changes.comment === undefined ? updated : setRuleComment(updated, place, changes.comment);
 }
 
-/** The `acls` key stays when its last rule goes: without it, 0.27 and later allow all traffic. */
-export function deleteRule(text: string, index: number): string {
-  const doomed = new Set([need(text, ruleAt(index), 'object')]);
-  return applyEdits(text, removalEdits(text, need(text, section('acls'), 'array'), doomed, false));
+/** The section stays when its last rule goes: without it, 0.27 and later allow all traffic. */
+export function deleteRule(text: string, place: RulePlace): string {
+  const doomed = new Set([need(text, locateRule(place), 'object')]);
+  return applyEdits(text, removalEdits(text, need(text, sectionNamed(place.section), 'array'), doomed));
 }
 
-export function swapRuleWithNext(text: string, index: number): string {
-  const separated = separateNeighbours(text, need(text, section('acls'), 'array'), index);
-  return swapNeighbours(separated, need(separated, section('acls'), 'array'), index);
+/** Makes the comment above a rule a heading, which outlasts the rule. */
+export function detachComment(text: string, place: RulePlace): string {
+  const { above, lineStart } = entryOfRule(text, place);
+  if (above.length === 0 || lineStart === null) return text;
+  return applyEdits(text, [insertAt(lineStart, lineEndAt(text, lineStart))]);
+}
+
+export function swapRuleWithNext(text: string, { section, index }: RulePlace): string {
+  const titlesAt = (policy: string, indices: number[]): string =>
+    indices.map((at) => ruleTitle(openPolicy(policy), { section, index: at })).join('\n');
+  const separated = separateNeighbours(text, need(text, sectionNamed(section), 'array'), index);
+  const list = need(separated, sectionNamed(section), 'array');
+  const swapped = swapNeighbours(separated, list, index, false);
+  const keepsTitles = titlesAt(text, [index, index + 1]) === titlesAt(swapped, [index + 1, index]);
+  return keepsTitles ? swapped : swapNeighbours(separated, list, index, true);
 }
 
 /** Allows what a server with no policy allows, so that saving it cuts nobody off. */

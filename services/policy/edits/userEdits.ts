@@ -9,7 +9,7 @@ import { definesNothing } from '@/services/policy/checks/validate';
 export { bridgeRename, dropTwins, finishRename, undoBridge } from './bridge';
 export { hasBridge } from './bridgeMarks';
 
-/** Takes a user out of every section. Rules only lose names, so nobody gains access; no comment is lost. */
+/** Takes a user out of every section. Rules only lose names, so nobody gains access. */
 export function removeUser(text: string, identities: string[], dialect: PolicyDialect): string {
   const references = referencesTo(openPolicy(text), identities, dialect);
   const tidy = applyEdits(text, removeNodes(text, nodesToWithdraw(references)));

@@ -24,8 +24,8 @@ export const listsHolding = (nodes: Set<Node>): Node[] => [
   ...new Set([...nodes].flatMap(({ parent }) => parent ?? [])),
 ];
 
-/** Takes items out of their lists. No comment is lost. */
+/** Takes items out of their lists. Each takes its own comments along. */
 export const removeNodes = (text: string, nodes: Set<Node>): Edit[] =>
   listsHolding(nodes)
     .filter(({ type }) => type === 'array')
-    .flatMap((list) => removalEdits(text, list, nodes, true));
+    .flatMap((list) => removalEdits(text, list, nodes));

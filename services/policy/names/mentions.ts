@@ -6,7 +6,7 @@ import { fieldId, fieldsNamed, itemsOf, membersOf } from '@/services/policy/text
 const ENTRY_FIELDS = {
   acls: { src: 'alias', dst: 'aliasWithPorts' },
   ssh: { src: 'alias', dst: 'alias' },
-  grants: { src: 'alias', dst: 'alias' },
+  grants: { src: 'alias', dst: 'alias', via: 'alias' },
   nodeAttrs: { target: 'alias' },
   tests: { src: 'alias', accept: 'aliasWithPorts', deny: 'aliasWithPorts' },
   sshTests: { src: 'alias', dst: 'alias' },

@@ -1,5 +1,5 @@
 /** Matches strings and comments, so that a scan can step over what they hold. */
-export const STRING_OR_COMMENT = String.raw`"[^"\\\n]*(?:\\.[^"\\\n]*)*"?|\/\/[^\n]*|\/\*[\s\S]*?(?:\*\/|$)`;
+export const STRING_OR_COMMENT = String.raw`"[^"\\\n]*(?:\\[\s\S][^"\\\n]*)*"?|\/\/[^\n]*|\/\*[\s\S]*?(?:\*\/|$)`;
 
 const ZERO_WIDTH = /[\uFEFF\u200B]/;
 const ODD_SPACE = /[\uFEFF\u200B\u00A0\u2002-\u200A\u202F\u3000]/;
@@ -14,7 +14,7 @@ export function oddSpaceMends(text: string): { from: number; to: number; insert:
   );
 }
 
-export const lineEndOf = (text: string): string => (text.includes('\r\n') ? '\r\n' : '\n');
+const lineEndOf = (text: string): string => (text.includes('\r\n') ? '\r\n' : '\n');
 
 /** The line end in use here, as a policy can mix them. */
 export function lineEndAt(text: string, offset: number): string {

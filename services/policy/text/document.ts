@@ -17,15 +17,20 @@ export type ParsedPolicy =
 const MODELLED_SECTIONS = new Set(['groups', 'tagowners', 'hosts', 'acls']);
 const BRACKETS = new RegExp(`${STRING_OR_COMMENT}|[[\\]{}]`, 'g');
 
-/** Checked before parsing, because the parser recurses. */
+/** Checked before parsing, because the parser recurses, and goes on past a bracket of the wrong kind. */
 function tooDeepAt(text: string): number | null {
-  let depth = 0;
+  const awaited: string[] = [];
   for (const { 0: token, index } of text.matchAll(BRACKETS)) {
-    if (token === ']' || token === '}') depth = Math.max(0, depth - 1);
-    else if ((token === '[' || token === '{') && ++depth > MAX_POLICY_DEPTH) return index;
+    if (token === '[') awaited.push(']');
+    else if (token === '{') awaited.push('}');
+    else if (token === awaited[awaited.length - 1]) awaited.pop();
+    if (awaited.length > MAX_POLICY_DEPTH) return index;
   }
   return null;
 }
+
+/** The parser would end a `//` comment at a CR that no LF follows. Headscale treats that CR as it does a tab. */
+const withoutLoneReturns = (text: string): string => text.replace(/\r(?!\n)/g, '\t');
 
 export function exceedsSizeLimit(text: string): boolean {
   if (text.length > MAX_POLICY_BYTES) return true;
@@ -80,7 +85,7 @@ function parseAfresh(text: string): ParsedPolicy {
   if (deepAt !== null) return { problem: { message: t.policyProblem.tooDeep, offset: deepAt } };
 
   const errors: ParseError[] = [];
-  const root = parseTree(text, errors, { allowTrailingComma: true, allowEmptyContent: true });
+  const root = parseTree(withoutLoneReturns(text), errors, { allowTrailingComma: true, allowEmptyContent: true });
   if (errors[0]) return { problem: syntaxProblem(text, errors[0]) };
   if (!root) return { problem: { message: t.failure.emptyPolicy, offset: 0 } };
   if (root.type !== 'object')
@@ -89,16 +94,13 @@ function parseAfresh(text: string): ParsedPolicy {
 }
 
 // A screen, its checks and its edits all ask for the same few texts: the server's and the draft.
-const RECENT_TEXTS = 3;
-const recent: { text: string; parsed: ParsedPolicy }[] = [];
+const RECENT_TEXTS = 4;
+let recent: { text: string; parsed: ParsedPolicy }[] = [];
 
 export function parsePolicy(text: string): ParsedPolicy {
-  const hit = recent.find((entry) => entry.text === text);
-  if (hit) return hit.parsed;
-  const parsed = parseAfresh(text);
-  recent.unshift({ text, parsed });
-  recent.splice(RECENT_TEXTS);
-  return parsed;
+  const entry = recent.find((known) => known.text === text) ?? { text, parsed: parseAfresh(text) };
+  recent = [entry, ...recent.filter((known) => known !== entry)].slice(0, RECENT_TEXTS);
+  return entry.parsed;
 }
 
 export function describeProblem(text: string, { message, offset }: PolicyProblem): string {

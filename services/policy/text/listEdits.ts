@@ -1,150 +1,135 @@
 import type { Edit, Node } from 'jsonc-parser';
-import { lineEndOf, STRING_OR_COMMENT } from './cleanText';
-import { indentAt, indentUnitOf, piecesBetween, slotOf, type Slot } from './slots';
+import { lineEndAt } from './cleanText';
+import { entryOf, type Entry } from './comments';
+import {
+  hasBlankLineBelow,
+  indentAt,
+  indentUnitOf,
+  isBlank,
+  isComment,
+  isNewline,
+  piecesBetween,
+  skipSpaces,
+  skipSpacesBack,
+  slotOf,
+} from './slots';
 import { applyEdits, cut, insertAt, replaceRange } from './splices';
 import { endOf } from './tree';
 
 // jsonc-parser's own modify() corrupts deletes and hands comments to the wrong item, so these
 // edits of an array's or object's items are worked out from its tree.
 
-const isSpace = (character: string | undefined): boolean => character === ' ' || character === '\t';
+/** How the lines of a new item start and end. */
+export interface Layout {
+  indent: string;
+  lineEnd: string;
+}
 
-/** Adds an item at the end, laid out like the one before it. `ownLine` is for a list that has none. */
-export function appendItem(
-  text: string,
-  list: Node,
-  render: (indent: string) => string,
-  ownLine: boolean,
-): string {
-  const eol = lineEndOf(text);
+type Render = (layout: Layout) => string[];
+
+const onOwnLines = (render: Render, layout: Layout): string =>
+  render(layout)
+    .map((item) => layout.lineEnd + layout.indent + item)
+    .join(',');
+
+function firstItems(text: string, list: Node, render: Render, wantsLines: boolean): Edit {
+  const lineEnd = lineEndAt(text, list.offset);
+  const indent = indentAt(text, list.offset);
+  const close = endOf(list) - 1;
+  const lastBreak = piecesBetween(text, list.offset + 1, close).findLast(isNewline);
+  if (!lastBreak && !wantsLines) return insertAt(close, render({ indent, lineEnd }).join(', '));
+  const lines = onOwnLines(render, { indent: indent + indentUnitOf(text), lineEnd });
+  if (!lastBreak) return insertAt(close, lines + lineEnd + indent);
+  // Above any comment that the list holds, which would otherwise come to be about the new item.
+  const firstBreak = piecesBetween(text, list.offset + 1, close).find(isNewline) ?? lastBreak;
+  return insertAt(firstBreak.start, lines);
+}
+
+function furtherItems(text: string, last: Entry, render: Render): Edit {
+  const layout = { indent: indentAt(text, last.start), lineEnd: lineEndAt(text, last.end) };
+  const inLine = (): string => render(layout).join(', ');
+  if (!last.lineEnd || (last.lineStart === null && last.trailing.length === 0)) {
+    const note = last.trailing.at(-1);
+    if (!note) return insertAt(last.end, `, ${inLine()}`);
+    // Past the last item's comments, which would otherwise come to be about the new one.
+    const end = last.after.at(-1)?.end ?? last.end;
+    return insertAt(end, last.comma === null ? `, ${inLine()}` : `${onOwnLines(render, layout)},`);
+  }
+  const standsApart = isBlank(last.apart.at(-1));
+  const lines = (standsApart ? layout.lineEnd : '') + onOwnLines(render, layout);
+  const restOfLine = text.slice(last.end, last.lineEnd.start);
+  const content = last.comma === null ? `,${restOfLine}${lines}` : `${restOfLine}${lines},`;
+  return replaceRange(last.end, last.lineEnd.start, content);
+}
+
+/** Adds items at the end, laid out like the one before them. `wantsLines` is for a list that has none. */
+export function appendItems(text: string, list: Node, render: Render, wantsLines: boolean): string {
   const count = list.children?.length ?? 0;
-  if (count === 0) {
-    const outer = indentAt(text, list.offset);
-    const inner = outer + indentUnitOf(text);
-    const close = endOf(list) - 1;
-    const lastLine = piecesBetween(text, list.offset + 1, close).findLast(({ kind }) => kind === 'newline');
-    if (lastLine) return applyEdits(text, [insertAt(lastLine.start, eol + inner + render(inner))]);
-    return applyEdits(text, [
-      insertAt(close, ownLine ? eol + inner + render(inner) + eol + outer : render(outer)),
-    ]);
-  }
-
-  const last = slotOf(text, list, count - 1);
-  const indent = indentAt(text, last.start);
-  const { lineEnd } = last;
-  const hasNote =
-    lineEnd && last.after.some(({ kind, start }) => kind === 'comment' && start < lineEnd.start);
-  if (!lineEnd || (last.lineStart === null && !hasNote)) {
-    return applyEdits(text, [insertAt(last.end, `, ${render(indent)}`)]);
-  }
-  const restOfLine = text.slice(last.end, lineEnd.start);
-  const line = eol + indent + render(indent);
-  const content = last.comma === null ? `,${restOfLine}${line}` : `${restOfLine}${line},`;
-  return applyEdits(text, [replaceRange(last.end, lineEnd.start, content)]);
+  return applyEdits(text, [
+    count === 0
+      ? firstItems(text, list, render, wantsLines)
+      : furtherItems(text, entryOf(text, list, count - 1), render),
+  ]);
 }
 
-function commentsWithin(text: string, { start, end }: Slot): string {
-  const found = text.slice(start, end).match(new RegExp(STRING_OR_COMMENT, 'g')) ?? [];
-  const lineBreak = lineEndOf(text) + indentAt(text, start);
-  return found
-    .filter((token) => token.startsWith('/'))
-    .map((comment) => comment + lineBreak)
-    .join('');
+/** Whether its lines hold nothing but the item, its comma and its own comments. */
+function fillsItsLines({ lineStart, lineEnd, before, after, leading, trailing }: Entry): boolean {
+  if (lineStart === null || !lineEnd) return false;
+  const beside = [...before, ...after].filter(
+    (piece) => isComment(piece) && piece.start >= lineStart && piece.start < lineEnd.start,
+  );
+  return beside.length === leading.length + trailing.length;
 }
 
-function removeSlot(text: string, slot: Slot, keepComments: boolean, keptItemFollows: boolean): Edit[] {
-  const { start, end, comma, lineStart, lineEnd, headingStart } = slot;
-  const kept = keepComments ? commentsWithin(text, slot) : '';
-  if (lineStart !== null && lineEnd) {
-    if (!keepComments) return [cut(headingStart ?? lineStart, lineEnd.end)];
-    const isBare = /^[\s,]*$/.test(text.slice(lineStart, start) + text.slice(end, lineEnd.start));
-    if (isBare)
-      return [
-        replaceRange(lineStart, lineEnd.end, kept && indentAt(text, start) + kept.replace(/[ \t]*$/, '')),
-      ];
+function removeEntry(text: string, entry: Entry, keptItemFollows: boolean): Edit[] {
+  const { start, end, comma, lineStart, lineEnd, above, apart, leading, trailing } = entry;
+  const top = above[0]?.start ?? lineStart ?? start;
+  if (lineEnd && fillsItsLines(entry)) {
+    const gap = apart.at(-1);
+    const leavesGapTooMany = gap && isBlank(gap) && (entry.isLast || hasBlankLineBelow(entry));
+    return [cut(leavesGapTooMany ? gap.start : top, lineEnd.end)];
   }
 
   // One of the two runs of spaces beside the item goes with it.
   const closesUp = comma !== null && (lineStart !== null || (keptItemFollows && !lineEnd));
-  let from = start;
-  while (!closesUp && !kept && isSpace(text[from - 1])) from -= 1;
-  if (comma === null) return [replaceRange(from, end, kept)];
-  let to = comma + 1;
-  while (closesUp && isSpace(text[to])) to += 1;
-  return [replaceRange(from, end, kept), cut(comma, to)];
+  const withSpaces = (from: number, to: number): Edit =>
+    closesUp ? cut(from, skipSpaces(text, to)) : cut(skipSpacesBack(text, from), to);
+  return [
+    cut(top, lineStart ?? start),
+    ...[...leading, { start, end }, ...trailing].map((part) => withSpaces(part.start, part.end)),
+    ...(comma === null ? [] : [withSpaces(comma, comma + 1)]),
+  ];
 }
 
-/**
- * Removes items with their commas. An item on lines of its own takes its comments along,
- * unless `keepComments` is set; no other comment is touched.
- */
-export function removalEdits(
-  text: string,
-  list: Node,
-  doomed: ReadonlySet<Node>,
-  keepComments: boolean,
-): Edit[] {
+/** Neighbours can both claim the spaces between them. */
+function withoutOverlaps(cuts: Edit[]): Edit[] {
+  let claimed = 0;
+  return cuts
+    .sort((a, b) => a.offset - b.offset)
+    .map(({ offset, length }) => {
+      const from = Math.max(offset, claimed);
+      claimed = Math.max(from, offset + length);
+      return cut(from, claimed);
+    });
+}
+
+/** Removes items with their commas and their own comments. No other comment is touched. */
+export function removalEdits(text: string, list: Node, doomed: ReadonlySet<Node>): Edit[] {
   const items = list.children ?? [];
   const lastKept = items.findLastIndex((item) => !doomed.has(item));
-  const edits = items.flatMap((item, index) => {
+  const cuts = items.flatMap((item, index) => {
     if (!doomed.has(item)) return [];
-    const slot = slotOf(text, list, index);
-    const [previous, next] = [items[index - 1], items[index + 1]];
-    const isAlone = previous !== undefined && !doomed.has(previous) && !(next && doomed.has(next));
-    // An item appended in line came with the comma before it, when its own stands further off.
-    const wasAppended =
-      isAlone && text.slice(endOf(previous), slot.start) === ', ' && (slot.comma ?? 0) > slot.end;
-    if (wasAppended && !(keepComments && commentsWithin(text, slot))) return [cut(endOf(previous), slot.end)];
-    return removeSlot(text, slot, keepComments, index < lastKept);
+    const entry = entryOf(text, list, index);
+    const previous = index === lastKept + 1 && entry.isLast ? items[lastKept] : undefined;
+    // An item appended in line came with the comma before it.
+    if (previous && text.slice(endOf(previous), entry.start) === ', ' && entry.trailing.length === 0)
+      return [cut(endOf(previous), entry.end)];
+    return removeEntry(text, entry, index < lastKept);
   });
   // A list that had no trailing comma gets none.
   if (lastKept >= 0 && lastKept < items.length - 1 && slotOf(text, list, items.length - 1).comma === null) {
     const { comma } = slotOf(text, list, lastKept);
-    if (comma !== null) edits.push(cut(comma, comma + 1));
+    if (comma !== null) cuts.push(cut(comma, comma + 1));
   }
-  // Neighbours can both claim the spaces between them.
-  let claimed = 0;
-  return edits
-    .sort((a, b) => a.offset - b.offset)
-    .map(({ offset, length, content }) => {
-      const edit = replaceRange(Math.max(offset, claimed), offset + length, content);
-      claimed = offset + length;
-      return edit;
-    });
-}
-
-/** Gives two neighbours lines of their own when comments stand among them, so that each keeps its own. */
-export function separateNeighbours(text: string, list: Node, index: number): string {
-  const slots = [slotOf(text, list, index), slotOf(text, list, index + 1)];
-  if (!slots.some(({ before, after }) => [...before, ...after].some(({ kind }) => kind === 'comment')))
-    return text;
-  const breaks = new Set<number>();
-  for (const { before, comma, lineStart, lineEnd } of slots) {
-    if (lineStart === null) breaks.add(before.find(({ kind }) => kind === 'comma')?.end ?? list.offset + 1);
-    if (!lineEnd) breaks.add(comma === null ? endOf(list) - 1 : comma + 1);
-  }
-  const lineBreak = lineEndOf(text) + indentAt(text, list.offset) + indentUnitOf(text);
-  return applyEdits(
-    text,
-    [...breaks].map((offset) => insertAt(offset, lineBreak)),
-  );
-}
-
-/** Swaps an item with the next. Comments go with their item; commas stay with their place. */
-export function swapNeighbours(text: string, list: Node, index: number): string {
-  const first = slotOf(text, list, index);
-  const second = slotOf(text, list, index + 1);
-  const byLines = [first, second].every((slot) => slot.headingStart !== null && slot.lineEnd);
-  const put = (moved: Slot, place: Slot): Edit => {
-    if (!byLines) return replaceRange(place.start, place.end, text.slice(moved.start, moved.end));
-    const tailEnd = moved.lineEnd?.start;
-    const tail =
-      moved.comma === null
-        ? text.slice(moved.end, tailEnd)
-        : text.slice(moved.end, moved.comma) + text.slice(moved.comma + 1, tailEnd);
-    const content =
-      text.slice(moved.headingStart ?? moved.start, moved.end) + (place.comma === null ? '' : ',') + tail;
-    return replaceRange(place.headingStart ?? place.start, place.lineEnd?.start ?? place.end, content);
-  };
-  return applyEdits(text, [put(second, first), put(first, second)]);
+  return withoutOverlaps(cuts);
 }

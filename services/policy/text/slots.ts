@@ -16,43 +16,63 @@ export interface Slot {
   lineEnd: Piece | null;
   /** Where its line starts, unless an earlier item, a comma or the opening bracket is on it. */
   lineStart: number | null;
-  /** Where the comment lines directly above it start. */
-  headingStart: number | null;
   before: Piece[];
   after: Piece[];
+  isLast: boolean;
 }
+
+/** A line that holds no item. Without comments, it is blank. */
+export interface Line {
+  start: number;
+  comments: Piece[];
+}
+
+const PIECES = /,|\r?\n|\/\/[^\n]*?(?=\r?\n)|\/\*[\s\S]*?\*\//g;
+
+export const isComment = ({ kind }: Piece): boolean => kind === 'comment';
+export const isNewline = ({ kind }: Piece): boolean => kind === 'newline';
+export const isBlank = (line: Line | undefined): boolean => line?.comments.length === 0;
 
 /** What stands between two items. Spaces and tabs are skipped. */
 export function piecesBetween(text: string, from: number, to: number): Piece[] {
-  return [...text.slice(from, to).matchAll(/,|\r?\n|\/\/[^\r\n]*|\/\*[\s\S]*?\*\//g)].map(
-    ({ 0: found, index }) => ({
-      kind: found === ',' ? 'comma' : found.startsWith('/') ? 'comment' : 'newline',
-      start: from + index,
-      end: from + index + found.length,
-    }),
-  );
+  const gap = text.slice(from, to);
+  let reached = 0;
+  return (gap.match(PIECES) ?? []).map((found) => {
+    const start = gap.indexOf(found, reached);
+    reached = start + found.length;
+    const kind = found === ',' ? 'comma' : found.startsWith('/') ? 'comment' : 'newline';
+    return { kind, start: from + start, end: from + reached };
+  });
 }
 
 export function slotOf(text: string, list: Node, index: number): Slot {
-  const { [index - 1]: previous, [index]: item, [index + 1]: next } = list.children ?? [];
+  const items = list.children ?? [];
+  const [previous, item, next] = [index > 0 ? items[index - 1] : undefined, items[index], items[index + 1]];
   if (!item) throw new RangeError(`No item ${index}`);
   const before = piecesBetween(text, previous ? endOf(previous) : list.offset + 1, item.offset);
   const after = piecesBetween(text, endOf(item), next ? next.offset : endOf(list) - 1);
 
-  let lineStart: number | null = null;
-  let headingStart: number | null = null;
-  before.forEach(({ kind, end }, at) => {
-    if (kind === 'comma') lineStart = headingStart = null;
-    if (kind !== 'newline') return;
-    lineStart = end;
-    // A blank line ends a heading: what is above it is about the section.
-    if (headingStart === null || before[at - 1]?.kind === 'newline') headingStart = end;
-  });
-
+  const opener = before.findLast((piece) => !isComment(piece));
+  const lineStart = opener && isNewline(opener) ? opener.end : null;
   const comma = after.find(({ kind }) => kind === 'comma')?.start ?? null;
-  const newline = after.find(({ kind }) => kind === 'newline');
+  const newline = after.find(isNewline);
   const lineEnd = newline && (comma === null || comma < newline.start) ? newline : null;
-  return { start: item.offset, end: endOf(item), comma, lineEnd, lineStart, headingStart, before, after };
+  return { start: item.offset, end: endOf(item), comma, lineEnd, lineStart, before, after, isLast: !next };
+}
+
+/** The whole lines between an item and the comma or bracket before it. */
+export function linesAbove({ before }: Slot): Line[] {
+  let lines: Line[] = [];
+  for (const piece of before) {
+    if (isComment(piece)) lines.at(-1)?.comments.push(piece);
+    else if (isNewline(piece)) lines.push({ start: piece.end, comments: [] });
+    else lines = [];
+  }
+  return lines.slice(0, -1);
+}
+
+export function hasBlankLineBelow({ after, lineEnd }: Slot): boolean {
+  return lineEnd !== null && after[after.indexOf(lineEnd) + 1]?.kind === 'newline';
 }
 
 /** The leading white space of the line that holds this offset. */
@@ -61,3 +81,17 @@ export function indentAt(text: string, offset: number): string {
 }
 
 export const indentUnitOf = (text: string): string => /^([ \t]+)"/m.exec(text)?.[1] ?? '  ';
+
+const isSpace = (character: string | undefined): boolean => character === ' ' || character === '\t';
+
+export function skipSpacesBack(text: string, offset: number): number {
+  let reached = offset;
+  while (isSpace(text[reached - 1])) reached -= 1;
+  return reached;
+}
+
+export function skipSpaces(text: string, offset: number): number {
+  let reached = offset;
+  while (isSpace(text[reached])) reached += 1;
+  return reached;
+}

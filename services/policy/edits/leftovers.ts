@@ -1,0 +1,35 @@
+import { STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
+import { parsePolicy } from '@/services/policy/text/document';
+import { applyEdits, replaceNode } from '@/services/policy/text/splices';
+import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
+import { starterPolicy } from './edits';
+import { fieldIn, find, removeField, sectionNamed } from './fields';
+
+const APPROVERS = sectionNamed('autoApprovers');
+
+/** What the editor writes as the need arises. Inner ones come first. */
+const CONTAINERS = [
+  ...[...RULE_SECTIONS, ...NAMED_SECTIONS].map(sectionNamed),
+  fieldIn(APPROVERS, 'routes'),
+  APPROVERS,
+];
+
+const SPACES = new RegExp(`(${STRING_OR_COMMENT})|\\s+`, 'g');
+const withoutSpaces = (text: string): string => text.replace(SPACES, '$1');
+
+/**
+ * Takes away the sections that an edit has emptied and the saved policy does not have. An empty list of
+ * rules denies all traffic where a missing one can allow it, so neither may turn into the other.
+ */
+export function dropLeftovers(before: string, after: string, savedText: string): string {
+  const saved = parsePolicy(savedText || starterPolicy()).document;
+  if (!saved) return after;
+  const tidy = CONTAINERS.reduce((text, field) => {
+    const [node, original] = [find(text, field), field.locate(saved.root)];
+    const isEmptied = node?.children?.length === 0 && Boolean(find(before, field)?.children?.length);
+    if (!isEmptied || original?.children) return text;
+    return original ? applyEdits(text, [replaceNode(node, 'null')]) : removeField(text, field);
+  }, after);
+  // Writing the section also broke the line of a policy such as `{}`.
+  return tidy !== after && withoutSpaces(tidy) === withoutSpaces(saved.text) ? saved.text : tidy;
+}

@@ -1,0 +1,81 @@
+import type { Node } from 'jsonc-parser';
+import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
+import { commentsOn, entryOf, headingOf, kindOfComments, wordsOf, type Entry } from './comments';
+import { toRule, type PolicyDocument } from './document';
+import { isComment, piecesBetween, type Piece } from './slots';
+import { endOf, fieldOf, itemsOf, textOf, textsOf } from './tree';
+
+export interface WrittenRule extends RuleContent {
+  node: Node;
+  /** A comment above it that is about more than this rule. */
+  heading: string;
+}
+
+export const EMPTY_RULE: RuleContent = {
+  comment: '',
+  action: '',
+  proto: '',
+  src: [],
+  dst: [],
+  users: [],
+  checkPeriod: '',
+  ip: [],
+  via: [],
+};
+
+/** The fields that the editor knows in each section, in the order in which it writes them. */
+export const RULE_FIELDS: Record<RuleSection, Exclude<keyof RuleContent, 'comment'>[]> = {
+  acls: ['action', 'proto', 'src', 'dst'],
+  grants: ['src', 'dst', 'ip', 'via'],
+  ssh: ['action', 'src', 'dst', 'users', 'checkPeriod'],
+};
+
+/** The comments that title a rule: those above it, else those before its first field, else those on its line. */
+export function titleComments(text: string, node: Node, { above, leading, trailing }: Entry): Piece[] {
+  if (above.length > 0) return commentsOn(above);
+  const inner = piecesBetween(text, node.offset + 1, node.children?.[0]?.offset ?? endOf(node) - 1).filter(
+    (piece) => isComment(piece) && (piece.start === node.offset + 1 || kindOfComments(text, [piece]) !== 'code'),
+  );
+  return [inner, leading].find((comments) => comments.length > 0) ?? trailing;
+}
+
+function readRule(text: string, section: RuleSection, list: Node, node: Node, index: number): WrittenRule {
+  const entry = entryOf(text, list, index);
+  const field = (name: (typeof RULE_FIELDS)[RuleSection][number]): Node | undefined =>
+    RULE_FIELDS[section].includes(name) ? fieldOf(node, name) : undefined;
+  return {
+    ...toRule(node),
+    users: textsOf(field('users')),
+    checkPeriod: textOf(field('checkPeriod')),
+    ip: textsOf(field('ip')),
+    via: textsOf(field('via')),
+    comment: wordsOf(text, titleComments(text, node, entry)),
+    heading: entry.apart.length > 0 ? headingOf(text, entry) : '',
+    node,
+  };
+}
+
+const read = new WeakMap<Node, WrittenRule>();
+
+/** Reads one rule, so that a list pays only for the cards that it draws. */
+export function ruleAt({ text, root }: PolicyDocument, { section, index }: RulePlace): WrittenRule | undefined {
+  const list = fieldOf(root, section);
+  const node = itemsOf(list)[index];
+  if (!list || !node) return undefined;
+  const rule = read.get(node) ?? readRule(text, section, list, node, index);
+  read.set(node, rule);
+  return rule;
+}
+
+const readLists = new WeakMap<Node[], WrittenRule[]>();
+
+export function rulesIn(document: PolicyDocument, section: RuleSection): WrittenRule[] {
+  const nodes = itemsOf(fieldOf(document.root, section));
+  const rules = readLists.get(nodes) ?? nodes.flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
+  readLists.set(nodes, rules);
+  return rules;
+}
+
+/** A rule's comment on one line, or "". */
+export const ruleTitle = (document: PolicyDocument, place: RulePlace): string =>
+  ruleAt(document, place)?.comment.replace(/\s+/g, ' ') ?? '';
