@@ -59,8 +59,6 @@ export interface PolicyModel {
   tagOwners: Map<string, string[]>;
   hosts: Map<string, string>;
   acls: Rule[];
-  /** Top-level keys that only the text view can edit. */
-  otherSections: string[];
 }
 
 export const NAMED_SECTIONS = ['groups', 'tagOwners', 'hosts'] as const;

@@ -49,7 +49,9 @@ export function RuleForm({
       isDirty={JSON.stringify([src, dst]) !== JSON.stringify([rule?.src ?? [], rule?.dst ?? []])}
       objection={objection}
       apply={(text) =>
-        index === undefined ? addRule(text, { src, dst }) : updateRule(text, { section: 'acls', index }, { src, dst })
+        index === undefined
+          ? addRule(text, { src, dst })
+          : updateRule(text, { section: 'acls', index }, { src, dst })
       }
     >
       {!!rule?.proto && <Notice tone="accent" title={t.policy.protoKept(rule.proto)} />}

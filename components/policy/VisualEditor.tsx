@@ -9,6 +9,7 @@ import { useAbilities, useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { deleteRule, swapRuleWithNext } from '@/services/policy/edits/edits';
+import { otherSections } from '@/services/policy/text/sections';
 import { trafficUnder } from '@/services/policy/review/summary';
 import { parseForCards } from '@/services/policy/checks/validate';
 import { NAMED_SECTIONS, type Definition, type Rule } from '@/types/policy';
@@ -23,7 +24,7 @@ type Item = { key: string } & (
   | { type: 'note'; title: string; body?: string }
 );
 
-function itemsFor({ model }: PolicyDocument, noRulesNote: () => string): Item[] {
+function itemsFor({ model }: PolicyDocument, otherKeys: string[], noRulesNote: () => string): Item[] {
   const label = (section: keyof typeof t.policy.sections): Item => ({
     type: 'label',
     key: section,
@@ -42,10 +43,10 @@ function itemsFor({ model }: PolicyDocument, noRulesNote: () => string): Item[] 
     type: 'note',
     key: 'others',
     title: t.policy.otherSections,
-    body: model.otherSections.join(', '),
+    body: otherKeys.join(', '),
   };
   return [
-    ...(model.otherSections.length > 0 ? [others] : []),
+    ...(otherKeys.length > 0 ? [others] : []),
     label('acls'),
     ...(model.acls.length === 0 ? [{ type: 'note', key: 'no-rules', title: noRulesNote() } as const] : []),
     ...model.acls.map((rule, index): Item => ({ type: 'rule', key: `rule ${index}`, rule, index })),
@@ -102,7 +103,11 @@ export function VisualEditor({ editor: { isEditable, edit } }: { editor: PolicyD
   return (
     <>
       <List
-        items={itemsFor(document, () => t.policy.noRules[trafficUnder(document, dialect)])}
+        items={itemsFor(
+          document,
+          otherSections(document, dialect).map(({ key }) => key),
+          () => t.policy.noRules[trafficUnder(document, dialect)],
+        )}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}

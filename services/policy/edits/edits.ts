@@ -28,7 +28,12 @@ export type RuleChanges = {
 };
 
 /** Sets a group's members or a tag's owners, and defines it if it is new. */
-export function setNamedList(text: string, section: NamedListSection, name: string, wanted: WantedList): string {
+export function setNamedList(
+  text: string,
+  section: NamedListSection,
+  name: string,
+  wanted: WantedList,
+): string {
   const field = nameIn(sectionNamed(section), name);
   return setList(withField(text, field, '[]'), field, wanted);
 }

@@ -1,5 +1,6 @@
 import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
+import { groupBy } from '@/services/collections';
 import { openPolicy } from '@/services/policy/text/document';
 import { appendItems, removalEdits } from '@/services/policy/text/listEdits';
 import { applyEdits, replaceNode } from '@/services/policy/text/splices';
@@ -67,8 +68,10 @@ export function removeField(text: string, field: Field): string {
   return property?.parent ? applyEdits(text, removalEdits(text, property.parent, new Set([property]))) : text;
 }
 
-/** The node of the field's key. */
-export const keyOf = (text: string, field: Field): Node | undefined => find(text, field)?.parent?.children?.[0];
+export function renameField(text: string, field: Field, key: string): string {
+  const written = find(text, field)?.parent?.children?.[0];
+  return written && key !== field.key ? applyEdits(text, [replaceNode(written, quote(key))]) : text;
+}
 
 /** An empty value takes the field away. */
 export function setText(text: string, field: Field, value: string): string {
@@ -82,12 +85,7 @@ export function setText(text: string, field: Field, value: string): string {
 function claim(items: Node[], wanted: WantedList): { value: string; item: Node | undefined }[] {
   const entries = wanted.map((entry): ListEntry => (typeof entry === 'string' ? { value: entry } : entry));
   const origins = new Set(entries.map(({ origin }) => origin));
-  const unclaimed = new Map<string, Node[]>();
-  for (const item of items.filter((_, index) => !origins.has(index)).reverse()) {
-    const equals = unclaimed.get(textOf(item)) ?? [];
-    equals.push(item);
-    unclaimed.set(textOf(item), equals);
-  }
+  const unclaimed = groupBy(items.filter((_, index) => !origins.has(index)).reverse(), textOf);
   return entries.map(({ value, origin }) => ({
     value,
     item: origin === undefined ? unclaimed.get(value)?.pop() : items[origin],
@@ -104,7 +102,8 @@ export function setList(text: string, field: Field, wanted: WantedList): string 
 
   // Appended first, while the last item is still there to show the layout.
   const added = claims.filter(({ item }) => !item).map(({ value }) => quote(value));
-  const grown = added.length > 0 ? appendItems(ready, need(ready, field, 'array'), () => added, false) : ready;
+  const grown =
+    added.length > 0 ? appendItems(ready, need(ready, field, 'array'), () => added, false) : ready;
 
   const list = need(grown, field, 'array');
   const doomed = new Set<Node>();

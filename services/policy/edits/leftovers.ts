@@ -2,17 +2,12 @@ import { STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
 import { parsePolicy } from '@/services/policy/text/document';
 import { applyEdits, replaceNode } from '@/services/policy/text/splices';
 import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
+import { APPROVED_ROUTES, APPROVERS } from './approvers';
 import { starterPolicy } from './edits';
-import { fieldIn, find, removeField, sectionNamed } from './fields';
-
-const APPROVERS = sectionNamed('autoApprovers');
+import { find, removeField, sectionNamed } from './fields';
 
 /** What the editor writes as the need arises. Inner ones come first. */
-const CONTAINERS = [
-  ...[...RULE_SECTIONS, ...NAMED_SECTIONS].map(sectionNamed),
-  fieldIn(APPROVERS, 'routes'),
-  APPROVERS,
-];
+const CONTAINERS = [...[...RULE_SECTIONS, ...NAMED_SECTIONS].map(sectionNamed), APPROVED_ROUTES, APPROVERS];
 
 const SPACES = new RegExp(`(${STRING_OR_COMMENT})|\\s+`, 'g');
 const withoutSpaces = (text: string): string => text.replace(SPACES, '$1');
@@ -30,6 +25,6 @@ export function dropLeftovers(before: string, after: string, savedText: string):
     if (!isEmptied || original?.children) return text;
     return original ? applyEdits(text, [replaceNode(node, 'null')]) : removeField(text, field);
   }, after);
-  // Writing the section also broke the line of a policy such as `{}`.
-  return tidy !== after && withoutSpaces(tidy) === withoutSpaces(saved.text) ? saved.text : tidy;
+  // A first item also broke the line of a `{}` or `[]`.
+  return withoutSpaces(tidy) === withoutSpaces(saved.text) ? saved.text : tidy;
 }

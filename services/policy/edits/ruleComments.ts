@@ -43,7 +43,9 @@ function rewrite(text: string, place: RulePlace, lines: string[]): string {
   const [first, last] = [comments[0], comments.at(-1)];
   if (!first || !last) {
     const hasRoom = lines.length > 0 && entry.lineStart !== null;
-    return hasRoom ? applyEdits(text, [insertAt(skipSpaces(text, entry.lineStart ?? 0), stacked + lineBreak)]) : text;
+    return hasRoom
+      ? applyEdits(text, [insertAt(skipSpaces(text, entry.lineStart ?? 0), stacked + lineBreak)])
+      : text;
   }
   // The rule's comma can stand between two comments that follow it.
   const comma = entry.comma !== null && first.start < entry.comma && entry.comma < last.end ? ',' : '';

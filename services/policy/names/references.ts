@@ -1,6 +1,8 @@
+import { groupBy, perObject } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
-import { aliasAsRead, identityIn } from './aliases';
 import type { PolicyDocument } from '@/services/policy/text/document';
+import type { Definition } from '@/types/policy';
+import { aliasAsRead, identityIn } from './aliases';
 import { mentionsIn, type Mention } from './mentions';
 
 /** Up to 0.25 a bare word in a rule can be a user or a host. One that `hosts` defines is left alone. */
@@ -19,6 +21,27 @@ export function referencesTo(
     return identity !== null && identities.includes(identity) && !isHostMention(mention, document);
   });
 }
+
+const mentionsByAlias = perObject((document: PolicyDocument) =>
+  groupBy(mentionsIn(document), ({ alias }) => alias.trim()),
+);
+
+/** Every place where the policy uses a group, a tag or a host. */
+export function usesOf(
+  document: PolicyDocument,
+  { section, name }: Definition,
+  dialect: PolicyDialect,
+): Mention[] {
+  return (mentionsByAlias(document).get(name.trim()) ?? []).filter(
+    (mention) =>
+      aliasAsRead(mention, dialect) === name && (section !== 'hosts' || isHostMention(mention, document)),
+  );
+}
+
+/** One mention for each rule, test or list that holds any of these. */
+export const onePerHolder = (mentions: Mention[]): Mention[] => [
+  ...new Map(mentions.map((mention) => [mention.entry?.node ?? mention.node.parent, mention])).values(),
+];
 
 /** Rules that read this name as a host, or up to 0.25 as a user of that name who has nodes. */
 export function hostMentionsOf(document: PolicyDocument, name: string, dialect: PolicyDialect): Mention[] {

@@ -50,7 +50,7 @@ export function kindOfComments(text: string, comments: Piece[]): 'blank' | 'code
   return RULED_OFF.test(words) || isInCapitals(words) ? 'heading' : 'prose';
 }
 
-function commentsBeforeFirst(pieces: Piece[], isEnd: (piece: Piece) => boolean): Piece[] {
+export function commentsBeforeFirst(pieces: Piece[], isEnd: (piece: Piece) => boolean): Piece[] {
   const end = pieces.findIndex(isEnd);
   return (end < 0 ? pieces : pieces.slice(0, end)).filter(isComment);
 }

@@ -3,7 +3,7 @@ import { MAX_POLICY_BYTES, MAX_POLICY_DEPTH } from '@/constants/limits';
 import { t } from '@/localization';
 import type { PolicyModel, PolicyProblem, Rule } from '@/types/policy';
 import { STRING_OR_COMMENT } from './cleanText';
-import { fieldId, fieldOf, fieldsNamed, itemsOf, membersOf, positionOf, textOf, textsOf } from './tree';
+import { fieldOf, fieldsAmong, fieldsNamed, itemsOf, membersOf, positionOf, textOf, textsOf } from './tree';
 
 export interface PolicyDocument {
   text: string;
@@ -14,7 +14,6 @@ export interface PolicyDocument {
 export type ParsedPolicy =
   { document: PolicyDocument; problem?: never } | { document?: never; problem: PolicyProblem };
 
-const MODELLED_SECTIONS = new Set(['groups', 'tagowners', 'hosts', 'acls']);
 const BRACKETS = new RegExp(`${STRING_OR_COMMENT}|[[\\]{}]`, 'g');
 
 /** Checked before parsing, because the parser recurses, and goes on past a bracket of the wrong kind. */
@@ -52,12 +51,13 @@ function syntaxProblem(text: string, { error, offset, length }: ParseError): Pol
 }
 
 export function toRule(node: Node): Rule {
-  const fields = new Map(membersOf(node).map(({ key, value }) => [fieldId(key), value]));
+  const members = membersOf(node);
+  const field = (name: string): Node | undefined => fieldsAmong(members, name).at(-1)?.value;
   return {
-    action: textOf(fields.get('action')),
-    src: textsOf(fields.get('src')),
-    dst: textsOf(fields.get('dst')),
-    proto: textOf(fields.get('proto')),
+    action: textOf(field('action')),
+    src: textsOf(field('src')),
+    dst: textsOf(field('dst')),
+    proto: textOf(field('proto')),
   };
 }
 
@@ -73,9 +73,6 @@ function toModel(root: Node): PolicyModel {
     tagOwners: named('tagOwners', textsOf),
     hosts: named('hosts', textOf),
     acls: itemsOf(fieldOf(root, 'acls')).map(toRule),
-    otherSections: membersOf(root)
-      .map(({ key }) => key)
-      .filter((key) => !MODELLED_SECTIONS.has(fieldId(key))),
   };
 }
 
@@ -85,7 +82,10 @@ function parseAfresh(text: string): ParsedPolicy {
   if (deepAt !== null) return { problem: { message: t.policyProblem.tooDeep, offset: deepAt } };
 
   const errors: ParseError[] = [];
-  const root = parseTree(withoutLoneReturns(text), errors, { allowTrailingComma: true, allowEmptyContent: true });
+  const root = parseTree(withoutLoneReturns(text), errors, {
+    allowTrailingComma: true,
+    allowEmptyContent: true,
+  });
   if (errors[0]) return { problem: syntaxProblem(text, errors[0]) };
   if (!root) return { problem: { message: t.failure.emptyPolicy, offset: 0 } };
   if (root.type !== 'object')

@@ -1,6 +1,6 @@
 import type { Edit, Node } from 'jsonc-parser';
 import { lineEndAt } from './cleanText';
-import { entryOf, type Entry } from './comments';
+import { commentsBeforeFirst, entryOf, type Entry } from './comments';
 import {
   hasBlankLineBelow,
   indentAt,
@@ -36,12 +36,11 @@ function firstItems(text: string, list: Node, render: Render, wantsLines: boolea
   const lineEnd = lineEndAt(text, list.offset);
   const indent = indentAt(text, list.offset);
   const close = endOf(list) - 1;
-  const lastBreak = piecesBetween(text, list.offset + 1, close).findLast(isNewline);
-  if (!lastBreak && !wantsLines) return insertAt(close, render({ indent, lineEnd }).join(', '));
+  const firstBreak = piecesBetween(text, list.offset + 1, close).find(isNewline);
+  if (!firstBreak && !wantsLines) return insertAt(close, render({ indent, lineEnd }).join(', '));
   const lines = onOwnLines(render, { indent: indent + indentUnitOf(text), lineEnd });
-  if (!lastBreak) return insertAt(close, lines + lineEnd + indent);
+  if (!firstBreak) return insertAt(close, lines + lineEnd + indent);
   // Above any comment that the list holds, which would otherwise come to be about the new item.
-  const firstBreak = piecesBetween(text, list.offset + 1, close).find(isNewline) ?? lastBreak;
   return insertAt(firstBreak.start, lines);
 }
 
@@ -52,8 +51,15 @@ function furtherItems(text: string, last: Entry, render: Render): Edit {
     const note = last.trailing.at(-1);
     if (!note) return insertAt(last.end, `, ${inLine()}`);
     // Past the last item's comments, which would otherwise come to be about the new one.
-    const end = last.after.at(-1)?.end ?? last.end;
-    return insertAt(end, last.comma === null ? `, ${inLine()}` : `${onOwnLines(render, layout)},`);
+    if (last.comma === null) return insertAt(note.end, `, ${inLine()}`);
+    const { comma } = last;
+    const later = commentsBeforeFirst(
+      last.after.filter(({ start }) => start > comma),
+      isNewline,
+    ).at(-1);
+    return later
+      ? insertAt(later.end, `${onOwnLines(render, layout)},`)
+      : insertAt(comma + 1, ` ${inLine()},`);
   }
   const standsApart = isBlank(last.apart.at(-1));
   const lines = (standsApart ? layout.lineEnd : '') + onOwnLines(render, layout);

@@ -37,7 +37,8 @@ function notesAfter(text: string, { end, comma, trailing }: Entry): string {
 
 function put(text: string, moved: Entry, place: Entry, setsApart: boolean): Edit {
   const end = place.trailing.at(-1)?.end ?? place.end;
-  const takesComma = place.comma !== null && (place.comma < end || (place.lineEnd !== null && hasComments(moved)));
+  const takesComma =
+    place.comma !== null && (place.comma < end || (place.lineEnd !== null && hasComments(moved)));
   const gap = setsApart && moved.above.length > 0 ? lineEndAt(text, place.end) : '';
   const isUnderComment = place.apart.length > 0 && !isBlank(place.apart.at(-1));
   const start = place.lineStart === null ? topOf(place) : (place.above[0]?.start ?? place.lineStart);

@@ -30,13 +30,18 @@ export const RULE_FIELDS: Record<RuleSection, Exclude<keyof RuleContent, 'commen
   ssh: ['action', 'src', 'dst', 'users', 'checkPeriod'],
 };
 
+function openingComments(text: string, node: Node): Piece[] {
+  const firstField = node.children?.[0]?.offset ?? endOf(node) - 1;
+  const comments = piecesBetween(text, node.offset + 1, firstField).filter(isComment);
+  // One that touches the brace is a title whatever it says.
+  if (text.startsWith('{/*', node.offset)) return comments.slice(0, 1);
+  return comments.slice(comments.findLastIndex((comment) => kindOfComments(text, [comment]) === 'code') + 1);
+}
+
 /** The comments that title a rule: those above it, else those before its first field, else those on its line. */
 export function titleComments(text: string, node: Node, { above, leading, trailing }: Entry): Piece[] {
   if (above.length > 0) return commentsOn(above);
-  const inner = piecesBetween(text, node.offset + 1, node.children?.[0]?.offset ?? endOf(node) - 1).filter(
-    (piece) => isComment(piece) && (piece.start === node.offset + 1 || kindOfComments(text, [piece]) !== 'code'),
-  );
-  return [inner, leading].find((comments) => comments.length > 0) ?? trailing;
+  return [openingComments(text, node), leading].find((comments) => comments.length > 0) ?? trailing;
 }
 
 function readRule(text: string, section: RuleSection, list: Node, node: Node, index: number): WrittenRule {
@@ -58,7 +63,10 @@ function readRule(text: string, section: RuleSection, list: Node, node: Node, in
 const read = new WeakMap<Node, WrittenRule>();
 
 /** Reads one rule, so that a list pays only for the cards that it draws. */
-export function ruleAt({ text, root }: PolicyDocument, { section, index }: RulePlace): WrittenRule | undefined {
+export function ruleAt(
+  { text, root }: PolicyDocument,
+  { section, index }: RulePlace,
+): WrittenRule | undefined {
   const list = fieldOf(root, section);
   const node = itemsOf(list)[index];
   if (!list || !node) return undefined;
@@ -71,7 +79,8 @@ const readLists = new WeakMap<Node[], WrittenRule[]>();
 
 export function rulesIn(document: PolicyDocument, section: RuleSection): WrittenRule[] {
   const nodes = itemsOf(fieldOf(document.root, section));
-  const rules = readLists.get(nodes) ?? nodes.flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
+  const rules =
+    readLists.get(nodes) ?? nodes.flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
   readLists.set(nodes, rules);
   return rules;
 }
@@ -79,3 +88,8 @@ export function rulesIn(document: PolicyDocument, section: RuleSection): Written
 /** A rule's comment on one line, or "". */
 export const ruleTitle = (document: PolicyDocument, place: RulePlace): string =>
   ruleAt(document, place)?.comment.replace(/\s+/g, ' ') ?? '';
+
+/** A rule without its place in the text. */
+export function contentOf({ node: _node, heading: _heading, ...content }: WrittenRule): RuleContent {
+  return content;
+}

@@ -22,10 +22,17 @@ export function membersOf(node: Node | undefined): Member[] {
 export const itemsOf = (node: Node | undefined): Node[] =>
   node?.type === 'array' ? (node.children ?? []) : [];
 
-export function fieldsNamed(node: Node | undefined, name: string): Member[] {
-  const id = fieldId(name);
-  return membersOf(node).filter(({ key }) => key === name || fieldId(key) === id);
+/** Beside `acls`, `_acls` is a note of the admin's: the releases that would read it as a field refuse the pair. */
+export function fieldsAmong(members: Member[], name: string): Member[] {
+  const id = name.toLowerCase();
+  const plain = members.filter(({ key }) => key.length === id.length && key.toLowerCase() === id);
+  return plain.length > 0
+    ? plain
+    : members.filter(({ key }) => key.length > id.length && fieldId(key) === id);
 }
+
+export const fieldsNamed = (node: Node | undefined, name: string): Member[] =>
+  fieldsAmong(membersOf(node), name);
 
 /** Where a field is repeated, servers that accept that read the last. */
 export const fieldOf = (node: Node | undefined, name: string): Node | undefined =>
