@@ -4,8 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperTheme,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -13,18 +12,20 @@ import type { Palette } from '@/constants/colors';
 import { font } from '@/constants/typography';
 import { PaletteContext, useChosenPalette } from '@/hooks/ui/usePalette';
 
+/** Paper's Babel plugin cannot single out its dark theme, whose import would bring in every component. */
 function paperThemeOf(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...base,
+    ...PaperTheme,
+    dark: palette.isDark,
     fonts: configureFonts({ config: { fontFamily: font.medium } }),
     colors: {
-      ...base.colors,
+      ...PaperTheme.colors,
       primary: palette.accent,
       onPrimary: palette.onAccent,
       background: palette.page,
       surface: palette.card,
       onSurface: palette.strong,
+      onSurfaceVariant: palette.quiet,
       outline: palette.hairline,
       outlineVariant: palette.hairline,
       error: palette.danger,
