@@ -4,8 +4,8 @@ import { createProxyMiddleware } from 'http-proxy-middleware';
 import sirv from 'sirv';
 
 /** Serves the browser build on loopback, and forwards API calls to one Headscale, which sends no CORS headers. */
-export async function startPreview(target, port = 0) {
-  const serveBuild = sirv('dist', { single: true, dev: true });
+export async function startPreview(target, port = 0, folder = 'dist') {
+  const serveBuild = sirv(folder, { single: true, dev: true });
   const forward = createProxyMiddleware({
     target,
     changeOrigin: true,

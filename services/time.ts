@@ -5,6 +5,8 @@ import type { Moment } from '@/types/tailnet';
 /** For things that have happened: a server whose clock is ahead must not put them in the future. */
 export const timeAgo = (time: number, now: number): string => moment(Math.min(time, now)).from(now);
 
+export const timeUntil = (time: number, now: number): string => moment(Math.max(time, now + 1)).from(now);
+
 /** A little over the slowest auto-refresh. */
 const STALE_AFTER_MS = 6 * 60_000;
 

@@ -6,6 +6,8 @@ import { Section } from './Card';
 interface CappedProps<T> {
   title?: string;
   items: T[];
+  /** How many to show at first. */
+  first?: number;
   /** Must give each row a key. */
   renderItem: (item: T) => ReactElement;
   /** Rows that follow the items. */
@@ -16,8 +18,14 @@ const FIRST_ROWS = 8;
 const MORE_ROWS = 100;
 
 /** A section whose rows come from the server, and so could be thousands. */
-export function Capped<T>({ title, items, renderItem, children }: CappedProps<T>): ReactElement {
-  const [shown, setShown] = useState(FIRST_ROWS);
+export function Capped<T>({
+  title,
+  items,
+  first = FIRST_ROWS,
+  renderItem,
+  children,
+}: CappedProps<T>): ReactElement {
+  const [shown, setShown] = useState(first);
   const hidden = items.length - shown;
   return (
     <Section title={title}>

@@ -95,7 +95,8 @@ export function Dialog({
                 value={typed}
                 onChangeText={setTyped}
                 mono
-                autoFocus
+                // The keyboard would hide what there is to read first.
+                autoFocus={!children}
               />
             )}
           </ScrollView>
