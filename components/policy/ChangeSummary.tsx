@@ -1,71 +1,72 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import type { TextTone } from '@/constants/colors';
-import { space } from '@/constants/layout';
+import type { Tone } from '@/constants/colors';
+import { radius, space } from '@/constants/layout';
+import { usePaints } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import type { PolicySummary } from '@/services/policy/review/summary';
-import type { Rule } from '@/types/policy';
+import { blocksOf, headlineOf, type SummaryBlock } from '@/services/policy/review/wording';
 
-const MOST_LISTED = 10;
+const TONES: Record<SummaryBlock['kind'], Tone> = {
+  added: 'good',
+  removed: 'danger',
+  changed: 'accent',
+  moved: 'quiet',
+};
 
-const describe = ({ src, dst, proto }: Rule): string =>
-  `${src.join(', ') || t.policy.nobody} → ${dst.join(', ') || t.policy.nothing}${proto && ` (${proto})`}`;
-
-function RuleLines({
-  title,
-  tone,
-  lines,
-}: {
+interface SummaryPartProps {
   title: string;
-  tone: TextTone;
-  lines: string[];
-}): ReactElement | null {
-  if (lines.length === 0) return null;
+  tone: Tone;
+  /** How many more there are than the children show. */
+  unlisted: number;
+  children: ReactNode;
+}
+
+export function SummaryPart({ title, tone, unlisted, children }: SummaryPartProps): ReactElement {
   return (
-    <View style={styles.lines}>
-      <Text variant="name" tone={tone}>
-        {title}
-      </Text>
-      {lines.slice(0, MOST_LISTED).map((line, index) => (
-        <Text key={index} variant="mono" tone="quiet">
-          {line}
+    <View style={styles.part}>
+      <View style={[styles.edge, usePaints().fill[tone]]} />
+      <View style={styles.lines}>
+        <Text variant="name" tone={tone}>
+          {title}
         </Text>
-      ))}
-      {lines.length > MOST_LISTED && <Text tone="quiet">{t.policy.andMore(lines.length - MOST_LISTED)}</Text>}
+        {children}
+        {unlisted > 0 && <Text tone="quiet">{t.policy.andMore(unlisted)}</Text>}
+      </View>
     </View>
   );
 }
 
 export function ChangeSummary({ summary }: { summary: PolicySummary }): ReactElement {
-  const { added, removed, changed, reordered, otherSections, trafficBefore, trafficAfter } = summary;
-  const changesTraffic = trafficAfter !== trafficBefore;
-  const isCosmetic =
-    !reordered &&
-    !changesTraffic &&
-    [added, removed, changed, otherSections].every(({ length }) => length === 0);
+  const { otherSections } = summary;
+  const blocks = blocksOf(summary);
   return (
     <>
-      {(changesTraffic || trafficAfter === 'none') && (
-        <Notice
-          tone="warning"
-          title={t.saving.traffic[trafficAfter]}
-          body={t.saving.trafficWas[trafficBefore]}
-        />
+      {blocks.map(({ kind, title, lines, unlisted }) => (
+        <SummaryPart key={title} title={title} tone={TONES[kind]} unlisted={unlisted}>
+          {lines.map(({ text, notes }, index) => (
+            <View key={index}>
+              <Text variant="mono">{text}</Text>
+              {notes.map((note, at) => (
+                <Text key={at} variant="caption" tone="quiet">
+                  {note}
+                </Text>
+              ))}
+            </View>
+          ))}
+        </SummaryPart>
+      ))}
+      {otherSections.length > 0 && (
+        <Text variant="label">{t.saving.alsoChanged(t.saving.names(otherSections))}</Text>
       )}
-      <RuleLines title={t.saving.added(added.length)} tone="good" lines={added.map(describe)} />
-      <RuleLines title={t.saving.removed(removed.length)} tone="danger" lines={removed.map(describe)} />
-      <RuleLines
-        title={t.saving.changed(changed.length)}
-        tone="warning"
-        lines={changed.map(({ before, after }) => `${describe(after)}\n${t.saving.was(describe(before))}`)}
-      />
-      {reordered && <Text variant="label">{t.saving.reordered}</Text>}
-      {otherSections.length > 0 && <Text variant="label">{t.saving.alsoChanged(otherSections)}</Text>}
-      {isCosmetic && <Text tone="quiet">{t.saving.onlyLayout}</Text>}
+      {blocks.length + otherSections.length === 0 && <Text tone="quiet">{headlineOf(summary)}</Text>}
     </>
   );
 }
 
-const styles = StyleSheet.create({ lines: { gap: space.xs } });
+const styles = StyleSheet.create({
+  part: { flexDirection: 'row', gap: space.md },
+  edge: { width: 3, borderRadius: radius.round },
+  lines: { flex: 1, gap: space.xs },
+});

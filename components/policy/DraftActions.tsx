@@ -1,21 +1,17 @@
-import { useState, type ReactElement } from 'react';
-import { Button, IconButton } from '@/components/ui/Button';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Text } from '@/components/ui/Text';
-import { buzz } from '@/stores/device/feedback';
-import { useAction } from '@/hooks/ui/useAction';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { usePolicySave } from '@/hooks/policy/usePolicySave';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useServer } from '@/hooks/servers/useServer';
+import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
-import { describeProblem } from '@/services/policy/text/document';
-import { summariseChange } from '@/services/policy/review/summary';
-import { problemsIntroduced } from '@/services/policy/checks/validate';
-import { drafts } from '@/stores/servers/serverRecords';
-import type { PolicyDraft, PolicyProblem } from '@/types/policy';
-import { ChangeSummary } from './ChangeSummary';
+import { hidePassingToast } from '@/stores/device/toast';
+import { moveDraft } from '@/stores/policy/drafts';
+import { saveOfDraft, undoOf } from '@/stores/policy/saves';
+import type { SavePolicy } from '@/types/change';
 import { ConflictDialog } from './ConflictDialog';
-import { openDefinition } from './links';
+import { ReviewDialog } from './saving/ReviewDialog';
 import { LateTyping } from './text/LateTyping';
 
 /** Throws the draft away, after asking. */
@@ -28,10 +24,14 @@ export function DiscardDraft({
 }): ReactElement {
   const [isAsking, setAsking] = useState(false);
   const action = useAction();
-  const ask = { label: t.action.discard, onPress: () => setAsking(true) };
   return (
     <>
-      {asLink ? <Button kind="link" {...ask} /> : <IconButton icon="trash-outline" tone="danger" {...ask} />}
+      <Button
+        kind={asLink ? 'link' : 'plain'}
+        grows={!asLink}
+        label={t.action.discard}
+        onPress={() => setAsking(true)}
+      />
       {isAsking && (
         <Dialog
           title={t.policy.discardTitle}
@@ -49,45 +49,34 @@ export function DiscardDraft({
   );
 }
 
-/** Validates, shows what changes, and uploads with the conflict check. */
+/** Checks the draft, shows what it changes, and uploads it. An undo goes the same way. */
 export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElement {
   const { id } = useServer();
-  const dialect = useAbilities().policy;
-  const [review, setReview] = useState<{ draft: PolicyDraft; problem: PolicyProblem | undefined } | null>(
-    null,
-  );
-
+  const [review, setReview] = useState<SavePolicy | null>(null);
   const discarding = useAction();
   const saving = usePolicySave(() => setReview(null));
+  // Undo is reviewed here, so its offer must not outlast this screen.
+  useEffect(() => hidePassingToast, []);
 
-  const open = (): void => {
-    const draft = drafts.get(id);
-    if (!draft) return;
-    const [problem] = problemsIntroduced(draft.baseText, draft.draftText, dialect);
-    if (problem) buzz('failure');
-    setReview({ draft, problem });
-  };
-  const close = (): void => {
+  const show = (change: SavePolicy | null): void => {
     saving.reset();
-    setReview(null);
+    setReview(change);
   };
-  const upload = ({ baseText, baseUpdatedAt, draftText }: PolicyDraft): void =>
-    saving.save({
-      base: { text: baseText, updatedAt: baseUpdatedAt },
-      text: draftText,
-      isDraft: true,
-      doneMessage: t.saving.saved,
-    });
+  const open = (): void => show(saveOfDraft(id));
+  const close = (): void => show(null);
+  const upload = (change: SavePolicy): void =>
+    saving.save(change, change.isDraft ? () => setReview(undoOf(id, change)) : undefined);
   const reload = (): void => {
+    if (review?.isDraft) void discarding.run(editor.discard);
     close();
-    void discarding.run(editor.discard);
+  };
+  const merge = (change: SavePolicy): void => {
+    if (!change.isDraft) return show(change);
+    moveDraft(id, change.base, change.text);
+    open();
   };
 
-  const missing = review?.problem?.missing;
-  const fix = (): void => {
-    close();
-    if (missing) openDefinition(id, missing);
-  };
+  const isWaiting = review?.isDraft && editor.hasDraft && !saving.isBusy;
   return (
     <>
       <Button
@@ -97,27 +86,17 @@ export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElemen
         disabled={!editor.hasDraft || saving.blockedBy !== null}
         onPress={open}
       />
-      {review?.problem && (
-        <Dialog
-          title={t.saving.fixFirst}
-          onClose={close}
-          confirm={{ label: missing ? t.policy.define(missing.name) : t.general.keepEditing, onPress: fix }}
-        >
-          <Text selectable>{describeProblem(review.draft.draftText, review.problem)}</Text>
-        </Dialog>
+      {review && !saving.conflict && (
+        <ReviewDialog change={review} saving={saving} onUpload={() => upload(review)} onClose={close} />
       )}
-      {review && !review.problem && !saving.conflict && (
-        <Dialog
-          title={t.saving.summaryTitle}
-          action={saving}
-          onClose={close}
-          confirm={{ label: t.saving.upload, onPress: () => upload(review.draft) }}
-        >
-          <ChangeSummary summary={summariseChange(review.draft.baseText, review.draft.draftText, dialect)} />
-        </Dialog>
-      )}
-      {review && <LateTyping reviewed={review.draft.draftText} onArrive={open} />}
-      <ConflictDialog saving={saving} onClose={close} onReload={reload} />
+      {isWaiting && <LateTyping reviewed={review.text} onArrive={open} />}
+      <ConflictDialog
+        saving={saving}
+        onClose={close}
+        onReload={reload}
+        onOverwrite={upload}
+        onMerge={merge}
+      />
     </>
   );
 }

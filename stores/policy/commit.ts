@@ -4,16 +4,19 @@ import { HeadscaleError, mayHaveLanded } from '@/services/headscale/errors';
 import { beforeWriting } from '@/services/headscale/notSent';
 import { PolicyLeftInForce } from '@/services/headscale/policyCalls';
 import { abilitiesOf } from '@/services/headscale/releases';
-import { starterPolicy } from '@/services/policy/edits/edits';
+import { mergePolicies } from '@/services/policy/merging/merge';
 import { readyForUpload } from '@/services/policy/text/cleanText';
 import { policyDoubtRecord } from '@/services/storage/changeRecords';
 import { clientOf } from '@/stores/servers/clients';
 import { notePolicy, policyQuery, queryClient } from '@/stores/servers/queries';
 import { drafts, reminders } from '@/stores/servers/serverRecords';
 import type { SavePolicy } from '@/types/change';
+import type { VersionOrigin } from '@/types/history';
 import type { PolicyBase, StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
-import { dropDraftIfSaved, rebaseDraft } from './drafts';
+import { dropDraftIfSaved, rebaseDraft, type Carry } from './drafts';
+import { noteVersion } from './history';
+import { restorable } from './saves';
 
 // Every upload of the policy goes through here.
 
@@ -32,6 +35,9 @@ interface Upload {
   previous: StoredPolicy;
   /** A draft on this text carries on from the upload. */
   standsFor: string;
+  /** For an upload that did not come from the draft. */
+  carry?: Carry;
+  origin: VersionOrigin;
 }
 
 /** The last upload to each server, until a version from it or after it has been seen. */
@@ -43,15 +49,28 @@ const isSameVersion = (a: PolicyBase, b: PolicyBase): boolean =>
 const isLater = (policy: StoredPolicy, than: { updatedAt: number | null }): boolean =>
   (policy.updatedAt ?? 0) > (than.updatedAt ?? 0);
 
-/** Brings the draft and any doubt into line with a version of the policy, however that was learnt. */
+/** Makes the same edit to a draft, which so reaches the rules that only the draft has. */
+const repeating =
+  (edit: PolicyEdit): Carry =>
+  (draftText) => {
+    try {
+      return edit(draftText);
+    } catch {
+      return null;
+    }
+  };
+
+/** Brings the draft, the history and any doubt into line with a version of the policy, however that was learnt. */
 export async function followPolicy(serverId: string, policy: StoredPolicy): Promise<void> {
   await Promise.all([drafts.load(serverId), policyDoubts.load(serverId)]);
   const upload = awaited.get(serverId);
-  if (upload && isLater(policy, upload.previous)) {
-    awaited.delete(serverId);
-    if (upload.text === policy.text) rebaseDraft(serverId, upload.standsFor, policy);
-  }
-  dropDraftIfSaved(serverId, policy);
+  const isAnswered = upload && isLater(policy, upload.previous);
+  const own = isAnswered && upload.text === policy.text ? upload : null;
+  if (isAnswered) awaited.delete(serverId);
+  if (own) rebaseDraft(serverId, own.standsFor, policy, own.carry);
+  // After a kill, the draft is all that is left to tell the app's own upload by.
+  const wasDraft = dropDraftIfSaved(serverId, policy);
+  void noteVersion(serverId, policy, own?.origin ?? (wasDraft ? 'saved' : 'elsewhere'));
   const doubt = policyDoubts.get(serverId);
   if (doubt && (policy.mode === 'file' || isLater(policy, doubt))) await policyDoubts.keep(serverId, null);
 }
@@ -78,7 +97,7 @@ export function writerFor(server: Server): Writer {
   }
 
   const sendAgain = (previous: StoredPolicy): Promise<void> =>
-    send({ text: previous.text || starterPolicy(), previous, standsFor: previous.text });
+    send({ text: restorable(previous.text), previous, standsFor: previous.text, origin: 'saved' });
 
   async function putBack(previous: StoredPolicy, refusal: PolicyLeftInForce): Promise<never> {
     await policyDoubts.keep(id, { cause: 'refused', updatedAt: previous.updatedAt });
@@ -90,12 +109,13 @@ export function writerFor(server: Server): Writer {
   }
 
   /** The doubt is stored first: a refusal whose answer is lost, or that meets a killed app, stays in force too. */
-  async function commit(text: string, previous: StoredPolicy, standsFor: string): Promise<void> {
+  async function commit(upload: Upload): Promise<void> {
+    const { text, previous } = upload;
     const earlierDoubt = policyDoubts.get(id) ?? null;
     if (abilitiesOf(release).refusedPolicyStays && !earlierDoubt)
       await policyDoubts.keep(id, { cause: 'unanswered', updatedAt: previous.updatedAt });
     try {
-      await send({ text: readyForUpload(text), previous, standsFor });
+      await send({ ...upload, text: readyForUpload(text) });
     } catch (error) {
       if (error instanceof PolicyLeftInForce) await putBack(previous, error);
       if (!mayHaveLanded(error)) await policyDoubts.keep(id, earlierDoubt);
@@ -111,15 +131,20 @@ export function writerFor(server: Server): Writer {
       if (current.text !== '' && current.text === readyForUpload(text)) return;
       // The draft follows the app's own uploads, so it may be on a later version than when it was reviewed.
       const draft = isDraft ? drafts.get(id) : undefined;
-      const seen = draft ? [base, { text: draft.baseText, updatedAt: draft.baseUpdatedAt }] : [base];
+      const seen =
+        draft?.draftText === text ? [base, { text: draft.baseText, updatedAt: draft.baseUpdatedAt }] : [base];
       if (!seen.some((version) => isSameVersion(version, current))) throw new PolicyConflict(current);
-      await commit(text, current, draft?.baseText ?? text);
+      const upload: Upload = { text, previous: current, standsFor: current.text, origin: 'saved' };
+      const carry: Carry = (mine) => mergePolicies({ base: current.text, mine, theirs: text });
+      await commit(draft ? { ...upload, standsFor: draft.baseText } : { ...upload, carry });
     },
 
     async editPolicy(edit: PolicyEdit) {
       const current = await read();
       const text = current.text && edit(current.text);
-      if (text !== current.text) await commit(text, current, text);
+      if (text === current.text) return;
+      const carry = repeating(edit);
+      await commit({ text, previous: current, standsFor: current.text, carry, origin: 'userChange' });
     },
 
     reloadPolicy: async () => sendAgain(await read()),

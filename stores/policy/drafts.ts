@@ -42,20 +42,32 @@ export function editDraft(serverId: string, change: (text: string) => string, is
   );
 }
 
-/** A draft that the server already holds is no longer one. */
-export function dropDraftIfSaved(serverId: string, { text, updatedAt }: StoredPolicy): void {
+/** A draft that the server already holds is no longer one. Gives whether there was such a draft. */
+export function dropDraftIfSaved(serverId: string, { text, updatedAt }: StoredPolicy): boolean {
   const draft = drafts.get(serverId);
   const isNewer = draft && updatedAt !== null && updatedAt > (draft.baseUpdatedAt ?? 0);
-  if (isNewer && readyForUpload(draft.draftText) === text) keepDraft(serverId, null);
+  if (!isNewer || readyForUpload(draft.draftText) !== text) return false;
+  keepDraft(serverId, null);
+  return true;
 }
+
+/** Puts the draft on a later version, with a text that takes in what that version changed. */
+export function moveDraft(serverId: string, { text, updatedAt }: PolicyBase, draftText: string): void {
+  const isSaved = readyForUpload(draftText) === text;
+  const editedAt = drafts.get(serverId)?.editedAt ?? Date.now();
+  keepDraft(serverId, isSaved ? null : { baseText: text, baseUpdatedAt: updatedAt, draftText, editedAt });
+}
+
+/** Gives a draft's text what an upload changed, or null if that cannot be done. */
+export type Carry = (draftText: string) => string | null;
 
 /**
  * Moves the draft onto a version that the app saved itself, which is no conflict. `replaced` is the
  * text whose place it takes: a draft on any other version stays where it is.
  */
-export function rebaseDraft(serverId: string, replaced: string, { text, updatedAt }: PolicyBase): void {
+export function rebaseDraft(serverId: string, replaced: string, saved: PolicyBase, carry?: Carry): void {
   const draft = drafts.get(serverId);
-  if (!draft || ![replaced, text].includes(draft.baseText)) return;
-  const isSaved = readyForUpload(draft.draftText) === text;
-  keepDraft(serverId, isSaved ? null : { ...draft, baseText: text, baseUpdatedAt: updatedAt });
+  if (!draft || ![replaced, saved.text].includes(draft.baseText)) return;
+  const draftText = carry && draft.baseText !== saved.text ? carry(draft.draftText) : draft.draftText;
+  if (draftText !== null) moveDraft(serverId, saved, draftText);
 }

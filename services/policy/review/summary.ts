@@ -1,117 +1,130 @@
-import type { Node } from 'jsonc-parser';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
-import type { Rule } from '@/types/policy';
-import { parsePolicy, toRule, type PolicyDocument } from '@/services/policy/text/document';
-import { fieldId, fieldOf, itemsOf, membersOf, textsOf } from '@/services/policy/text/tree';
+import { keyAsRead, readPolicy, type Entry, type PolicyReading } from '@/services/policy/checks/reading';
+import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
+import { ruleTitle } from '@/services/policy/text/rules';
+import { membersOf, textOf, textsOf } from '@/services/policy/text/tree';
+import { NAMED_SECTIONS, RULE_SECTIONS, type RuleSection } from '@/types/policy';
+import { meaningOf } from './meaning';
+import { compareRules, type NumberedRule, type RuleChanges } from './ruleChanges';
 
 export type Traffic = 'all' | 'listed' | 'none';
 
+export const LISTED_SECTIONS = [...NAMED_SECTIONS, 'autoApprovers'] as const;
+export const EXIT_NODE = 'exitNode';
+
+/** What became of a group, a tag, a host or an auto-approved route. */
+export interface NameChange {
+  section: (typeof LISTED_SECTIONS)[number];
+  name: string;
+  kind: 'added' | 'removed' | 'changed';
+  gained: string[];
+  lost: string[];
+}
+
 export interface PolicySummary {
-  added: Rule[];
-  removed: Rule[];
-  changed: { before: Rule; after: Rule }[];
-  reordered: boolean;
+  rules: Record<RuleSection, RuleChanges>;
+  names: NameChange[];
   otherSections: string[];
   trafficBefore: Traffic;
   trafficAfter: Traffic;
 }
 
+export function opensEverything({ section, fields }: Entry): boolean {
+  const has = (field: string, value: string): boolean => textsOf(fields.get(field)).includes(value);
+  if (section === 'grants') return has('src', '*') && has('dst', '*') && has('ip', '*');
+  return has('src', '*') && has('dst', '*:*') && textOf(fields.get('proto')) === '';
+}
+
 /** What a policy lets through. Having no rules means all or nothing, depending on the release. */
 export function trafficUnder(document: PolicyDocument | undefined, dialect: PolicyDialect): Traffic {
   if (!document) return 'all';
-  const { root, model } = document;
-  const grants = dialect.hasGrants ? fieldOf(root, 'grants') : undefined;
-  const hasRuleList = fieldOf(root, 'acls')?.type === 'array' || grants?.type === 'array';
+  const { acls, grants, hasRuleList } = readPolicy(document.root, dialect);
   if (!hasRuleList) return dialect.allowsAllWithoutRules ? 'all' : 'none';
-
-  const rules = [...model.acls, ...itemsOf(grants).map(toRule)];
-  const opensAll =
-    model.acls.some(({ src, dst, proto }) => !proto && src.includes('*') && dst.includes('*:*')) ||
-    itemsOf(grants).some((grant) =>
-      ['src', 'dst', 'ip'].every((name) => textsOf(fieldOf(grant, name)).includes('*')),
-    );
-  if (opensAll) return 'all';
-  return rules.some(({ src, dst }) => src.length > 0 && dst.length > 0) ? 'listed' : 'none';
+  const rules = [...acls, ...grants];
+  if (rules.some(opensEverything)) return 'all';
+  const hasEnds = ({ fields }: Entry): boolean =>
+    ['src', 'dst'].every((end) => textsOf(fields.get(end)).length > 0);
+  return rules.some(hasEnds) ? 'listed' : 'none';
 }
 
-/** A value without its comments and layout. */
-function meaningOf(node: Node): string {
-  return node.children ? `${node.type}(${node.children.map(meaningOf).join()})` : JSON.stringify(node.value);
+interface Side {
+  document: PolicyDocument | undefined;
+  policy: PolicyReading;
 }
 
-interface KeyedRule {
-  rule: Rule;
-  meaning: string;
-}
-
-const rulesOf = (document: PolicyDocument | undefined): KeyedRule[] =>
-  itemsOf(fieldOf(document?.root, 'acls')).map((node) => ({
-    rule: toRule(node),
-    meaning: membersOf(node)
-      .map(({ key, value }) => fieldId(key) + meaningOf(value))
-      .sort()
+const rulesOf = ({ document, policy }: Side, section: RuleSection): NumberedRule[] =>
+  policy[section].map(({ index, fields }) => ({
+    index,
+    comment: document ? ruleTitle(document, { section, index }) : '',
+    action: textOf(fields.get('action')),
+    proto: textOf(fields.get('proto')),
+    checkPeriod: textOf(fields.get('checkperiod')),
+    src: textsOf(fields.get('src')),
+    dst: textsOf(fields.get('dst')),
+    users: section === 'ssh' ? textsOf(fields.get('users')) : [],
+    ip: textsOf(fields.get('ip')),
+    via: textsOf(fields.get('via')),
+    rest: [...fields]
+      .flatMap(([name, value]) => (['app', 'acceptenv'].includes(name) ? meaningOf(value) : []))
       .join(),
   }));
 
-/** Pairs off rules that share a key, and gives the pairs and what is left on each side. */
-function pairOff(
-  before: KeyedRule[],
-  after: KeyedRule[],
-  keyOf: (rule: KeyedRule) => string,
-): { pairs: [KeyedRule, KeyedRule][]; before: KeyedRule[]; after: KeyedRule[] } {
-  const waiting = new Map<string, KeyedRule[]>();
-  for (const rule of before) waiting.set(keyOf(rule), [...(waiting.get(keyOf(rule)) ?? []), rule]);
-  const pairs: [KeyedRule, KeyedRule][] = [];
-  for (const rule of after) {
-    const twin = waiting.get(keyOf(rule))?.shift();
-    if (twin) pairs.push([twin, rule]);
-  }
-  const paired = new Set(pairs.flat());
-  return {
-    pairs,
-    before: before.filter((rule) => !paired.has(rule)),
-    after: after.filter((rule) => !paired.has(rule)),
-  };
+function listsOf({ policy }: Side, section: NameChange['section']): Map<string, string[]> {
+  const members = [...policy[section === 'autoApprovers' ? 'routes' : section].values()];
+  const lists = new Map(
+    members.map(({ key, value }) => [key, section === 'hosts' ? [textOf(value)] : textsOf(value)]),
+  );
+  if (section === 'autoApprovers' && policy.exitNode) lists.set(EXIT_NODE, textsOf(policy.exitNode));
+  return lists;
 }
 
-function changedSections(before: PolicyDocument | undefined, after: PolicyDocument | undefined): string[] {
-  const sectionsOf = (document: PolicyDocument | undefined): Map<string, { key: string; meaning: string }> =>
+function without(items: string[] = [], others: string[] = []): string[] {
+  const excluded = new Set(others);
+  return [...new Set(items)].filter((item) => !excluded.has(item));
+}
+
+function compareNames(before: Side, after: Side, section: NameChange['section']): NameChange[] {
+  const [olds, news] = [listsOf(before, section), listsOf(after, section)];
+  return [...new Set([...olds.keys(), ...news.keys()])].flatMap((name) => {
+    const [old, next] = [olds.get(name), news.get(name)];
+    const [gained, lost] = [without(next, old), without(old, next)];
+    if (old && next && gained.length + lost.length === 0) return [];
+    return { section, name, kind: !old ? 'added' : next ? 'changed' : 'removed', gained, lost };
+  });
+}
+
+function otherChangedSections(before: Side, after: Side, dialect: PolicyDialect): string[] {
+  const described = [...RULE_SECTIONS, ...LISTED_SECTIONS]
+    .filter((section) => dialect.sections.includes(section))
+    .map((section) => section.toLowerCase());
+  const sectionsOf = ({ document }: Side): Map<string, string> =>
     new Map(
       membersOf(document?.root)
-        .filter(({ key }) => fieldId(key) !== 'acls')
-        .map(({ key, value }) => [fieldId(key), { key, meaning: meaningOf(value) }]),
+        .filter(({ key }) => !described.includes(keyAsRead(key, dialect)))
+        .map(({ key, value }) => [key, meaningOf(value)]),
     );
-  const [old, next] = [sectionsOf(before), sectionsOf(after)];
-  return [...new Map([...old, ...next])]
-    .filter(([id]) => old.get(id)?.meaning !== next.get(id)?.meaning)
-    .map(([, { key }]) => key);
+  const [olds, news] = [sectionsOf(before), sectionsOf(after)];
+  return [...new Set([...olds.keys(), ...news.keys()])].filter((key) => olds.get(key) !== news.get(key));
 }
 
-/** A rule counts as changed when it keeps its sources or its destinations. */
+/** What differs between two policies, as this release reads them. A text that does not parse counts as none. */
 export function summariseChange(
   beforeText: string,
   afterText: string,
   dialect: PolicyDialect,
 ): PolicySummary {
-  const before = parsePolicy(beforeText).document;
-  const after = parsePolicy(afterText).document;
-  const oldRules = rulesOf(before);
-  const same = pairOff(oldRules, rulesOf(after), ({ meaning }) => meaning);
-  const sameSources = pairOff(same.before, same.after, ({ rule }) => JSON.stringify(rule.src));
-  const sameTargets = pairOff(sameSources.before, sameSources.after, ({ rule }) => JSON.stringify(rule.dst));
-  const kept = new Set(same.pairs.map(([old]) => old));
+  const sideOf = (text: string): Side => {
+    const { document } = parsePolicy(text);
+    return { document, policy: readPolicy(document?.root, dialect) };
+  };
+  const [before, after] = [sideOf(beforeText), sideOf(afterText)];
+  const changesIn = (section: RuleSection): RuleChanges =>
+    compareRules(rulesOf(before, section), rulesOf(after, section), section);
   return {
-    added: sameTargets.after.map(({ rule }) => rule),
-    removed: sameTargets.before.map(({ rule }) => rule),
-    changed: [...sameSources.pairs, ...sameTargets.pairs].map(([old, next]) => ({
-      before: old.rule,
-      after: next.rule,
-    })),
-    reordered: oldRules
-      .filter((rule) => kept.has(rule))
-      .some((rule, index) => rule !== same.pairs[index]?.[0]),
-    otherSections: changedSections(before, after),
-    trafficBefore: trafficUnder(before, dialect),
-    trafficAfter: trafficUnder(after, dialect),
+    rules: { acls: changesIn('acls'), grants: changesIn('grants'), ssh: changesIn('ssh') },
+    names: LISTED_SECTIONS.flatMap((section) => compareNames(before, after, section)),
+    otherSections: otherChangedSections(before, after, dialect),
+    trafficBefore: trafficUnder(before.document, dialect),
+    trafficAfter: trafficUnder(after.document, dialect),
   };
 }

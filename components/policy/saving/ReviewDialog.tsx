@@ -1,0 +1,69 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { ChangeSummary, SummaryPart } from '@/components/policy/ChangeSummary';
+import { LinkButton } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Text } from '@/components/ui/Text';
+import type { PolicySave } from '@/hooks/policy/usePolicySave';
+import { useAbilities, useTailnet } from '@/hooks/servers/useServer';
+import { t } from '@/localization';
+import { findingsAdded } from '@/services/policy/checks/findings';
+import { isRefusal } from '@/services/policy/checks/refusals';
+import { summariseChange } from '@/services/policy/review/summary';
+import type { SavePolicy } from '@/types/change';
+import { LineDiff } from './LineDiff';
+import { RefusalDialog } from './RefusalDialog';
+import { TrafficNotice } from './TrafficNotice';
+
+const WARNINGS_SHOWN = 3;
+
+interface ReviewDialogProps {
+  change: SavePolicy;
+  saving: PolicySave;
+  onUpload: () => void;
+  onClose: () => void;
+}
+
+/** The last look at a save, or at its undoing: what is wrong with it, or else all that it changes. */
+export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialogProps): ReactElement {
+  const { base, text, isDraft } = change;
+  const abilities = useAbilities();
+  const dialect = abilities.policy;
+  const tailnet = useTailnet()?.tailnet ?? null;
+  const [showsLines, setShowsLines] = useState(false);
+  const summary = useMemo(() => summariseChange(base.text, text, dialect), [base.text, text, dialect]);
+
+  const findings = findingsAdded(base.text, text, dialect, tailnet);
+  const [refusal, ...others] = findings.filter(isRefusal);
+  if (refusal && isDraft)
+    return <RefusalDialog text={text} refusal={refusal} others={others.length} onClose={onClose} />;
+
+  const warnings = findings.filter((finding) => !isRefusal(finding));
+  return (
+    <Dialog
+      title={isDraft ? t.saving.summaryTitle : t.saving.undoTitle}
+      action={refusal ? { ...saving, blockedBy: t.saving.cannotUndo(refusal.message) } : saving}
+      onClose={onClose}
+      confirm={{ label: t.saving.upload, onPress: onUpload }}
+    >
+      <TrafficNotice summary={summary} />
+      <ChangeSummary summary={summary} />
+      {warnings.length > 0 && (
+        <SummaryPart
+          tone="warning"
+          title={t.saving.newWarnings(warnings.length)}
+          unlisted={warnings.length - WARNINGS_SHOWN}
+        >
+          {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message }) => (
+            <Text key={offset}>{message}</Text>
+          ))}
+        </SummaryPart>
+      )}
+      <LinkButton
+        icon={showsLines ? 'chevron-up' : 'chevron-down'}
+        label={showsLines ? t.saving.hideLines : t.saving.showLines}
+        onPress={() => setShowsLines(!showsLines)}
+      />
+      {showsLines && <LineDiff before={base.text} after={text} />}
+    </Dialog>
+  );
+}

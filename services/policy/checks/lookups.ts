@@ -1,0 +1,41 @@
+import type { Inspection } from './inspection';
+import type { Entry } from './reading';
+import type { NameUse } from './uses';
+
+// Some releases come upon a fault only while they work a rule out for real nodes.
+
+/** Whether any address is among the rule's sources. */
+export function hasSources(entry: Entry, { namesIn, policy }: Inspection): boolean {
+  return namesIn(entry, 'src').some(
+    ({ kind, alias }) => kind === 'any' || kind === 'address' || policy.hosts.has(alias),
+  );
+}
+
+/** Up to 0.25 an upload is tried on the first node's SSH rules, and on no other's. */
+export function reachesFirstNode(entry: Entry, { namesIn, network }: Inspection): boolean {
+  return !!network?.nodes.length && namesIn(entry, 'dst').some(({ kind }) => kind === 'any');
+}
+
+/** Makes a function that says whether the release judges a name when the policy is uploaded. */
+export function judgedUses(inspection: Inspection): (use: NameUse) => boolean {
+  const { dialect, network, policy, uses, namesIn } = inspection;
+  if (dialect.strictNames) return ({ place }) => place !== 'tests';
+
+  const judged = new Set(uses.filter(({ section }) => section === 'acls'));
+  for (const entry of network?.nodes.length ? policy.ssh : []) {
+    const sources = namesIn(entry, 'src');
+    const readsSources = !sources.some(({ kind }) => kind === 'any') && reachesFirstNode(entry, inspection);
+    for (const use of [...namesIn(entry, 'dst'), ...(readsSources ? sources : [])]) judged.add(use);
+  }
+  // A tag that is looked up leads to its owners, and a group to its members.
+  for (const [kind, section] of [
+    ['tag', 'tagOwners'],
+    ['group', 'groups'],
+  ]) {
+    const reached = new Set([...judged].flatMap((use) => (use.kind === kind ? use.alias : [])));
+    for (const use of uses) {
+      if (use.section === section && use.kind === 'group' && reached.has(use.under)) judged.add(use);
+    }
+  }
+  return (use) => judged.has(use);
+}
