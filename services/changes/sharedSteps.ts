@@ -1,5 +1,6 @@
 import { t } from '@/localization';
 import { exceedsSizeLimit } from '@/services/policy/text/document';
+import type { ForeseenStep } from './foresight';
 import type { PlanContext, PolicyEdit, Step } from './steps';
 
 interface PolicyStep {
@@ -11,13 +12,27 @@ interface PolicyStep {
 }
 
 /** Throws if the edit cannot be made, so that this is known before the change's first write. */
-export function policyStep({ id, label, edit, knownDone }: PolicyStep, { policy }: PlanContext): Step {
+export function policyStep(
+  { id, label, edit, knownDone }: PolicyStep,
+  { policy }: PlanContext,
+): ForeseenStep {
   if (policy.unreadable !== null) throw new Error(t.change.needsPolicy(policy.unreadable));
   const edited = knownDone || policy.text === '' ? policy.text : edit(policy.text);
   if (edited !== policy.text && policy.mode === 'file') throw new Error(t.policy.readOnly);
   if (exceedsSizeLimit(edited)) throw new Error(t.change.policyWouldOverflow);
   const isDone = knownDone ?? edited === policy.text;
-  return { id, label, isDone, needs: 'all', guardsTheRest: true, run: (writer) => writer.editPolicy(edit) };
+  return {
+    id,
+    label,
+    isDone,
+    needs: 'all',
+    guardsTheRest: true,
+    run: (writer) => writer.editPolicy(edit),
+    leaves(before) {
+      const text = before.policy.text === policy.text ? edited : edit(before.policy.text);
+      return { ...before, policy: { ...before.policy, text } };
+    },
+  };
 }
 
 export const reloadStep = (label: string, isDone: boolean, needs: Step['needs']): Step => ({

@@ -1,4 +1,5 @@
 import type { Release } from '@/types/server';
+import { accessDialect, type AccessDialect } from './accessDialect';
 import { policyDialect, type PolicyDialect } from './policyDialect';
 
 export const OLDEST_TESTED = 23;
@@ -32,9 +33,10 @@ export interface Abilities {
   userNames: { refusesUnderscore: boolean; refusesShortOrLeadingDigit: boolean };
   nodeNames: { refusesOneCharacter: boolean; refusesEdgeHyphen: boolean };
   policy: PolicyDialect;
+  access: AccessDialect;
 }
 
-export function abilitiesOf({ oldest, newest }: Release): Abilities {
+function tableFor({ oldest, newest }: Release): Abilities {
   // A limit counts only when every release that fits the evidence has it; else the server decides.
   const within = (first: number, last = Infinity): boolean => oldest >= first && newest <= last;
   return {
@@ -55,7 +57,18 @@ export function abilitiesOf({ oldest, newest }: Release): Abilities {
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
     nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
     policy: policyDialect(within),
+    access: accessDialect(within),
   };
+}
+
+const tables = new Map<string, Abilities>();
+
+/** The same object for the same release, so that what is worked out from it can be kept. */
+export function abilitiesOf(release: Release): Abilities {
+  const key = `${release.oldest}-${release.newest}`;
+  const abilities = tables.get(key) ?? tableFor(release);
+  tables.set(key, abilities);
+  return abilities;
 }
 
 export function inferredRelease(oldest: number, newest: number, source: Release['source']): Release {

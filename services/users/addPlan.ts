@@ -1,6 +1,7 @@
 import { t } from '@/localization';
+import { changeUsers, NEW_USER_ID, type ForeseenStep } from '@/services/changes/foresight';
 import { policyStep } from '@/services/changes/sharedSteps';
-import type { PlanContext, PolicyEdit, Step } from '@/services/changes/steps';
+import type { PlanContext, PolicyEdit } from '@/services/changes/steps';
 import { currentUser, userChange } from '@/services/changes/targets';
 import { nameOf } from '@/services/directory';
 import { joinGroups } from '@/services/policy/edits/groups';
@@ -26,7 +27,7 @@ export function withUserPinned(change: AddUser, tailnet: Tailnet): AddUser {
   return { ...change, newestUserAt: change.newestUserAt ?? newest };
 }
 
-export function planAdd(change: AddUser, context: PlanContext): Step[] {
+export function planAdd(change: AddUser, context: PlanContext): ForeseenStep[] {
   const { user, groups, created } = change;
   const { tailnet, abilities } = context;
   const found = likelyUser(change, tailnet);
@@ -34,7 +35,8 @@ export function planAdd(change: AddUser, context: PlanContext): Step[] {
   const clash = exists ? null : hostClash(user.name, context);
   if (clash) throw new Error(clash);
 
-  const create: Step = {
+  const blank = { id: NEW_USER_ID, displayName: '', provider: '', providerId: '', createdAt: null };
+  const create: ForeseenStep = {
     id: 'create',
     label: t.steps.create(user.name),
     isDone: exists,
@@ -42,6 +44,7 @@ export function planAdd(change: AddUser, context: PlanContext): Step[] {
     needs: 'all',
     refusalStands: true,
     run: ({ client }) => client.createUser(user),
+    leaves: changeUsers((users) => [...users, { ...blank, name: user.name, email: user.email ?? '' }]),
   };
   if (groups.length === 0) return [create];
 

@@ -1,6 +1,13 @@
 import { t } from '@/localization';
+import {
+  changeUsers,
+  dropNodes,
+  foreseenTogether,
+  moveNodes,
+  type ForeseenStep,
+} from '@/services/changes/foresight';
 import { policyStep } from '@/services/changes/sharedSteps';
-import type { PlanContext, PolicyEdit, Step } from '@/services/changes/steps';
+import type { PlanContext, PolicyEdit } from '@/services/changes/steps';
 import { currentUser, userChange } from '@/services/changes/targets';
 import { nameOf } from '@/services/directory';
 import type { Abilities } from '@/services/headscale/releases';
@@ -33,10 +40,15 @@ function requireDeletable(change: RemoveUser, context: PlanContext): void {
 }
 
 /** What cannot be undone comes last, so that a policy that the server refuses costs no node. */
-export function planRemove(change: RemoveUser, context: PlanContext): Step[] {
+export function planRemove(change: RemoveUser, context: PlanContext): ForeseenStep[] {
   const { user, nodes, moveTo, deleteUser, updatePolicy } = change;
-  const moves = moveTo ? moveSteps({ ...change, moveTo }, context) : [];
-  const deletions = moveTo ? [] : deleteSteps(nodes, context);
+  const moves = moveTo
+    ? foreseenTogether(moveSteps({ ...change, moveTo }, context), {
+        leaves: moveNodes(nodes, moveTo),
+        isMeantToGive: true,
+      })
+    : [];
+  const deletions = moveTo ? [] : foreseenTogether(deleteSteps(nodes, context), { leaves: dropNodes(nodes) });
   if (!deleteUser) return [...moves, ...deletions];
 
   const isGone = currentUser(user, context.tailnet) === undefined;
@@ -60,6 +72,7 @@ export function planRemove(change: RemoveUser, context: PlanContext): Step[] {
       isDone: isGone,
       needs: 'all',
       run: ({ client }) => client.deleteUser(user),
+      leaves: changeUsers((users) => users.filter(({ id }) => id !== user.id)),
     },
   ];
 }

@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { changeUsers, type ForeseenStep } from '@/services/changes/foresight';
 import { policyStep, reloadStep, throwawayUserSteps } from '@/services/changes/sharedSteps';
 import type { PlanContext, PolicyEdit, Step } from '@/services/changes/steps';
 import { currentUser, userChange } from '@/services/changes/targets';
@@ -38,7 +39,7 @@ function policySteps(
   change: RenameUser,
   isDone: boolean,
   context: PlanContext,
-): { bridge: Step; finish: Step } {
+): { bridge: ForeseenStep; finish: ForeseenStep } {
   const { user, newName } = change;
   const dialect = context.abilities.policy;
   const rename = renameOf(change, context);
@@ -70,17 +71,20 @@ function awaitsUpload({ user, newName }: RenameUser, { policy, abilities }: Plan
   return referencesTo(document, names, abilities.policy).length > 0;
 }
 
-export function planRename(change: RenameUser, context: PlanContext): Step[] {
+export function planRename(change: RenameUser, context: PlanContext): ForeseenStep[] {
   const { user, newName, updatePolicy } = change;
   const { tailnet, abilities, acknowledged } = context;
   const isDone = isRenamed(change, tailnet);
   if (!isDone) requirePossible(change, context);
-  const rename: Step = {
+  const rename: ForeseenStep = {
     id: 'rename',
     label: t.steps.rename(nameOf(user), newName),
     isDone,
     needs: 'all',
     run: ({ client }) => client.renameUser(user, newName),
+    leaves: changeUsers((users) =>
+      users.map((each) => (each.id === user.id ? { ...each, name: newName } : each)),
+    ),
   };
   const policy = updatePolicy ? policySteps(change, isDone, context) : null;
   // Creating it clears any name that an earlier rename left behind; deleting it brings in the new name.

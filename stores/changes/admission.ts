@@ -1,5 +1,7 @@
 import { t } from '@/localization';
+import { accessLeakIn } from '@/services/access/changes/planCheck';
 import { editsNames, standsInTheWay } from '@/services/changes/kinds';
+import { tryPlan } from '@/services/changes/plans';
 import { wordsFor } from '@/services/changes/wording';
 import { hasBridge } from '@/services/policy/edits/userEdits';
 import type { Situation } from '@/services/users/impact';
@@ -11,20 +13,28 @@ export function heldBackBy(unfinished: JournalEntry[], change: Change): string |
   return rival ? t.change.settleFirst(wordsFor(rival.change).title) : null;
 }
 
+function leakIn(change: Change, situation: Situation): string | null {
+  if (change.kind !== 'rename' && change.kind !== 'remove') return null;
+  return accessLeakIn(tryPlan(change, { ...situation, acknowledged: [] }).steps ?? [], situation);
+}
+
 /** `previewed` is the policy text that the admin was shown. */
 export function whyNotStart(
   change: Change,
   unfinished: JournalEntry[],
-  { policy, tailnet }: Situation,
+  situation: Situation,
   previewed?: string,
 ): string | null {
+  const { policy, tailnet } = situation;
   if (previewed !== undefined && previewed !== policy.text)
     return policy.unreadable === null ? t.users.previewStale : t.change.needsPolicy(policy.unreadable);
   // Seen from a form, a user who is already there is someone else's, and must not be given the groups.
   if (change.kind === 'add' && tailnet.users.some(({ name }) => name === change.user.name))
     return t.users.nameTaken(change.user.name);
   const meetsOtherRename = editsNames(change) && hasBridge(policy.text);
-  return heldBackBy(unfinished, change) ?? (meetsOtherRename ? t.change.otherRename : null);
+  return (
+    heldBackBy(unfinished, change) ?? (meetsOtherRename ? t.change.otherRename : leakIn(change, situation))
+  );
 }
 
 export function whyNotResume(change: Change, { mayLandUntil }: JournalEntry): string | null {

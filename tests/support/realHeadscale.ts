@@ -127,7 +127,7 @@ export const blankOf = (program) => (blanks[program] ??= makeBlank(program));
 
 export async function startRealHeadscale(program, seed) {
   const { minor, apiKey, database } = await blankOf(program);
-  const { url, databasePath, restart, stop } = await prepare(program, seed);
+  const { url, configPath, databasePath, restart, stop } = await prepare(program, seed);
   const send = rawApi(url, apiKey);
   const changePolicy = (text) => send('PUT', '/policy', { policy: text });
   try {
@@ -135,7 +135,7 @@ export async function startRealHeadscale(program, seed) {
     await seedThroughApi({ send, minor }, seed);
     if (needsDatabase(seed)) await restart(() => seedDatabase(databasePath, minor, seed));
     if (seed.policy !== undefined && seed.policyMode !== 'file') await changePolicy(seed.policy);
-    return { url, apiKey, minor, send, changePolicy, restart, stop };
+    return { url, apiKey, configPath, minor, send, changePolicy, restart, stop };
   } catch (error) {
     await stop();
     throw error;

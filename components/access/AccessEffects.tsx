@@ -1,0 +1,88 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LinkButton } from '@/components/ui/Button';
+import { Capped } from '@/components/ui/Capped';
+import { Section } from '@/components/ui/Card';
+import { Remark } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
+import { t } from '@/localization';
+import { effectsOf, type Effect } from '@/services/access/changes/effects';
+import { describeEffect, describeEffectLine } from '@/services/access/words/lines';
+import type { Situation } from '@/services/users/impact';
+import type { Change } from '@/types/change';
+import type { Tailnet } from '@/types/tailnet';
+import { AccessLine } from './AccessLine';
+import { Doubts } from './Doubts';
+
+const KINDS = ['gain', 'loss'] as const;
+const LOOKS = {
+  gain: { icon: 'add-circle', tone: 'good' },
+  loss: { icon: 'remove-circle', tone: 'danger' },
+} as const;
+const FIRST_LINES = 3;
+const MORE_LINES = 50;
+
+function EffectRow({ effect, tailnet }: { effect: Effect; tailnet: Tailnet }): ReactElement {
+  const [shown, setShown] = useState(FIRST_LINES);
+  const { who, count } = describeEffect(effect, tailnet);
+  const hidden = effect.lines.length - shown;
+  return (
+    <View testID={`access-${effect.kind}`} style={styles.effect}>
+      <Text variant="name">{who}</Text>
+      {count !== null && (
+        <Text variant="caption" tone="faint">
+          {count}
+        </Text>
+      )}
+      {effect.lines.slice(0, shown).map((line, at) => (
+        <AccessLine key={at} {...LOOKS[effect.kind]} {...describeEffectLine(line, effect, tailnet)} />
+      ))}
+      {hidden > 0 && (
+        <LinkButton
+          label={t.action.showMore(Math.min(hidden, MORE_LINES), hidden)}
+          onPress={() => setShown(shown + MORE_LINES)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface AccessEffectsProps {
+  change: Change;
+  situation: Situation;
+}
+
+/** Who gains and who loses what by a change. It takes props only, so that it can stand in a dialog. */
+export function AccessEffects({ change, situation }: AccessEffectsProps): ReactElement | null {
+  const found = effectsOf(change, situation);
+  if (!found) return null;
+  const { effects, doubts, isUnknown } = found;
+  return (
+    <>
+      {KINDS.map((kind) => {
+        const ofKind = effects.filter((effect) => effect.kind === kind);
+        return (
+          ofKind.length > 0 && (
+            <Capped
+              key={kind}
+              title={t.access[kind]}
+              items={ofKind}
+              renderItem={(effect) => (
+                <EffectRow key={ofKind.indexOf(effect)} effect={effect} tailnet={situation.tailnet} />
+              )}
+            />
+          )
+        );
+      })}
+      {effects.length === 0 && !isUnknown && (
+        <Section title={t.access.changes}>
+          <Remark>{doubts.length > 0 ? t.access.noKnownChange : t.access.noChange}</Remark>
+        </Section>
+      )}
+      <Doubts doubts={doubts} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ effect: { paddingTop: space.md, paddingBottom: space.xs } });

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Row } from '@/components/ui/Row';
+import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { useServer } from '@/hooks/servers/useServer';
+import { t } from '@/localization';
+import type { Situation } from '@/services/users/impact';
+import type { Party } from '@/types/access';
+import { openAccessCheck } from './links';
+import { ReachList } from './ReachList';
+
+interface PartyAccessProps extends Party {
+  end: 'from' | 'to';
+  situation: Situation;
+}
+
+/** "Can reach" or "Reachable by" on a details screen, with the way on to a question. */
+export function PartyAccess({ kind, id, end, situation }: PartyAccessProps): ReactElement | null {
+  const { id: serverId } = useServer();
+  const isDue = useAfterFirstPaint();
+  const ends = { [end]: { kind, id } };
+  if (!isDue) return null;
+  return (
+    <ReachList {...ends} situation={situation}>
+      <Row
+        icon="git-compare-outline"
+        label={t.access.check}
+        detail={t.access.checkHint[end]}
+        onPress={() => openAccessCheck(serverId, ends)}
+      />
+    </ReachList>
+  );
+}

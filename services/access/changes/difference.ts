@@ -1,0 +1,97 @@
+import { batchesOf } from '@/services/access/batches';
+import { doubtsIn, permitsTouching, type AccessModel } from '@/services/access/model/model';
+import { spelledOut, type Permit } from '@/services/access/model/permits';
+import { SELF } from '@/services/access/model/rules';
+import { flowCovers, piecesOf, possiblePart, sourcesLeft, split, trim } from '@/services/access/sets/flows';
+import {
+  covers,
+  keyOf,
+  minus,
+  NO_POINTS,
+  overlaps,
+  sizeOf,
+  union,
+  type PointSet,
+} from '@/services/access/sets/pointSets';
+import { lengthOf } from '@/services/access/sets/spans';
+import { HIGHEST_PORT, worthNaming } from '@/services/access/sets/traffic';
+import { groupBy } from '@/services/collections';
+
+/** Access that one model has and others lack. */
+export interface Surplus extends Permit {
+  /** The others allow a part of it, in a shape that would take many lines to spell out. Each source still has more. */
+  isPartial: boolean;
+}
+
+const MOST_PIECES = 6;
+
+const spellingOf = ({ rule, target, families }: Permit): string => `${rule.sources} ${target} ${families}`;
+
+/** The devices of every user who has one in `model` that is not theirs in `other`. */
+function regrouped(model: AccessModel, other: AccessModel): PointSet {
+  if (model.nodes === other.nodes) return NO_POINTS;
+  const grown = model.users.filter(
+    (user) => !covers(other.owners.ownPoints(user), model.owners.ownPoints(user)),
+  );
+  return model.owners.pointsOf(grown);
+}
+
+/** Sets each permit against the one that is written alike in the other model, which settles nearly all of them. */
+function unmatched(permits: Permit[], others: Permit[], model: AccessModel, other: AccessModel): Permit[] {
+  const { speakers } = model.points;
+  const alike = groupBy(others, spellingOf);
+  const moved = permits.some(({ target }) => target === SELF) ? regrouped(model, other) : NO_POINTS;
+  return permits.flatMap((whole) => {
+    const twins = alike.get(spellingOf(whole)) ?? [];
+    const isCovered = twins.some((twin) => flowCovers(twin, whole));
+    if (isCovered && whole.target !== SELF) return [];
+    const permit = { ...whole, traffic: worthNaming(whole.traffic) };
+    const twin = twins.find(({ traffic }) => String(traffic) === String(whole.traffic));
+    if (twin && whole.target !== SELF) return split(permit, twin, speakers);
+    const near =
+      twin && twin.rule.via.length === 0 ? union([minus(permit.from, twin.from), moved]) : permit.from;
+    return spelledOut(permit, near, model.owners).flatMap((flow) => possiblePart(flow, speakers) ?? []);
+  });
+}
+
+function beyond(candidate: Permit, cuts: Permit[], { points }: AccessModel): Surplus[] {
+  const rest = trim(candidate, cuts, points.speakers);
+  if (!rest) return [];
+  // "All ports but these, on all devices but those" says less than "everything that is new to them".
+  const limit = lengthOf(rest.flow.traffic) > HIGHEST_PORT ? 1 : MOST_PIECES;
+  const pieces = piecesOf(rest, limit, points.speakers);
+  if (pieces) return pieces.map((piece) => ({ ...piece, isPartial: false }));
+  const from = sourcesLeft(rest.flow, rest.cuts, points.speakers);
+  const partial = possiblePart({ ...rest.flow, from, isPartial: true }, points.speakers);
+  return partial ? [partial] : [];
+}
+
+/** A device needs no rule to reach itself. */
+const isLoop = ({ from, to }: Permit, { points }: AccessModel): boolean =>
+  sizeOf(from) === 1 && covers(from, to) && points.usersIn(from).length === 0;
+
+function without(candidates: Permit[], model: AccessModel, others: AccessModel[]): Surplus[] {
+  return batchesOf(candidates, ({ from }) => keyOf(from)).flatMap((sameSources) => {
+    const [{ from }] = sameSources;
+    const cuts = others.flatMap(({ permits, owners }) =>
+      permits
+        .filter((permit) => overlaps(permit.from, from))
+        .flatMap((permit) => spelledOut(permit, from, owners)),
+    );
+    return sameSources
+      .flatMap((candidate) => beyond(candidate, cuts, model))
+      .filter((flow) => !isLoop(flow, model));
+  });
+}
+
+/** What `model` allows and none of the others does. */
+export function surplusOf(model: AccessModel, other: AccessModel, ...more: AccessModel[]): Surplus[] {
+  return without(unmatched(model.permits, other.permits, model, other), model, [other, ...more]);
+}
+
+/** Why a surplus may be more or less than it seems. */
+export function doubtsAbout(surplus: Surplus[], model: AccessModel, other: AccessModel): string[] {
+  const mayBeMore = without(unmatched(model.unsure, other.unsure, model, other), model, [other]);
+  const mayBeLess = surplus.flatMap((flow) => permitsTouching(flow, other.unsure, other));
+  return doubtsIn([...mayBeMore, ...mayBeLess]);
+}

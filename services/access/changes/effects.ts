@@ -1,0 +1,116 @@
+import { batchesOf } from '@/services/access/batches';
+import { recentResults } from '@/services/access/memo';
+import {
+  comparableModels,
+  doubtsIn,
+  inputsOf,
+  withPolicyText,
+  type AccessModel,
+} from '@/services/access/model/model';
+import { SELF, type AccessRule } from '@/services/access/model/rules';
+import { flowCovers, widestFirst, type Flow } from '@/services/access/sets/flows';
+import { covers, keyOf, union, type PointSet } from '@/services/access/sets/pointSets';
+import { joinSpans } from '@/services/access/sets/spans';
+import type { Situation } from '@/services/users/impact';
+import type { Change } from '@/types/change';
+import { doubtsAbout, surplusOf, type Surplus } from './difference';
+import { sideEffectsOf } from './sideEffects';
+import { outcomeOf } from './stages';
+
+export interface EffectLine extends Flow {
+  rules: AccessRule[];
+  /** The destinations that it comes from, as the rules write them. */
+  targets: string[];
+  /** Each user's devices among themselves, and no other pair. */
+  isOwn: boolean;
+  /** Without a part that is allowed both before and after. */
+  isPartial: boolean;
+}
+
+/** What the same people and devices gain, or lose. */
+export interface Effect {
+  kind: 'gain' | 'loss';
+  from: PointSet;
+  lines: EffectLine[];
+  /** The one in which this is allowed: after the change for a gain, before it for a loss. */
+  model: AccessModel;
+}
+
+export interface Effects {
+  /** The gains and then the losses, each with the widest first. */
+  effects: Effect[];
+  /** Why there may be more to it, or less. */
+  doubts: string[];
+  /** One of the two policies cannot be read, so nothing is known. */
+  isUnknown: boolean;
+}
+
+/** Few lines are wide enough to hold another, and comparing them all would cost their number squared. */
+const WIDEST_COMPARED = 20;
+
+const isOwn = ({ target, to, named }: Surplus): boolean => target === SELF && covers(to, named);
+
+function toLines(surplus: Surplus[]): EffectLine[] {
+  const alike = batchesOf(surplus, (flow) => {
+    const shared = isOwn(flow) ? String(flow.traffic) : `${keyOf(flow.from)} ${keyOf(flow.to)}`;
+    return `${flow.families} ${flow.isPartial} ${shared}`;
+  });
+  const lines = widestFirst(
+    alike.map((flows): EffectLine => ({
+      from: isOwn(flows[0]) ? union(flows.map(({ from }) => from)) : flows[0].from,
+      to: flows[0].to,
+      traffic: joinSpans(flows.flatMap(({ traffic }) => traffic)),
+      families: flows[0].families,
+      rules: [...new Set(flows.map(({ rule }) => rule))],
+      targets: [...new Set(flows.map(({ target }) => target))],
+      isOwn: isOwn(flows[0]),
+      isPartial: flows[0].isPartial,
+    })),
+  );
+  const widest = lines.slice(0, WIDEST_COMPARED);
+  const isRepeat = (line: EffectLine, at: number): boolean =>
+    !line.isOwn && widest.some((wider, place) => place < at && !wider.isOwn && flowCovers(wider, line));
+  return lines.filter((line, at) => !isRepeat(line, at));
+}
+
+function oneWay(kind: Effect['kind'], model: AccessModel, other: AccessModel): Omit<Effects, 'isUnknown'> {
+  const surplus = surplusOf(model, other);
+  const bySources = batchesOf(toLines(surplus), ({ from }) => keyOf(from));
+  return {
+    effects: bySources.map((lines) => ({ kind, from: lines[0].from, lines, model })),
+    doubts: doubtsAbout(surplus, model, other),
+  };
+}
+
+function effectsBetween(start: Situation, outcome: Situation): Effects {
+  const [before, after] = comparableModels(start, outcome);
+  const unread = doubtsIn([...before.unsure, ...after.unsure].filter(({ rule }) => rule.place === null));
+  if (unread.length > 0) return { effects: [], doubts: unread, isUnknown: true };
+
+  const [gains, losses] = [oneWay('gain', after, before), oneWay('loss', before, after)];
+  const { text } = outcome.policy;
+  const sideEffects = text === start.policy.text ? [] : sideEffectsOf(text, before, after);
+  return {
+    effects: [...gains.effects, ...losses.effects],
+    doubts: [...new Set([...gains.doubts, ...losses.doubts, ...sideEffects])],
+    isUnknown: false,
+  };
+}
+
+const remembered = recentResults<Effects | null>(2);
+
+/** Who gains and who loses what by a change. Null if the change cannot be made. */
+export function effectsOf(change: Change, situation: Situation): Effects | null {
+  const isSave = change.kind === 'policy';
+  const start = isSave ? withPolicyText(situation, change.base.text) : situation;
+  return remembered([...inputsOf(start), isSave ? change.text : JSON.stringify(change)], () => {
+    const outcome = outcomeOf(change, start);
+    return outcome && effectsBetween(start, outcome);
+  });
+}
+
+/** True also where that cannot be ruled out. */
+export function altersAccess(change: Change, situation: Situation): boolean {
+  const found = effectsOf(change, situation);
+  return found !== null && found.effects.length + found.doubts.length > 0;
+}

@@ -1,0 +1,90 @@
+import { cached } from '@/services/access/memo';
+import { BOTH_FAMILIES, FAMILIES, IPV4, IPV6, type Family } from '@/services/access/sets/addresses';
+import type { Flow } from '@/services/access/sets/flows';
+import { intersect, NO_POINTS, union, type PointSet } from '@/services/access/sets/pointSets';
+import type { Ground, Owners } from './owners';
+import { routing, type Router } from './routers';
+import { SELF, usesSelf, type AccessRule, type Target } from './rules';
+import type { Side, Sides } from './sides';
+import { asSshSource } from './sshSources';
+
+/** What one destination of one rule allows. For `autogroup:self`, only between one user's devices. */
+export interface Permit extends Flow {
+  rule: AccessRule;
+  target: string;
+  /** All that the destination names, of which `to` is the part that has an approved route or needs none. */
+  named: PointSet;
+  /** Why it is only what may be allowed. */
+  doubt: string | undefined;
+}
+
+export interface Resolved extends Ground, Sides {
+  owners: Owners;
+  routers: Router[];
+}
+
+/** Makes a function that gives the member for whose sake the server leaves a group out of its rules. */
+export function groupBreakers({
+  policy,
+  abilities,
+  owners,
+}: Resolved): (alias: string) => string | undefined {
+  if (!abilities.policy.dropsBrokenGroups || !usesSelf(policy.rules)) return () => undefined;
+  return cached((alias) => policy.groups.get(alias)?.find((member) => !owners.userNamed(member, 'groups')));
+}
+
+const inFamily = ({ points, byFamily }: Side, family: Family): PointSet => byFamily?.[family] ?? points;
+
+function joinSides(sides: Side[]): Side {
+  const joined: Side = { points: union(sides.map(({ points }) => points)) };
+  if (sides.some(({ byFamily }) => byFamily)) {
+    const across = (family: Family): PointSet => union(sides.map((side) => inFamily(side, family)));
+    joined.byFamily = { [IPV4]: across(IPV4), [IPV6]: across(IPV6) };
+  }
+  const doubt = sides.find(({ unsure }) => unsure)?.unsure?.doubt;
+  if (doubt) joined.unsure = { doubt, points: union(sides.map(({ unsure }) => unsure?.points ?? NO_POINTS)) };
+  return joined;
+}
+
+export function compilePermits(resolved: Resolved): Permit[] {
+  const { policy, users, owners, routers, inside, sideOf } = resolved;
+  const routed = routing(routers, inside, resolved);
+  const senders = union([inside, ...routers.map(({ subnets }) => subnets)]);
+  const breakerOf = groupBreakers(resolved);
+  const self: Side = { points: usesSelf(policy.rules) ? owners.pointsOf(users) : inside };
+  const packetSide = (alias: string): Side =>
+    breakerOf(alias) === undefined ? sideOf(alias) : { points: NO_POINTS };
+  const sshSource = cached((alias: string) => asSshSource(alias, sideOf(alias), resolved, owners));
+  const permits: Permit[] = [];
+
+  function addPermits(rule: AccessRule, source: Side, { alias, traffic, doubt }: Target): void {
+    const destination = alias === SELF ? self : packetSide(alias);
+    const add = (sources: PointSet, named: PointSet, families: number, why = doubt): void => {
+      const from = intersect(sources, alias === SELF ? self.points : senders);
+      const to = routed(alias, named, rule.via);
+      permits.push({ from, to, traffic, families, rule, target: alias, named, doubt: why });
+    };
+    if (alias !== SELF && (source.byFamily || destination.byFamily)) {
+      for (const family of FAMILIES) add(inFamily(source, family), inFamily(destination, family), family);
+    } else add(source.points, destination.points, BOTH_FAMILIES);
+
+    const mayBeNamed = destination.unsure?.points ?? destination.points;
+    if (destination.unsure) add(source.points, mayBeNamed, BOTH_FAMILIES, destination.unsure.doubt);
+    if (source.unsure) add(source.unsure.points, mayBeNamed, BOTH_FAMILIES, source.unsure.doubt);
+  }
+
+  for (const rule of policy.rules) {
+    const source = joinSides(rule.sources.map(rule.place?.section === 'ssh' ? sshSource : packetSide));
+    for (const target of rule.targets) addPermits(rule, source, target);
+  }
+  return permits;
+}
+
+/** A permit as plain flows: one for `autogroup:self` becomes one for each user who has a source in `near`. */
+export function spelledOut(permit: Permit, near: PointSet, owners: Owners): Permit[] {
+  if (permit.target !== SELF) return [permit];
+  return owners.ownersIn(intersect(near, permit.from)).map((user) => {
+    const own = owners.ownPoints(user);
+    return { ...permit, from: intersect(own, permit.from), to: intersect(own, permit.to), named: own };
+  });
+}

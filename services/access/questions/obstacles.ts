@@ -1,0 +1,92 @@
+import { permitsTouching, type AccessModel } from '@/services/access/model/model';
+import type { Permit } from '@/services/access/model/permits';
+import { BOTH_FAMILIES } from '@/services/access/sets/addresses';
+import { flowsOverlap, sourcesLeft, type Flow } from '@/services/access/sets/flows';
+import {
+  covers,
+  has,
+  intersect,
+  isEmpty,
+  NO_POINTS,
+  overlaps,
+  sizeOf,
+  union,
+  type PointSet,
+} from '@/services/access/sets/pointSets';
+import { trafficOf } from '@/services/access/sets/traffic';
+import { statusOf } from '@/services/nodes/status';
+import type { Clock, Obstacle } from '@/types/access';
+import { allowedEnd, withoutLoop, type Answer } from './answer';
+import { hidesCallers, peersOf } from './peers';
+import { routeObstacles } from './routeObstacles';
+import { SSH_PORT } from './services';
+
+function nodeObstacles({ asked }: Answer, { points }: AccessModel, { now, isStale }: Clock): Obstacle[] {
+  const inState = (kind: 'expired' | 'offline', end: PointSet): Obstacle => {
+    const nodes = points.nodesIn(end).filter((node) => statusOf(node, now) === kind);
+    return { kind, nodes, isTotal: nodes.length === sizeOf(end) };
+  };
+  const [sources, targets] = [inState('expired', asked.from), inState('expired', asked.to)];
+  const nodes = [...new Set([...sources.nodes, ...targets.nodes])];
+  const expired: Obstacle = { kind: 'expired', nodes, isTotal: sources.isTotal || targets.isTotal };
+  const offline = inState('offline', asked.to);
+  return [...(nodes.length > 0 ? [expired] : []), ...(offline.isTotal && !isStale ? [offline] : [])];
+}
+
+function callerObstacles(answer: Answer, model: AccessModel): Obstacle[] {
+  if (!hidesCallers(model)) return [];
+  const { points, inside } = model;
+  const { asked, permits } = answer;
+  // One node is enough to make the point.
+  for (const node of points.nodesIn(asked.to)) {
+    const point = points.ofNode(node.id);
+    const inward = permits.filter(({ to }) => has(to, point));
+    const callers = intersect(allowedEnd('from', asked, inward), inside);
+    if (isEmpty(callers)) continue;
+    const peers = peersOf(point, model);
+    const isTotal = sizeOf(asked.to) === 1 && !overlaps(peers, callers);
+    if (!covers(peers, callers)) return [{ kind: 'callerHidden', nodes: [node], isTotal }];
+  }
+  return [];
+}
+
+/** A login gets no further than the packet filter. Gives the sources that it stops anywhere, and whether it stops all. */
+export function sshPortFor(
+  asked: Flow,
+  logins: Permit[],
+  model: AccessModel,
+): { refused: PointSet; isShut: boolean } {
+  const traffic = trafficOf(SSH_PORT);
+  const overPort = model.permits.filter((permit) => flowsOverlap(permit, { ...asked, traffic }));
+  const results = permitsTouching(asked, logins, model).map(({ from, to }) => {
+    const flow = withoutLoop(
+      { ...asked, from: intersect(asked.from, from), to: intersect(asked.to, to), traffic },
+      model,
+    );
+    const open = permitsTouching(flow, overPort, model);
+    // It is enough for a login that either address family gets through.
+    const cuts = open.map((permit) => ({ ...permit, families: BOTH_FAMILIES }));
+    return { open, refused: isEmpty(flow.to) ? NO_POINTS : sourcesLeft(flow, cuts, model.points.speakers) };
+  });
+  return {
+    refused: union(results.map(({ refused }) => refused)),
+    isShut: results.every(({ open }) => open.length === 0),
+  };
+}
+
+function loginObstacles({ asked, permits }: Answer, model: AccessModel): Obstacle[] {
+  const logins = permits.filter(({ rule }) => rule.place?.section === 'ssh');
+  if (logins.length === 0) return [];
+  const { refused, isShut } = sshPortFor(asked, logins, model);
+  return isEmpty(refused) ? [] : [{ kind: 'sshPortClosed', nodes: [], isTotal: isShut }];
+}
+
+export function obstaclesTo(answer: Answer, model: AccessModel, clock: Clock): Obstacle[] {
+  if (answer.verdict === 'nobody') return [];
+  return [
+    ...nodeObstacles(answer, model, clock),
+    ...routeObstacles(answer, model, clock),
+    ...loginObstacles(answer, model),
+    ...callerObstacles(answer, model),
+  ];
+}

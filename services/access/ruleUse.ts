@@ -1,0 +1,80 @@
+import { groupBy } from '@/services/collections';
+import type { RulePlace } from '@/types/policy';
+import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import { cached } from './memo';
+import type { AccessModel } from './model/model';
+import type { Permit } from './model/permits';
+import { SELF, type AccessRule } from './model/rules';
+import { covers, has, isEmpty, overlaps, pointsIn } from './sets/pointSets';
+import { spansCover } from './sets/spans';
+
+/** The users and nodes that a name in a rule stands for, or null if that cannot be told. */
+export function coverageOf(
+  alias: string,
+  model: AccessModel,
+): { users: TailnetUser[]; nodes: TailnetNode[] } | null {
+  const { points, unsure } = model.sideOf(alias);
+  return unsure ? null : { users: model.points.usersIn(points), nodes: model.points.nodesIn(points) };
+}
+
+/** The rules that have the user, or one of their own devices, at either end. */
+export function rulesCovering(user: TailnetUser, { permits, owners }: AccessModel): RulePlace[] {
+  const own = owners.ownPoints(user);
+  const covering = permits.filter(
+    ({ from, named, target }) => overlaps(from, own) || (target !== SELF && overlaps(named, own)),
+  );
+  return [...new Set(covering.flatMap(({ rule }) => rule.place ?? []))];
+}
+
+/** The rules that are fully understood, each with its permits. */
+function knownRules({ permits, unsure }: AccessModel): [RulePlace, Permit[]][] {
+  const inDoubt = new Set(unsure.map(({ rule }) => rule));
+  return [...groupBy(permits, ({ rule }) => rule)].flatMap(([rule, own]) =>
+    rule.place && !inDoubt.has(rule) ? [[rule.place, own] as [RulePlace, Permit[]]] : [],
+  );
+}
+
+/** The rules with an end that names no node, no user and no address. */
+export function idleRules(model: AccessModel): { rule: RulePlace; end: 'src' | 'dst' }[] {
+  const namesAddresses = ({ sources }: AccessRule): boolean =>
+    sources.some((alias) => overlaps(model.sideOf(alias).points, model.points.outside));
+  return knownRules(model).flatMap(([rule, own]): { rule: RulePlace; end: 'src' | 'dst' }[] => {
+    if (own.every((permit) => isEmpty(permit.from) && !namesAddresses(permit.rule)))
+      return [{ rule, end: 'src' }];
+    return own.every(({ named }) => isEmpty(named)) ? [{ rule, end: 'dst' }] : [];
+  });
+}
+
+const includes = (whole: Permit, part: Permit): boolean =>
+  (whole.target !== SELF || part.target === SELF) &&
+  (part.families & ~whole.families) === 0 &&
+  covers(whole.from, part.from) &&
+  covers(whole.named, part.named) &&
+  spansCover(whole.traffic, part.traffic);
+
+/**
+ * The rules that allow nothing beyond what one other rule does, as the tailnet stands. All of them can
+ * go together. SSH rules and grants with `via` do more than allow, and so take no part.
+ */
+export function needlessRules(model: AccessModel): { rule: RulePlace; coveredBy: RulePlace }[] {
+  const isLive = ({ from, named, rule }: Permit): boolean =>
+    !isEmpty(from) && !isEmpty(named) && rule.via.length === 0 && rule.place?.section !== 'ssh';
+  const rules = knownRules(model).map(([place, own]) => ({ place, own: own.filter(isLive) }));
+  const rulesFrom = cached((point: number) =>
+    rules.filter(({ own }) => own.some(({ from }) => has(from, point))),
+  );
+  const coveredBy = new Map<RulePlace, RulePlace>();
+  // From the end, so that of two equal rules the first stays.
+  for (const { place, own } of [...rules].reverse()) {
+    const [source] = own[0] ? pointsIn(own[0].from) : [];
+    if (source === undefined) continue;
+    const wider = rulesFrom(source).find(
+      (other) =>
+        other.place !== place &&
+        !coveredBy.has(other.place) &&
+        own.every((part) => other.own.some((whole) => includes(whole, part))),
+    );
+    if (wider) coveredBy.set(place, wider.place);
+  }
+  return [...coveredBy].map(([rule, wider]) => ({ rule, coveredBy: wider })).reverse();
+}

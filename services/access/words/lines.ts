@@ -1,0 +1,80 @@
+import { t } from '@/localization';
+import type { Effect, EffectLine } from '@/services/access/changes/effects';
+import type { AccessModel } from '@/services/access/model/model';
+import { SELF, type AccessRule } from '@/services/access/model/rules';
+import { sshPortFor } from '@/services/access/questions/obstacles';
+import type { Reach, ReachLine } from '@/services/access/questions/reach';
+import { covers, isEmpty } from '@/services/access/sets/pointSets';
+import type { Tailnet } from '@/types/tailnet';
+import { namerFor } from './names';
+import { describeFlow } from './traffic';
+
+export const ruleName = ({ place }: AccessRule): string =>
+  place ? t.policy.ruleName[place.section](place.index + 1) : t.access.noRules;
+
+export interface LineWords {
+  title: string;
+  detail: string;
+  notes: string[];
+}
+
+const detailOf = (traffic: string, rules: AccessRule[]): string =>
+  `${t.access.capital(traffic)} · ${t.access.names(rules.map(ruleName))}`;
+
+/** Who it is that gains or loses. */
+export function describeEffect(
+  { from, lines, model }: Effect,
+  tailnet: Tailnet,
+): { who: string; count: string | null } {
+  const aliases = new Set(lines.flatMap(({ rules }) => rules.flatMap(({ sources }) => sources)));
+  const [users, nodes] = [model.points.usersIn(from).length, model.points.nodesIn(from).length];
+  return {
+    who: t.access.leading(namerFor(model, tailnet).sources(from, [...aliases])),
+    count: users > 0 || nodes > 1 ? t.access.headcount(users, nodes) : null,
+  };
+}
+
+export function describeEffectLine(line: EffectLine, { kind, model }: Effect, tailnet: Tailnet): LineWords {
+  const what = line.isOwn ? t.access.ownDevices : namerFor(model, tailnet).targets(line.to, line.targets);
+  return {
+    title: t.access.leading(what),
+    detail: detailOf(describeFlow(line, model.points), line.rules),
+    notes: line.isPartial ? [t.access.partial[kind]] : [],
+  };
+}
+
+function loginNotes(line: ReachLine, model: AccessModel, tailnet: Tailnet): string[] {
+  if (line.rule.place?.section !== 'ssh') return [];
+  const own = model.permits.filter(({ rule, target }) => rule === line.rule && line.targets.includes(target));
+  const { refused, isShut } = sshPortFor(line, own, model);
+  if (isEmpty(refused)) return [];
+  return [
+    isShut
+      ? t.access.portClosed
+      : t.access.portPartlyClosed(namerFor(model, tailnet).sources(refused, line.rule.sources)),
+  ];
+}
+
+export function describeReachLine(
+  line: ReachLine,
+  { from, to }: Reach,
+  model: AccessModel,
+  tailnet: Tailnet,
+): LineWords {
+  const name = namerFor(model, tailnet);
+  const sources = (): string => name.sources(line.from, line.rule.sources);
+  const targets = (): string =>
+    line.targets.includes(SELF) ? t.access.ownDevices : name.targets(line.to, line.targets);
+  const traffic = describeFlow(line, model.points);
+  const notes = [
+    ...(from && !covers(line.from, from) ? [t.access.onlyFrom(sources())] : []),
+    ...(to && (!covers(line.to, to) || line.targets.includes(SELF)) ? [t.access.onlyTo(targets())] : []),
+    ...loginNotes(line, model, tailnet),
+  ];
+  if (from && to) return { title: t.access.capital(traffic), detail: ruleName(line.rule), notes };
+  return {
+    title: t.access.leading(from ? targets() : sources()),
+    detail: detailOf(traffic, [line.rule]),
+    notes,
+  };
+}
