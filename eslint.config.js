@@ -13,6 +13,17 @@ const SERVER_ACCESS = [
   'axios',
 ];
 
+/** Node and browsers have these, so no test would notice that a phone's Hermes does not. */
+const NOT_IN_HERMES = [
+  'CallExpression[callee.property.name=/^(toSorted|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|isWellFormed|toWellFormed)$/]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name=/^(Array|Promise|RegExp|Math)$/][property.name=/^(fromAsync|try|escape|sumPrecise)$/]',
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name="Iterator"]',
+  'MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!="Object"][property.name!="next"]',
+  'Literal[regex.flags=/v/]',
+].map((selector) => ({ selector, message: 'Hermes, which runs the app on a phone, lacks this.' }));
+
 const floorRules = FLOORS.map((floor, index) => {
   const above = [...FLOORS.slice(0, index), 'tests', 'e2e'].map((folder) => `@/${folder}/*`);
   const patterns = [
@@ -42,6 +53,7 @@ module.exports = defineConfig([
     rules: {
       // Nothing is logged, so no key can be.
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ...NOT_IN_HERMES],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
