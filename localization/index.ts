@@ -9,6 +9,7 @@ import { policy } from './en/policy';
 import { policyChecks } from './en/policyChecks';
 import { policySaving } from './en/policySaving';
 import { policyText } from './en/policyText';
+import { releases } from './en/releases';
 import { routes } from './en/routes';
 import { servers } from './en/servers';
 import { users } from './en/users';
@@ -18,6 +19,7 @@ export const t = {
   ...common,
   ...connecting,
   ...servers,
+  ...releases,
   ...devices,
   ...overview,
   ...nodes,

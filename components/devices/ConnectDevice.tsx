@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, Labelled } from '@/components/ui/Card';
-import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -29,11 +28,7 @@ export function ConnectDevice({ user, view }: { user: TailnetUser; view: Tailnet
   const objection = whyNotApprovable(user, view.tailnet.users);
   return (
     <ScrollBody isForm>
-      <Hero
-        icon="phone-portrait"
-        title={words.heroTitle(view.directory.labelOf(user))}
-        hint={isOidc(user) ? words.heroHintOidc : words.heroHint}
-      />
+      <Text tone="quiet">{words[isOidc(user) ? 'introOidc' : 'intro'](view.directory.labelOf(user))}</Text>
       <Labelled title={words.onDevice}>
         <Card>
           <Text selectable>{instructions}</Text>

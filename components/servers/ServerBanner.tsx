@@ -1,7 +1,7 @@
 import { useSegments } from 'expo-router';
 import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, LinkButton } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
@@ -11,8 +11,9 @@ import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
 import type { Diagnosis } from '@/services/connection/diagnosis';
 import { formatRecent, isStale } from '@/services/time';
-import { noteSession, useSession } from '@/stores/servers/sessions';
+import { useSession } from '@/stores/servers/sessions';
 import { AskForKeyContext } from './OpenServer';
+import { UpgradeNotice } from './UpgradeNotice';
 
 /** A check that ends sooner is over before a banner could be read. */
 const SLOW_CHECK_MS = 1500;
@@ -75,31 +76,18 @@ function FailureNotice({ failure: { cause, headline, step } }: { failure: Diagno
   );
 }
 
-/** Says, on every screen of a server, why its data is old and its writes are off. */
+/** Says, on every screen of a server, why its data is old and its writes are off. One thing at a time. */
 export function ServerBanner(): ReactElement | null {
-  const { id, release } = useServer();
-  const { failure, changedFrom, isIdentified } = useSession(id);
+  const { failure, changedFrom, isIdentified } = useSession(useServer().id);
   const isChecking = !isIdentified && !failure;
   const isSlow = useSettled(isChecking, SLOW_CHECK_MS, false) && isChecking;
-  if (!failure && !isSlow && changedFrom === null) return null;
-  return (
-    <View style={styles.banners}>
-      {isSlow && <SlowCheckNotice />}
-      {failure && <FailureNotice failure={failure} />}
-      {changedFrom !== null && (
-        <Notice
-          tone="accent"
-          icon="arrow-up-circle"
-          title={t.server.changed(changedFrom, release.version)}
-          body={t.server.changedHint}
-        >
-          <LinkButton label={t.action.dismiss} onPress={() => noteSession(id, { changedFrom: null })} />
-        </Notice>
-      )}
-    </View>
-  );
+  const notice =
+    (failure && <FailureNotice failure={failure} />) ||
+    (isSlow && <SlowCheckNotice />) ||
+    (changedFrom && <UpgradeNotice from={changedFrom} />);
+  return notice && <View style={styles.banner}>{notice}</View>;
 }
 
 const styles = StyleSheet.create({
-  banners: { gap: space.sm, paddingHorizontal: space.edge, paddingBottom: space.sm },
+  banner: { paddingHorizontal: space.edge, paddingBottom: space.sm },
 });

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
-import { Fact, Row } from '@/components/ui/Row';
+import { Fact, Remark, Row } from '@/components/ui/Row';
 import { Header, Screen, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/ui/useAction';
 import { useConnectionCheck } from '@/hooks/servers/useConnectionCheck';
 import { t } from '@/localization';
-import { abilitiesOf } from '@/services/headscale/releases';
+import { limitsInWords } from '@/services/headscale/releaseNews';
 import { formatDateTime } from '@/services/time';
 import { recheckServer } from '@/stores/servers/connections';
 import type { Server } from '@/types/server';
@@ -21,25 +21,13 @@ import { ServerPills } from './ServerPills';
 
 const words = t.serverDetails;
 
-function AbilityRows({ release, policyMode }: Pick<Server, 'release' | 'policyMode'>): ReactElement {
-  const abilities = abilitiesOf(release);
-  const answers: [string, boolean][] = [
-    [words.can.move, abilities.moveNodes],
-    [words.can.profiles, abilities.userProfiles],
-    [words.can.rename, !abilities.renameLags],
-    [words.can.keepsKeys, !abilities.userDeleteErasesAllPreAuthKeys],
-  ];
-  if (policyMode !== 'unknown') answers.push([words.can.editPolicy, policyMode === 'database']);
+function ReleaseLimits({ release }: Pick<Server, 'release'>): ReactElement | null {
+  const limits = limitsInWords(release);
+  if (limits.length === 0) return null;
   return (
-    <Section title={words.abilities}>
-      {answers.map(([label, can]) => (
-        <Row
-          key={label}
-          icon={can ? 'checkmark' : 'close'}
-          tone={can ? 'good' : 'warning'}
-          label={label}
-          value={can ? words.yes : words.no}
-        />
+    <Section title={words.limits(release.version)}>
+      {limits.map((limit) => (
+        <Remark key={limit}>{limit}</Remark>
       ))}
     </Section>
   );
@@ -105,7 +93,7 @@ export function ServerDetails({ server }: { server: Server }): ReactElement {
           <Fact label={words.keyAdded} value={formatDateTime(keyAddedAt)} />
           {headerNames.length > 0 && <Fact label={words.headers} value={headerNames.join('\n')} mono />}
         </Section>
-        <AbilityRows release={release} policyMode={policyMode} />
+        <ReleaseLimits release={release} />
         <Button
           kind="danger"
           icon="trash-outline"

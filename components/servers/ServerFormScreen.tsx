@@ -4,7 +4,6 @@ import { Button, LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { LeaveDialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
-import { Hero } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, Header, Screen, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -43,7 +42,7 @@ export function ServerFormScreen({ serverId }: { serverId?: string }): ReactElem
     <Screen>
       <Header title={serverId ? t.serverForm.editTitle : t.serverForm.addTitle} />
       <ScrollBody isForm>
-        <Hero icon="key" title={t.serverForm.heroTitle} hint={t.serverForm.heroHint} />
+        <Text tone="quiet">{t.serverForm.intro}</Text>
         <Field
           label={t.serverForm.label}
           placeholder={t.serverForm.labelExample}

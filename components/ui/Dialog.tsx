@@ -21,7 +21,6 @@ interface DialogProps {
   /** Drawn outside the screen, so they cannot use the open server's hooks. */
   children?: ReactNode;
   confirm: { label: string; onPress: () => void; kind?: ButtonKind; disabled?: boolean };
-  alternative?: { label: string; onPress: () => void };
   /** Other ways to go on. */
   alternatives?: { label: string; onPress: () => void; kind?: ButtonKind }[];
   cancelLabel?: string;
@@ -38,8 +37,7 @@ export function Dialog({
   body,
   children,
   confirm,
-  alternative,
-  alternatives = alternative && [alternative],
+  alternatives,
   cancelLabel,
   onClose,
   action,

@@ -87,7 +87,7 @@ export const common = {
     appLockHint: 'Ask for biometrics or the passcode',
     appLockUnavailable: 'Needs a device with a passcode',
     clearCache: 'Clear cached data',
-    clearCacheHint: 'Servers, keys and drafts stay',
+    clearCacheHint: 'Servers, keys, drafts and history stay',
     cacheCleared: 'Cached data cleared',
     about: 'About',
     version: 'Version',

@@ -7,8 +7,7 @@ export const connecting = {
   serverForm: {
     addTitle: 'Add server',
     editTitle: 'Edit server',
-    heroTitle: 'Connect to Headscale',
-    heroHint: 'The key stays in this device’s keystore and goes only to this address.',
+    intro: 'The key stays in this device’s keystore and goes only to this address.',
     label: 'Label',
     labelExample: 'Home lab',
     labelRule: `Give the server a label of 1 to ${MAX_LABEL_LENGTH} characters.`,

@@ -1,9 +1,8 @@
 export const devices = {
   devices: {
     connect: 'Connect a device',
-    heroTitle: (name: string) => `A device for ${name}`,
-    heroHint: 'Send the instructions, then approve the link that comes back.',
-    heroHintOidc: 'They sign in with their own account, so there is nothing to approve.',
+    intro: (name: string) => `Send ${name} the instructions, then approve the link that comes back.`,
+    introOidc: (name: string) => `${name} signs in with their own account, so there is nothing to approve.`,
     noDeviceYet: 'The new user has no device yet',
     onDevice: 'On the device',
     instructions: (address: string, command: string, signsIn: boolean) =>

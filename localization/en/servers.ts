@@ -15,7 +15,7 @@ export const servers = {
     wereOnline,
     deleteTitle: (label: string) => `Delete ${label}?`,
     deleteBody:
-      'Its key, cached data and policy draft are erased from this device. Nothing changes on the server.',
+      'Its key, cached data, policy draft and history are erased from this device. Nothing changes on the server.',
     deleted: (label: string) => `Deleted ${label}`,
     unreadable: 'The saved servers cannot be read',
     unreadableHint:
@@ -48,8 +48,6 @@ export const servers = {
       `${counted(total, 'node')}, ${wereOnline(online)}`,
     wasOnline: 'Was online',
     wereOnline: 'Were online',
-    changed: (from: string, to: string) => `This server went from Headscale ${from} to ${to}`,
-    changedHint: 'The app now talks to it as that release expects.',
     writesOff: {
       unknown: 'Changes are off while the server is being checked.',
       unauthorized: 'Changes are off until the key is accepted.',
@@ -75,16 +73,7 @@ export const servers = {
     lastSync: 'Last sync',
     keyAdded: 'Key added',
     headers: 'Extra headers',
-    abilities: 'This release',
-    yes: 'Yes',
-    no: 'No',
-    can: {
-      move: 'Moves nodes between users',
-      profiles: 'Keeps display names and emails',
-      rename: 'Applies a user’s new name at once',
-      keepsKeys: 'Spares other users’ pre-auth keys when one is deleted',
-      editPolicy: 'Lets the app edit the policy',
-    },
+    limits: (version: string) => `Good to know on ${version}`,
     manage: 'Manage',
     checkAgain: 'Run check again',
     replaceKey: 'Replace key',

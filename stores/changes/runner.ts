@@ -21,7 +21,7 @@ export interface RunOptions extends AttemptOptions {
    * looking at it; if not, a failure is shown wherever they are.
    */
   onResult?: (result: ChangeResult) => boolean;
-  /** Offered with the message that says it is done. */
+  /** Offered with the message that says it is done, if its screen is still in front. */
   doneAction?: ToastMessage['action'];
 }
 
@@ -48,7 +48,7 @@ export function announce(run: Run, result: ChangeResult): void {
   buzz(outcome === 'done' ? 'success' : 'failure');
   if (outcome === 'done')
     showToast(caveat && !isSeen ? t.change.withCaveat(done, caveat) : done, {
-      action: run.options.doneAction,
+      action: isSeen ? run.options.doneAction : undefined,
     });
   else if (isSeen) return;
   else if (outcome === 'unknown') showToast(t.change.unconfirmed(title));

@@ -72,8 +72,7 @@ export async function adoptServer(
   await queryClient.cancelQueries({ queryKey: [id] });
   queryClient.setQueryData(tailnetQuery(id).queryKey, tailnet);
   noteTailnet(id, { tailnet, release, responseMs });
-  if (before && isDifferentRelease(before.release, release))
-    noteSession(id, { changedFrom: before.release.version });
+  if (before && isDifferentRelease(before.release, release)) noteSession(id, { changedFrom: before.release });
 
   if (policy) notePolicy(id, policy);
   else if (before?.baseUrl !== identity.baseUrl) {

@@ -52,7 +52,7 @@ export function noteTailnet(
   { tailnet, release, responseMs }: Omit<Findings, 'policy'>,
 ): void {
   const before = existing(serverId).release;
-  const changedFrom = isDifferentRelease(before, release) ? before.version : sessionOf(serverId).changedFrom;
+  const changedFrom = isDifferentRelease(before, release) ? before : sessionOf(serverId).changedFrom;
   const onlineCount = countTailnet(tailnet, tailnet.serverTime).online;
   noteServer(serverId, { status: 'ok', release, responseMs, lastSyncAt: Date.now(), onlineCount });
   noteSession(serverId, { isIdentified: true, failure: null, failuresInARow: 0, changedFrom });

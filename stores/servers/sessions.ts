@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Diagnosis } from '@/services/connection/diagnosis';
+import type { Release } from '@/types/server';
 
 /** What is known of a server since the app started. None of it is stored. */
 export interface Session {
@@ -7,8 +8,8 @@ export interface Session {
   isIdentified: boolean;
   failure: Diagnosis | null;
   failuresInARow: number;
-  /** The version that it had before, until the admin dismisses the news. */
-  changedFrom: string | null;
+  /** The release that it ran before, until the admin dismisses the news. */
+  changedFrom: Release | null;
 }
 
 const FRESH: Session = { isIdentified: false, failure: null, failuresInARow: 0, changedFrom: null };
