@@ -92,7 +92,9 @@ export const nodeApi: ApiRoute[] = [
   {
     route: 'DELETE /node/:',
     answer(state, { params }) {
-      state.nodes.splice(state.nodes.indexOf(nodeWithId(state, params[0])), 1);
+      const node = nodeWithId(state, params[0]);
+      state.nodes.splice(state.nodes.indexOf(node), 1);
+      if (node.online && (state.minor === 27 || state.minor === 28)) state.deletedRouters.push(node);
       tellEngine(state, 'nodeDeleted');
       return {};
     },

@@ -69,6 +69,8 @@ export interface FakeState {
   inForce: { policy: string; users: FakeUser[]; owners: Record<number, number> };
   /** By node id, the values that the database still holds and a restart brings back. */
   onDisk: Record<number, Partial<FakeNode>>;
+  /** Deleted while connected, and still in the running for their subnets until a restart. */
+  deletedRouters: FakeNode[];
   /** How far the server's clock is ahead of this one. */
   clockAheadMs: number;
 }
@@ -117,6 +119,7 @@ export function newState(minor: FakeMinor, { policy, policyMode = 'database', ..
     policy: policy === undefined ? null : { text: policy, updatedAt: SEED_TIME },
     inForce: { policy: policy ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) },
     onDisk: {},
+    deletedRouters: [],
     clockAheadMs: 0,
   };
 }

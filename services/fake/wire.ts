@@ -67,14 +67,18 @@ const routesInEffect = ({ approved, routes }: FakeNode): string[] =>
   approved.filter((prefix) => routes.includes(prefix));
 
 /** The one node that serves each subnet. Up to 0.25 an offline router keeps the role if no other can take it. */
-function primaryRouters({ minor, nodes }: FakeState): Map<string, FakeNode> {
+export function primaryRouters({ minor, nodes, deletedRouters }: FakeState): Map<string, FakeNode> {
   const primaries = new Map<string, FakeNode>();
-  for (const node of [...nodes.filter(({ online }) => online), ...(minor <= 25 ? nodes : [])]) {
+  const connected = [...nodes, ...deletedRouters].filter(({ online }) => online).sort((a, b) => a.id - b.id);
+  for (const node of [...connected, ...(minor <= 25 ? nodes : [])]) {
     for (const prefix of routesInEffect(node))
       if (!primaries.has(prefix) && !EXIT_PREFIXES.includes(prefix)) primaries.set(prefix, node);
   }
   return primaries;
 }
+
+export const routesServedBy = (node: FakeNode, primaries: Map<string, FakeNode>): string[] =>
+  routesInEffect(node).filter((prefix) => EXIT_PREFIXES.includes(prefix) || primaries.get(prefix) === node);
 
 /** What only the list of nodes knows. */
 interface Listing {
@@ -88,8 +92,6 @@ export function nodeOnWire(state: FakeState, node: FakeNode, listing?: Listing):
   const inList = listing !== undefined;
   const owner = listing?.owners.get(node.owner) ?? state.users.find((user) => user.id === node.owner);
   const permitted = inList ? permittedTags(state, node) : [];
-  const isServed = (prefix: string): boolean =>
-    EXIT_PREFIXES.includes(prefix) || listing?.primaries.get(prefix) === node;
   return {
     id: String(id),
     machineKey: `mkey:${keyFor(id, 0)}`,
@@ -116,7 +118,7 @@ export function nodeOnWire(state: FakeState, node: FakeNode, listing?: Listing):
     ...(minor >= 26 && {
       approvedRoutes: approved,
       availableRoutes: routes,
-      subnetRoutes: inList ? routesInEffect(node).filter(isServed) : [],
+      subnetRoutes: listing ? routesServedBy(node, listing.primaries) : [],
     }),
   };
 }

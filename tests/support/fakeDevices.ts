@@ -1,4 +1,5 @@
 import { UNSET_TIME } from '@/services/fake/state';
+import { primaryRouters, routesServedBy } from '@/services/fake/wire';
 
 /** What `realDevices` offers, answered by the fake. */
 export function fakeDevices({ fake }) {
@@ -25,7 +26,7 @@ export function fakeDevices({ fake }) {
         reaches: (from, to, port) =>
           [from, to].map(nodeOf).every(isLive) && fake.reaches(nodeOf(from).name, nodeOf(to).name, port),
         routesVia: (router) =>
-          (nodeOf(router)?.approved ?? []).filter((prefix) => nodeOf(router).routes.includes(prefix)).sort(),
+          isLive(nodeOf(router)) ? routesServedBy(nodeOf(router), primaryRouters(state)).sort() : [],
       }),
 
     stop() {},
