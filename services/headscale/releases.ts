@@ -28,6 +28,8 @@ export interface Abilities {
   restartUndoesRevoking: boolean;
   /** An expiry can be a date, or never. Earlier releases expire the node at once, or forget the date. */
   keepsChosenExpiry: boolean;
+  /** A router that is deleted while it is connected holds on to its subnets until a restart. */
+  deletedRouterKeepsSubnets: boolean;
   taggedNodesBlockDelete: boolean;
   userDeleteErasesAllPreAuthKeys: boolean;
   userNames: { refusesUnderscore: boolean; refusesShortOrLeadingDigit: boolean };
@@ -52,6 +54,7 @@ function tableFor({ oldest, newest }: Release): Abilities {
     refusedPolicyStays: within(24, 26) || within(29),
     restartUndoesRevoking: within(27, 28),
     keepsChosenExpiry: within(29),
+    deletedRouterKeepsSubnets: within(27, 28),
     taggedNodesBlockDelete: within(28, 28),
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },

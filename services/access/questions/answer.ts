@@ -8,6 +8,7 @@ import {
   minus,
   NO_POINTS,
   sizeOf,
+  union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
 import { trafficOf } from '@/services/access/sets/traffic';
