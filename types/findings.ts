@@ -8,6 +8,8 @@ export interface Finding extends PolicyProblem {
   rule?: RulePlace;
   /** The group, tag or host that holds it. */
   definition?: Definition;
+  /** The rule that makes this one needless. */
+  coveredBy?: RulePlace;
   /** The name that was probably meant, and the text that puts it in this finding's place. */
   likely?: { name: string; replacement: string };
 }

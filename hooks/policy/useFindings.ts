@@ -7,7 +7,7 @@ const NONE: Finding[] = [];
 
 /** What is wrong with a policy on the open server. */
 export function useFindings(text: string): Finding[] {
-  return findingsOf(text, useAbilities().policy, useTailnet()?.tailnet ?? null);
+  return findingsOf(text, useAbilities(), useTailnet()?.tailnet ?? null);
 }
 
 /**
@@ -15,9 +15,9 @@ export function useFindings(text: string): Finding[] {
  * still those of the earlier text. A server with no policy has none.
  */
 export function useLateFindings(text: string): Finding[] | null {
-  const dialect = useAbilities().policy;
+  const abilities = useAbilities();
   const lateText = useDeferredValue<string | null>(text, null);
   const tailnet = useDeferredValue(useTailnet()?.tailnet ?? null);
   if (lateText === null) return null;
-  return lateText === '' ? NONE : findingsOf(lateText, dialect, tailnet);
+  return lateText === '' ? NONE : findingsOf(lateText, abilities, tailnet);
 }

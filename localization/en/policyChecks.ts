@@ -38,6 +38,8 @@ export const policyChecks = {
     didYouMean: (message: string, name: string) => `${message} Did you mean ${name}?`,
     unknownField: (key: string) => `This release has no "${key}" here.`,
     ignoredField: (key: string) => `This release ignores "${key}".`,
+    ignoredRules: (key: string) =>
+      `This release ignores "${key}", so there are no rules and all traffic is denied.`,
     oldStyle: (key: string) => `"${key}" is Tailscale’s old style of rule, which Headscale does not read.`,
     unsupported: (feature: string) => `This release does not support ${feature}.`,
     definesNothing: 'This release refuses a policy that has no rule, group or host.',
@@ -125,6 +127,14 @@ export const policyChecks = {
     grantToEverything: (alias: string) => `A grant cannot go to ${alias}. Use * or autogroup:internet.`,
     appOnInternet: 'A grant with an "app" cannot go to autogroup:internet.',
 
+    idle: {
+      src: 'This rule’s sources match no node.',
+      dst: 'This rule’s destinations match no node.',
+    },
+    needless: (rule: string) =>
+      `${rule} already allows all that this rule does, with today’s users and nodes.`,
+    besideAllowAll: (rule: string) =>
+      `${rule} allows all traffic, so this rule changes nothing until that one is narrowed or deleted.`,
     emptyGroup: (name: string) => `${name} has no members.`,
     unused: {
       groups: (name: string) => `${name} is not used anywhere.`,
@@ -152,6 +162,7 @@ export const policyChecks = {
     noneHint: 'The policy is checked against this server’s release, users and nodes.',
     showInText: 'Show in text',
     more: (count: number) => `${counted(count, 'more problem')} after this one.`,
+    within: (rule: string, message: string) => `${rule}: ${message}`,
     line: (line: number) => `Line ${figure(line)}`,
   },
 };

@@ -1,6 +1,6 @@
 import { starterPolicy } from '@/services/policy/edits/edits';
 import { drafts } from '@/stores/servers/serverRecords';
-import { moveOf } from '@/tests/support/changes';
+import { additionOf, moveOf, removalOf, renameOf } from '@/tests/support/changes';
 import { storage } from '@/tests/support/device';
 import { office, officePolicy } from '@/tests/support/office';
 import { policyDoubts } from './commit';
@@ -82,6 +82,52 @@ describe('the app’s own upload is no conflict', () => {
     editDraft(app.id, () => edited(27));
     await app.run(moveOf(app.nodes('laptop'), app.user('bo')));
     expect((await saveDraft(app)).outcome).toBe('done');
+  });
+});
+
+describe('an open draft is carried along', () => {
+  const withRuleFor = (text, name) =>
+    text.replace(
+      '"acls": [',
+      `"acls": [\n    {"action": "accept", "src": ["${name}", "cy@"], "dst": ["db:1"]},`,
+    );
+  const joining = (app) => ({
+    kind: 'policy',
+    base: app.policy(),
+    text: officePolicy(28).replace('"ana@"', '"ana@", "cy@"'),
+    isDraft: false,
+    doneMessage: 'Added',
+  });
+
+  test.each([
+    ['a rename', (app) => renameOf(app.user('bo'), 'bob'), ['bob@ cy@', 'group:dev', 'bob@'], ['ana@']],
+    ['a removal', (app) => removalOf(app.user('bo'), app.nodes('desktop')), ['cy@', 'group:dev'], ['ana@']],
+    ['a new user', () => additionOf('di', ['group:dev']), ['bo@ cy@', 'group:dev', 'bo@'], ['ana@', 'di@']],
+    ['a new member', joining, ['bo@ cy@', 'group:dev', 'bo@'], ['ana@', 'cy@']],
+  ])('by %s', async (_, changeFor, sources, members) => {
+    const { app, text } = await office(28);
+    editDraft(app.id, (draft) => withRuleFor(draft, 'bo@'));
+    expect((await app.run(changeFor(app))).outcome).toBe('done');
+    expect(text()).not.toContain('db:1');
+    expect((await saveDraft(app)).outcome).toBe('done');
+    const { acls, groups } = JSON.parse(text());
+    expect([acls.map(({ src }) => src.join(' ')), groups['group:dev']]).toEqual([sources, members]);
+  });
+
+  test('unless it does not parse: it stays as typed, and meets a conflict', async () => {
+    const { app } = await office(28);
+    editDraft(app.id, (draft) => `${draft},`);
+    await app.run(renameOf(app.user('bo'), 'bob'));
+    expect(drafts.get(app.id).draftText).toBe(`${officePolicy(28)},`);
+    expect((await saveDraft(app, edited(28))).conflict.text).toContain('bob@');
+  });
+
+  test('and a review from before that cannot take the change back', async () => {
+    const { app } = await office(28);
+    const reviewedOn = app.policy();
+    editDraft(app.id, () => edited(28));
+    await app.run(renameOf(app.user('bo'), 'bob'));
+    expect((await app.savePolicy(edited(28), reviewedOn)).conflict.text).toContain('bob@');
   });
 });
 

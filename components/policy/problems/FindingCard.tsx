@@ -8,6 +8,7 @@ import { Steady } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { t } from '@/localization';
+import { ruleNameOf } from '@/services/policy/review/wording';
 import { parsePolicy } from '@/services/policy/text/document';
 import { ruleTitle } from '@/services/policy/text/rules';
 import { positionOf } from '@/services/policy/text/tree';
@@ -35,14 +36,11 @@ export function FindingCard({
   isBesideDraft,
   hasCards,
 }: FindingCardProps): ReactElement {
-  const { severity, message, offset, rule, definition } = finding;
+  const { severity, message, offset, rule, definition, coveredBy } = finding;
   const { document } = parsePolicy(text);
-  const holder = rule ? t.policy.ruleName[rule.section](rule.index + 1) : definition?.name;
   const title = rule && document && ruleTitle(document, rule);
-  const openHolder = (): void =>
-    rule
-      ? openRule(serverId, rule, isBesideDraft ? 'saved' : 'draft')
-      : definition && openDefinition(serverId, definition);
+  const rules = hasCards ? [rule, coveredBy].filter((place) => place !== undefined) : [];
+  const numbering = isBesideDraft ? 'saved' : 'draft';
   return (
     <Steady testID="finding" look={`${offset} ${message}`} style={[useCardStyle(), styles.card]}>
       <Wrap>
@@ -58,7 +56,17 @@ export function FindingCard({
         {(isEditable ? remediesFor(serverId, text, finding) : []).map(({ label, leaves, apply }) => (
           <Button key={label} kind="link" icon={leaves ? 'add' : 'checkmark'} label={label} onPress={apply} />
         ))}
-        {hasCards && holder !== undefined && <Button kind="link" label={holder} onPress={openHolder} />}
+        {rules.map((place) => (
+          <Button
+            key={ruleNameOf(place)}
+            kind="link"
+            label={ruleNameOf(place)}
+            onPress={() => openRule(serverId, place, numbering)}
+          />
+        ))}
+        {hasCards && definition && (
+          <Button kind="link" label={definition.name} onPress={() => openDefinition(serverId, definition)} />
+        )}
         {!isBesideDraft && (
           <Button
             kind="link"

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeSummary, SummaryPart } from '@/components/policy/ChangeSummary';
 import { LinkButton } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -9,6 +10,7 @@ import { t } from '@/localization';
 import { findingsAdded } from '@/services/policy/checks/findings';
 import { isRefusal } from '@/services/policy/checks/refusals';
 import { summariseChange } from '@/services/policy/review/summary';
+import { ruleNameOf } from '@/services/policy/review/wording';
 import type { SavePolicy } from '@/types/change';
 import { LineDiff } from './LineDiff';
 import { RefusalDialog } from './RefusalDialog';
@@ -32,11 +34,12 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
   const [showsLines, setShowsLines] = useState(false);
   const summary = useMemo(() => summariseChange(base.text, text, dialect), [base.text, text, dialect]);
 
-  const findings = findingsAdded(base.text, text, dialect, tailnet);
+  const findings = findingsAdded(base.text, text, abilities, tailnet);
   const [refusal, ...others] = findings.filter(isRefusal);
   if (refusal && isDraft)
     return <RefusalDialog text={text} refusal={refusal} others={others.length} onClose={onClose} />;
 
+  const policy = { ...base, mode: 'database', unreadable: null } as const;
   const warnings = findings.filter((finding) => !isRefusal(finding));
   return (
     <Dialog
@@ -53,11 +56,12 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
           title={t.saving.newWarnings(warnings.length)}
           unlisted={warnings.length - WARNINGS_SHOWN}
         >
-          {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message }) => (
-            <Text key={offset}>{message}</Text>
+          {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message, rule }) => (
+            <Text key={offset}>{rule ? t.problems.within(ruleNameOf(rule), message) : message}</Text>
           ))}
         </SummaryPart>
       )}
+      {tailnet && <AccessEffects change={change} situation={{ tailnet, abilities, policy }} />}
       <LinkButton
         icon={showsLines ? 'chevron-up' : 'chevron-down'}
         label={showsLines ? t.saving.hideLines : t.saving.showLines}

@@ -4,7 +4,8 @@ import { textOf, textsOf, type Member } from '@/services/policy/text/tree';
 import { advice, refusal, type Inspection } from './inspection';
 import { keyNodeOf } from './reading';
 
-const isPlainAddress = (value: string): boolean => isAddress(value) && !value.startsWith('[');
+/** Without brackets, or a leading zero in its length. */
+const isPlainAddress = (value: string): boolean => isAddress(value) && !/^\[|\/0\d/.test(value);
 
 function checkGroups({ policy, dialect, report }: Inspection): void {
   for (const [name, member] of policy.groups) {

@@ -1,32 +1,31 @@
-import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { recentResults } from '@/services/access/memo';
+import { groupBy } from '@/services/collections';
+import type { Abilities } from '@/services/headscale/releases';
 import { parsePolicy } from '@/services/policy/text/document';
 import type { Finding } from '@/types/findings';
 import type { Network } from './inspection';
-import { checkIdleNames } from './leftovers';
+import { checkIdleNames, checkIdleRules } from './leftovers';
 import { inOrder, inspect, refusalsOf } from './refusals';
 
-function findAfresh(text: string, dialect: PolicyDialect, network: Network | null): Finding[] {
+function findAfresh(text: string, abilities: Abilities, network: Network | null): Finding[] {
   const { document } = parsePolicy(text);
-  if (!document) return refusalsOf(text, dialect);
-  const inspection = inspect(document, dialect, network);
+  if (!document) return refusalsOf(text, abilities);
+  const inspection = inspect(document, abilities, network);
   checkIdleNames(inspection);
+  checkIdleRules(inspection);
   return inOrder(inspection.findings);
 }
 
 // The Overview asks about the saved text, the editors about the draft, and a save about both.
-const REMEMBERED = 3;
-const recent: { question: unknown[]; findings: Finding[] }[] = [];
+const remembered = recentResults<Finding[]>(4);
 
 /** Everything that is wrong with a policy on this release: refusals first, then advice. */
-export function findingsOf(text: string, dialect: PolicyDialect, network: Network | null): Finding[] {
-  const question = [dialect, network?.nodes, network?.users, text];
-  const at = recent.findIndex((entry) => entry.question.every((part, index) => part === question[index]));
-  const [known] = at < 0 ? [] : recent.splice(at, 1);
-  const entry = known ?? { question, findings: findAfresh(text, dialect, network) };
-  recent.unshift(entry);
-  recent.splice(REMEMBERED);
-  return entry.findings;
-}
+export const findingsOf = (text: string, abilities: Abilities, network: Network | null): Finding[] =>
+  remembered([abilities, network?.nodes, network?.users, text], () => findAfresh(text, abilities, network));
+
+/** Recognises a finding in another version of its text, where it has moved and the rules have other numbers. */
+const identityOf = (text: string, { severity, message, offset, length = 0, coveredBy }: Finding): string =>
+  `${severity} ${coveredBy ? '' : message} ${text.slice(offset, offset + length)}`;
 
 /**
  * The findings that an edit has brought in. The server took `baseText`, so what was already in it
@@ -35,19 +34,13 @@ export function findingsOf(text: string, dialect: PolicyDialect, network: Networ
 export function findingsAdded(
   baseText: string,
   text: string,
-  dialect: PolicyDialect,
+  abilities: Abilities,
   network: Network | null,
 ): Finding[] {
-  const findings = findingsOf(text, dialect, network);
+  const findings = findingsOf(text, abilities, network);
   if (findings.length === 0 || parsePolicy(text).problem) return findings;
-  const keyOf = ({ severity, message }: Finding): string => severity + message;
-  const earlier = new Map<string, number>();
-  for (const key of findingsOf(baseText, dialect, network).map(keyOf)) {
-    earlier.set(key, (earlier.get(key) ?? 0) + 1);
-  }
-  return findings.filter((finding) => {
-    const left = earlier.get(keyOf(finding)) ?? 0;
-    earlier.set(keyOf(finding), left - 1);
-    return left <= 0;
-  });
+  const earlier = groupBy(findingsOf(baseText, abilities, network), (finding) =>
+    identityOf(baseText, finding),
+  );
+  return findings.filter((finding) => !earlier.get(identityOf(text, finding))?.pop());
 }

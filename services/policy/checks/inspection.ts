@@ -1,11 +1,15 @@
 import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
+import { cached } from '@/services/access/memo';
+import { accessModelOf, type AccessModel } from '@/services/access/model/model';
+import { coverageOf } from '@/services/access/ruleUse';
 import { groupBy } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import type { Abilities } from '@/services/headscale/releases';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import type { Finding } from '@/types/findings';
-import { NAMED_SECTIONS, RULE_SECTIONS, type Definition } from '@/types/policy';
-import type { Tailnet } from '@/types/tailnet';
+import { NAMED_SECTIONS, RULE_SECTIONS, type Definition, type RulePlace } from '@/types/policy';
+import type { Tailnet, TailnetNode } from '@/types/tailnet';
 import { readPolicy, type Entry, type PolicyReading } from './reading';
 import { usesIn, type NameUse } from './uses';
 
@@ -17,6 +21,7 @@ export interface Remark {
   /** Only where the release is sure to refuse it. */
   isRefused: boolean;
   missing?: Definition;
+  coveredBy?: RulePlace;
   likely?: string;
   /** What follows the likely name in its place: a destination's ports. */
   suffix?: string;
@@ -33,6 +38,10 @@ export interface Inspection {
   policy: PolicyReading;
   uses: NameUse[];
   namesIn: (entry: Entry, field: string) => NameUse[];
+  /** Built only when it is asked for. */
+  accessModel: () => AccessModel | null;
+  /** Undefined where that cannot be told. */
+  nodesCalled: (alias: string) => TailnetNode[] | undefined;
   report: Report;
   findings: Finding[];
 }
@@ -52,13 +61,14 @@ function holdersIn(policy: PolicyReading): Map<Node, Holder> {
 }
 
 function toFinding({ offset, length }: Node, remark: Remark, holder: Holder | undefined): Finding {
-  const { message, isRefused, missing, likely, suffix = '' } = remark;
+  const { message, isRefused, missing, coveredBy, likely, suffix = '' } = remark;
   return {
     message: likely ? t.policyProblem.didYouMean(message, likely) : message,
     severity: isRefused ? 'refusal' : 'advice',
     offset,
     length,
     missing,
+    coveredBy,
     rule: holder?.rule,
     definition: holder?.definition,
     likely: likely ? { name: likely, replacement: JSON.stringify(likely + suffix) } : undefined,
@@ -67,15 +77,19 @@ function toFinding({ offset, length }: Node, remark: Remark, holder: Holder | un
 
 export function startInspection(
   document: PolicyDocument,
-  dialect: PolicyDialect,
+  abilities: Abilities,
   network: Network | null,
 ): Inspection {
+  const dialect = abilities.policy;
   const policy = readPolicy(document.root, dialect);
   const uses = usesIn(policy, dialect);
   const usesByEntry = groupBy(uses, ({ entry }) => entry);
   const holders = holdersIn(policy);
   const holderOf = (node: Node | undefined): Holder | undefined =>
     node && (holders.get(node) ?? holderOf(node.parent));
+  const accessModel = (): AccessModel | null =>
+    network &&
+    accessModelOf({ tailnet: network, policy: { text: document.text, unreadable: null }, abilities });
   const findings: Finding[] = [];
   return {
     document,
@@ -84,6 +98,11 @@ export function startInspection(
     policy,
     uses,
     findings,
+    accessModel,
+    nodesCalled: cached((alias: string) => {
+      const model = accessModel();
+      return model ? coverageOf(alias, model)?.nodes : undefined;
+    }),
     namesIn: (entry, field) => usesByEntry.get(entry)?.filter(({ under }) => under === field) ?? [],
     report(node, remark) {
       // Such a server checks a policy itself, and changes nothing by it.

@@ -1,8 +1,12 @@
 import { t } from '@/localization';
+import { needlessRules } from '@/services/access/ruleUse';
+import { opensEverything } from '@/services/policy/review/summary';
+import { ruleNameOf } from '@/services/policy/review/wording';
 import { itemsOf } from '@/services/policy/text/tree';
-import { NAMED_SECTIONS } from '@/types/policy';
-import { advice, type Inspection } from './inspection';
-import { keyNodeOf } from './reading';
+import { NAMED_SECTIONS, RULE_SECTIONS, type RulePlace, type RuleSection } from '@/types/policy';
+import { advice, type Inspection, type Remark } from './inspection';
+import { keyNodeOf, type Entry } from './reading';
+import { namesAddresses, type NameUse } from './uses';
 
 // Parts of a policy that are in order, and do nothing.
 
@@ -15,5 +19,40 @@ export function checkIdleNames({ policy, uses, network, report }: Inspection): v
       if (isEmpty) report(keyNodeOf(member), advice(t.policyProblem.emptyGroup(name)));
       else if (!used.has(name)) report(keyNodeOf(member), advice(t.policyProblem.unused[section](name)));
     }
+  }
+}
+
+/** A rule that already has a finding is left alone: that is the likely cause. */
+export function checkIdleRules(inspection: Inspection): void {
+  const { policy, network, findings, namesIn, nodesCalled, accessModel, report } = inspection;
+  const model = accessModel();
+  if (!model) return;
+  const faulted = new Set(findings.flatMap(({ rule }) => (rule ? ruleNameOf(rule) : [])));
+  const widerRules = new Map(
+    needlessRules(model).map(({ rule, coveredBy }) => [ruleNameOf(rule), coveredBy]),
+  );
+  const allowAll = [...policy.acls, ...policy.grants].find(opensEverything);
+
+  const isVacant = (use: NameUse): boolean =>
+    use.kind !== 'autogroup' && !namesAddresses(use, policy) && nodesCalled(use.alias)?.length === 0;
+
+  function remarkOn(entry: Entry<RuleSection>): Remark | null {
+    const coveredBy = widerRules.get(ruleNameOf(entry));
+    const idleEnd = (['src', 'dst'] as const).find((end) => namesIn(entry, end).every(isVacant));
+    if (allowAll && entry.section !== 'ssh' && (coveredBy || idleEnd)) {
+      const place = { section: allowAll.section, index: allowAll.index };
+      return { ...advice(t.policyProblem.besideAllowAll(ruleNameOf(place))), coveredBy: place };
+    }
+    if (coveredBy) return { ...advice(t.policyProblem.needless(ruleNameOf(coveredBy))), coveredBy };
+    // On a new server no rule has nodes yet.
+    return idleEnd && network?.nodes.length ? advice(t.policyProblem.idle[idleEnd]) : null;
+  }
+
+  for (const entry of RULE_SECTIONS.flatMap((section): Entry<RuleSection>[] => policy[section])) {
+    const remark =
+      entry === allowAll || faulted.has(ruleNameOf(entry)) || entry.fields.has('app')
+        ? null
+        : remarkOn(entry);
+    if (remark) report(entry.node, remark);
   }
 }

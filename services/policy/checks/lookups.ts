@@ -1,19 +1,23 @@
+import { perObject } from '@/services/collections';
+import type { TailnetNode } from '@/types/tailnet';
 import type { Inspection } from './inspection';
 import type { Entry } from './reading';
-import type { NameUse } from './uses';
+import { namesAddresses, type NameUse } from './uses';
 
 // Some releases come upon a fault only while they work a rule out for real nodes.
 
 /** Whether any address is among the rule's sources. */
-export function hasSources(entry: Entry, { namesIn, policy }: Inspection): boolean {
-  return namesIn(entry, 'src').some(
-    ({ kind, alias }) => kind === 'any' || kind === 'address' || policy.hosts.has(alias),
-  );
-}
+export const hasSources = (entry: Entry, { namesIn, nodesCalled, policy }: Inspection): boolean =>
+  namesIn(entry, 'src').some((use) => namesAddresses(use, policy) || !!nodesCalled(use.alias)?.length);
+
+const lowestIdOf = perObject((nodes: TailnetNode[]) =>
+  String(nodes.reduce((lowest, { id }) => Math.min(lowest, Number(id)), Infinity)),
+);
 
 /** Up to 0.25 an upload is tried on the first node's SSH rules, and on no other's. */
-export function reachesFirstNode(entry: Entry, { namesIn, network }: Inspection): boolean {
-  return !!network?.nodes.length && namesIn(entry, 'dst').some(({ kind }) => kind === 'any');
+export function reachesFirstNode(entry: Entry, { namesIn, nodesCalled, network }: Inspection): boolean {
+  const firstId = network && lowestIdOf(network.nodes);
+  return namesIn(entry, 'dst').some(({ alias }) => nodesCalled(alias)?.some(({ id }) => id === firstId));
 }
 
 /** Makes a function that says whether the release judges a name when the policy is uploaded. */

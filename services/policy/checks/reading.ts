@@ -9,15 +9,17 @@ const LIST_SECTIONS = ['acls', 'grants', 'ssh', 'nodeAttrs', 'tests', 'sshTests'
 type ListSection = (typeof LIST_SECTIONS)[number];
 
 /** A rule, a node attribute or a test. */
-export interface Entry {
-  section: ListSection;
+export interface Entry<Section = ListSection> {
+  section: Section;
   index: number;
   node: Node;
   /** By lower-case name. */
   fields: Map<string, Node>;
 }
 
-export interface PolicyReading extends Record<ListSection, Entry[]> {
+type Lists = { [Section in ListSection]: Entry<Section>[] };
+
+export interface PolicyReading extends Lists {
   groups: Map<string, Member>;
   tagOwners: Map<string, Member>;
   hosts: Map<string, Member>;
@@ -52,7 +54,7 @@ function read(root: Node | undefined, dialect: PolicyDialect): PolicyReading {
 
   const lists = Object.fromEntries(LIST_SECTIONS.map((section) => [section, entriesOf(section)]));
   return {
-    ...(lists as Record<ListSection, Entry[]>),
+    ...(lists as Lists),
     groups: namesIn(valuesOf(root, 'groups')),
     tagOwners: namesIn(valuesOf(root, 'tagOwners')),
     hosts: namesIn(valuesOf(root, 'hosts')),

@@ -1,4 +1,4 @@
-import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import type { Abilities } from '@/services/headscale/releases';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
 import type { Finding } from '@/types/findings';
 import { checkDefinitions } from './definitions';
@@ -10,13 +10,9 @@ import { checkShape } from './shape';
 import { checkSshRules } from './sshRules';
 
 /** Runs every check that can end in a refusal. They find advice on their way too. */
-export function inspect(
-  document: PolicyDocument,
-  dialect: PolicyDialect,
-  network: Network | null,
-): Inspection {
-  const inspection = startInspection(document, dialect, network);
-  checkShape(document.root, dialect, inspection.report);
+export function inspect(document: PolicyDocument, abilities: Abilities, network: Network | null): Inspection {
+  const inspection = startInspection(document, abilities, network);
+  checkShape(document.root, abilities.policy, inspection.report);
   checkDefinitions(inspection);
   checkRules(inspection);
   checkSshRules(inspection);
@@ -40,8 +36,8 @@ export function inOrder(findings: Finding[]): Finding[] {
 }
 
 /** What this release would refuse. Without a network, as far as that can be told from the text. */
-export function refusalsOf(text: string, dialect: PolicyDialect, network: Network | null = null): Finding[] {
+export function refusalsOf(text: string, abilities: Abilities, network: Network | null = null): Finding[] {
   const { document, problem } = parsePolicy(text);
   if (problem) return [{ ...problem, severity: 'refusal' }];
-  return inOrder(inspect(document, dialect, network).findings.filter(isRefusal));
+  return inOrder(inspect(document, abilities, network).findings.filter(isRefusal));
 }

@@ -6,7 +6,7 @@ import { refusal, type Inspection } from './inspection';
 import { guesserFor } from './likelyName';
 import { hasSources } from './lookups';
 import type { Entry } from './reading';
-import { hasPorts, isEveryPort, takesPorts, takesProtocol } from './traffic';
+import { hasPorts, isEveryPort, protocolAsRead, takesPorts, takesProtocol } from './traffic';
 import type { NameUse } from './uses';
 
 /** A value of another type has been reported as that. */
@@ -35,15 +35,11 @@ function checkProtocol(entry: Entry, inspection: Inspection): string | null {
   const node = entry.fields.get('proto');
   if (!node) return '';
   const written = node.type === 'null' && dialect.refusesSomeNulls ? 'null' : textOf(node);
-  const protocol = dialect.parsesProtocols ? written.toLowerCase() : written;
+  const protocol = protocolAsRead(written, dialect);
   if (takesProtocol(protocol, dialect)) return protocol;
-  // The releases that know protocols by number too overlook a leading zero in those numbers.
-  const mayBeTaken =
-    (dialect.portProtocols === 'byNameOrNumber' && /^0+[1-9]/.test(protocol)) ||
-    (dialect.skipsWhenIdle === 'protocol' && !hasSources(entry, inspection));
   report(node, {
     message: t.policyProblem.badProtocol(written),
-    isRefused: !mayBeTaken,
+    isRefused: dialect.skipsWhenIdle !== 'protocol' || hasSources(entry, inspection),
     likely: guesserFor(dialect.protocols)(written),
   });
   return null;

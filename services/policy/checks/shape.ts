@@ -56,7 +56,9 @@ export function checkShape(root: Node, rules: ShapeRules, report: Report): void 
     const likely = guess && guess in shape.fields && !present.has(guess) ? guess : undefined;
     const isNote = /^[#$/]/.test(key) || (!likely && (value.type === 'string' || key.startsWith('_')));
     if (isNote && !isRefused) return;
-    const words = successor && likely ? 'oldStyle' : isRefused ? 'unknownField' : 'ignoredField';
+    const ignored = likely === 'acls' ? 'ignoredRules' : 'ignoredField';
+    const unread = isRefused ? 'unknownField' : ignored;
+    const words = successor && likely ? 'oldStyle' : unread;
     report(keyNodeOf(member), { message: t.policyProblem[words](key), isRefused, likely });
   }
 

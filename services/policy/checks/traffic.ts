@@ -4,6 +4,7 @@ import type { PolicyDialect } from '@/services/headscale/policyDialect';
 
 const HIGHEST_PORT = 65535;
 const HIGHEST_PROTOCOL = 255;
+const NAMED_NUMBERS = [1, 2, 4, 6, 8, 9, 17, 47, 50, 51, 58, 132, 133];
 const WITH_PORTS = { names: ['', 'tcp', 'udp', 'sctp'], numbers: [6, 17, 132] };
 
 const numberIn = (text: string): number => (/^[+-]?\d+$/.test(text) ? Number(text) : NaN);
@@ -24,6 +25,13 @@ export const takesPorts = (ports: string, dialect: PolicyDialect): boolean =>
 export function isEveryPort(ports: string, dialect: PolicyDialect): boolean {
   const isWholeRange = (item: string): boolean => /^0+-65535$/.test(item);
   return ports === '*' || (dialect.parsesProtocols && ports.split(',').every(isWholeRange));
+}
+
+/** A rule's `proto`. The releases that know protocols by number too overlook zeros before those numbers. */
+export function protocolAsRead(written: string, dialect: PolicyDialect): string {
+  const number = numberIn(written);
+  if (dialect.portProtocols === 'byNameOrNumber' && NAMED_NUMBERS.includes(number)) return String(number);
+  return dialect.parsesProtocols ? written.toLowerCase() : written;
 }
 
 export function takesProtocol(protocol: string, dialect: PolicyDialect): boolean {

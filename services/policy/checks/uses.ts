@@ -43,7 +43,8 @@ function kindAsRead(alias: string, hasPorts: boolean, dialect: PolicyDialect): A
   const prefix = dialect.strictNames ? undefined : /^(group|tag|autogroup):/.exec(alias)?.[0];
   const kind = kindOf(prefix ?? alias);
   const isBracketed = kind === 'address' && alias.startsWith('[');
-  return isBracketed && !(hasPorts && dialect.acceptsBrackets) ? 'word' : kind;
+  const takesBrackets = hasPorts && dialect.acceptsBrackets && !/\/.*\]/.test(alias);
+  return isBracketed && !takesBrackets ? 'word' : kind;
 }
 
 export function usesIn(policy: PolicyReading, dialect: PolicyDialect): NameUse[] {
@@ -79,3 +80,7 @@ export function usesIn(policy: PolicyReading, dialect: PolicyDialect): NameUse[]
   }
   return uses;
 }
+
+/** It stands for addresses, whether or not any node has them. */
+export const namesAddresses = ({ kind, alias }: NameUse, policy: PolicyReading): boolean =>
+  kind === 'any' || kind === 'address' || (kind === 'word' && policy.hosts.has(alias));

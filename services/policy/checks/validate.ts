@@ -2,6 +2,7 @@ import { t } from '@/localization';
 import { perObject } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import { policyShape } from '@/services/headscale/policyGrammar';
+import type { Abilities } from '@/services/headscale/releases';
 import { kindOf } from '@/services/policy/names/aliases';
 import type { Section } from '@/services/policy/names/mentions';
 import { parsePolicy, type ParsedPolicy, type PolicyDocument } from '@/services/policy/text/document';
@@ -48,7 +49,7 @@ export const definesNothing = ({ groups, hosts, acls }: PolicyModel): boolean =>
   groups.size + hosts.size + acls.length === 0;
 
 export const problemsIntroduced = (baseText: string, text: string, dialect: PolicyDialect): PolicyProblem[] =>
-  findingsAdded(baseText, text, dialect, null).filter(isRefusal);
+  findingsAdded(baseText, text, { policy: dialect } as Abilities, null).filter(isRefusal);
 
 const CARD_SECTIONS = ['groups', 'tagOwners', 'hosts', 'acls', 'grants', 'ssh', 'autoApprovers'];
 const WIDEST_SHAPE = policyShape(() => true);

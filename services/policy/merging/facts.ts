@@ -1,33 +1,32 @@
 import type { Node } from 'jsonc-parser';
+import { perObject } from '@/services/collections';
 import { meaningOf } from '@/services/policy/review/meaning';
-import { parsePolicy } from '@/services/policy/text/document';
+import type { PolicyDocument } from '@/services/policy/text/document';
 import { itemsOf, membersOf } from '@/services/policy/text/tree';
 
 /** How often a policy states each key, each value, and each whole item of a list. */
-export type Facts = Map<string, number>;
-
-export function factsOf(text: string): Facts | null {
-  const facts: Facts = new Map();
+const factsOf = perObject(({ root }: PolicyDocument) => {
+  const facts = new Map<string, number>();
   const state = (fact: string): void => void facts.set(fact, (facts.get(fact) ?? 0) + 1);
   const visit = (node: Node, path: string): void => {
     state(path);
     if (!node.children) state(`${path}=${meaningOf(node)}`);
     for (const item of itemsOf(node)) state(`${path}+${meaningOf(item)}`);
     for (const { key, value } of membersOf(node))
-      visit(value, path + JSON.stringify(node.parent ? key : key.toLowerCase()));
+      visit(value, path + JSON.stringify(node === root ? key.toLowerCase() : key));
   };
-  const { document } = parsePolicy(text);
-  if (document) visit(document.root, '');
-  return document ? facts : null;
-}
+  visit(root, '');
+  return facts;
+});
 
 /** Whether `merged` makes the changes of both sides, once each, and no other. */
-export function holdsBoth(merged: Facts, base: Facts, mine: Facts, theirs: Facts): boolean {
+export function holdsBoth(documents: Record<'merged' | 'base' | 'mine' | 'theirs', PolicyDocument>): boolean {
+  const { merged, base, mine, theirs } = documents;
   const isRight = (fact: string): boolean => {
-    const countIn = (facts: Facts): number => facts.get(fact) ?? 0;
-    const [myChange, theirChange] = [countIn(mine) - countIn(base), countIn(theirs) - countIn(base)];
-    const change = myChange === theirChange ? myChange : myChange + theirChange;
-    return countIn(merged) === countIn(base) + change;
+    const changeIn = (document: PolicyDocument): number =>
+      (factsOf(document).get(fact) ?? 0) - (factsOf(base).get(fact) ?? 0);
+    const [myChange, theirChange] = [changeIn(mine), changeIn(theirs)];
+    return changeIn(merged) === (myChange === theirChange ? myChange : myChange + theirChange);
   };
-  return [merged, base, mine, theirs].every((facts) => [...facts.keys()].every(isRight));
+  return Object.values(documents).every((document) => [...factsOf(document).keys()].every(isRight));
 }

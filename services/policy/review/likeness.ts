@@ -3,6 +3,9 @@ import type { RuleContent, RuleSection } from '@/types/policy';
 
 // Two texts do not say which rule became which. These are the clues.
 
+/** Outweighs all other clues together. */
+const SAME_COMMENT = 4;
+
 export interface Traits {
   comment: string;
   sources: Set<string>;
@@ -40,9 +43,9 @@ function overlap(a: Set<string>, b: Set<string>): number {
 
 /** 0 unless one could be an edit of the other: it keeps its comment, one whole end, or something of each. */
 export function likeness(a: Traits, b: Traits): number {
-  if (a.comment !== '' && a.comment === b.comment) return 1 + overlap(a.all, b.all);
-  const ends = [overlap(a.sources, b.sources), overlap(a.targets, b.targets)];
+  if (a.comment !== '' && a.comment === b.comment) return SAME_COMMENT + overlap(a.all, b.all);
+  const ends = [overlap(a.sources, b.sources), overlap(a.targets, b.targets)] as const;
   const isRetitled = a.comment !== '' && b.comment !== '';
   const isEdit = !ends.includes(0) || (ends.includes(1) && !isRetitled);
-  return isEdit ? overlap(a.all, b.all) : 0;
+  return isEdit ? ends[0] + ends[1] + overlap(a.all, b.all) : 0;
 }

@@ -30,7 +30,7 @@ interface Stray {
 }
 
 /** An edit in place is likelier than an edit and a move. */
-const BONUS = { sameRun: 0.25, samePlace: 0.01 };
+const BONUS = { sameRun: 0.1, samePlace: 0.01 };
 /** What more rules than this have in common tells none of them apart. */
 const MOST_SHARERS = 30;
 

@@ -1,7 +1,7 @@
 import { diffIndices } from 'node-diff3';
 
 /** Beyond this many items between the first and the last difference, they count as one run. */
-export const MOST_COMPARED = 40_000;
+const MOST_COMPARED = 40_000;
 
 /** Neighbouring items that differ. */
 export interface Run<T> {

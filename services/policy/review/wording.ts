@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { RULE_SECTIONS, type RuleSection } from '@/types/policy';
+import { RULE_SECTIONS, type RulePlace, type RuleSection } from '@/types/policy';
 import type { NumberedRule, RuleChanges, RulePair } from './ruleChanges';
 import { EXIT_NODE, LISTED_SECTIONS, type NameChange, type PolicySummary } from './summary';
 
@@ -19,6 +19,8 @@ export interface SummaryBlock {
   lines: SummaryLine[];
   unlisted: number;
 }
+
+export const ruleNameOf = ({ section, index }: RulePlace): string => t.policy.ruleName[section](index + 1);
 
 function describeRule(rule: NumberedRule, section: RuleSection): string {
   const { action, src, dst, proto, users, checkPeriod, ip, via } = rule;

@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
+import { abilitiesFor, inProcess, MINORS } from '../support/headscale';
+import { compare, digestOf, recordedPolicies, recordingOf } from './verdicts';
+import { WORLD } from './vocabulary';
+
+// What real servers made of these policies. After a change to the samples, record each release again:
+// RECORD_VERDICTS=1 HEADSCALE_BIN=… npm run test:real
+
+test.each(MINORS)('the checks give every verdict that 0.%i gave', async (minor) => {
+  const { digest, verdicts } = JSON.parse(readFileSync(recordingOf(minor), 'utf8'));
+  const texts = recordedPolicies(minor);
+  expect(digestOf(texts)).toBe(digest);
+
+  const { tailnet } = await inProcess(minor, WORLD).client.readTailnet();
+  const isPair = minor === 24 || minor === 25;
+  const abilities = isPair ? abilitiesOf(inferredRelease(24, 25, 'shape')) : abilitiesFor(minor);
+  const { blocked, missed } = compare(texts, verdicts, abilities, tailnet);
+  expect({ blocked: blocked.map((at) => texts[at]), missed: missed.map((at) => texts[at]) }).toEqual({
+    blocked: [],
+    missed: [],
+  });
+});
