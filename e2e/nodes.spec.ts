@@ -24,12 +24,16 @@ test('two quick toggles both take effect, and a toggle shows what the server hol
   server.fake.onRequest = (line) =>
     line === 'GET /api/v1/node' && (server.fake.state.nodes[0].approved = seed.nodes[0].routes);
   await app.toggle('Exit node').click();
+  await app.confirm('Withdraw');
   await app.sees('autoApprovers may have put the route back');
   await expect(app.toggle('Exit node')).toBeChecked();
 
   server.fake.onRequest = () => {};
-  await app.toggle('Exit node').click();
-  await app.toggle('10.0.0.0/24').click();
+  for (const route of ['Exit node', '10.0.0.0/24']) {
+    await app.toggle(route).click();
+    await expect(app.dialog).toContainText('the last router');
+    await app.confirm('Withdraw');
+  }
   await app.sees('Withdrew 10.0.0.0/24 on router');
   server.fake.restart();
   await app.back();
@@ -126,4 +130,100 @@ test('a long list stays small in the page, and scrolls to its end', async ({ app
   await app.confirm('Expire');
   await app.sees('Expired node-1');
   expect(await page.getByTestId('node-row').count()).toBeLessThan(40);
+});
+
+const longDead = (count, extra = {}) =>
+  Array.from({ length: count }, (_, index) => ({ name: `dead-${index + 1}`, owner: 1, ...extra }));
+
+test('fifteen dead devices go in eight taps and one typed confirmation', async ({ app, page, open }) => {
+  const nodes = [{ name: 'laptop', owner: 1, online: true }, ...longDead(15)];
+  Object.assign(nodes[1], { routes: ['10.0.0.0/24'], approved: ['10.0.0.0/24'] });
+  Object.assign(nodes[2], { tags: ['tag:ci'], preAuthKey: { owner: 1, reusable: true } });
+  const server = await open(28, { ...seed, nodes, policy: '{"hosts": {"nas": "100.64.0.4"}}' });
+  await page.evaluate(() =>
+    addEventListener('pointerup', () => (window.taps = (window.taps ?? 0) + 1), true),
+  );
+  await app.tab('Nodes');
+  await app.press('Not seen for 30 days');
+  await app.press('Select');
+  await app.press('Select all 15');
+  await app.press('Delete');
+  for (const words of [
+    'dead-1 is a router',
+    'dead-2 is tagged',
+    'last router for 10.0.0.0/24',
+    'names dead-3 (as nas) by address',
+    'headscale preauthkeys expire --id 3',
+    'dead-15',
+  ])
+    await expect(app.dialog).toContainText(words);
+  await app.field('Type delete 15 to confirm').click();
+  await page.keyboard.type('delete 15');
+  await app.confirm('Delete');
+  await app.sees('Finished');
+  await app.sees('15 of 15 steps done');
+  await app.press('Done');
+  await expect(app.button('Select')).toBeVisible();
+  expect(await page.evaluate(() => window.taps)).toBe(8);
+  expect([server.fake.state.nodes.map(({ name }) => name), server.writes().length]).toEqual([['laptop'], 15]);
+});
+
+test('a selection outlasts a search and a refusal, and its change a kill', async ({ app, open }) => {
+  const { fake, writes } = await open(26, { ...seed, nodes: longDead(5) }, 'Nodes');
+  await app.rows('node').first().click({ delay: 700 });
+  for (const name of ['dead-3', 'dead-5']) {
+    await app.field('Search').fill(name);
+    await expect(app.checkbox(/^dead/)).toHaveText([new RegExp(name)]);
+    await app.checkbox(/^dead/).click();
+  }
+  const move = async () => {
+    await app.pick('Move', 'bo');
+    await app.sees('Move 3 nodes to bo?');
+    await app.confirm('Move');
+  };
+  fake.fault = { kind: 'refusal', on: /^POST/ };
+  await move();
+  await app.sees('Move dead-1 to bo: database is locked');
+
+  fake.fault = { kind: 'timeout', on: /node\/3\/user/, afterActing: true };
+  await move();
+  await expect.poll(() => fake.state.nodes[2].owner).toBe(2);
+  await app.restart();
+  await expect(app.row('Home')).toContainText('Moving 3 nodes to bo did not finish');
+  await app.openServer();
+  await app.press('Review');
+  await app.sees('2 of 3 steps done');
+  await app.press('Finish');
+  await app.sees('Finished');
+  expect(writes().slice(3)).toEqual([1, 3, 5].map((id) => `POST /api/v1/node/${id}/user`));
+});
+
+test('a node leads to its owner and its tag, and on 0.29 takes an expiry', async ({ app, open }) => {
+  const { fake } = await open(29, {
+    ...seed,
+    nodes: [...seed.nodes, { name: 'web', owner: 1, tags: ['tag:web'] }],
+  });
+  await app.openNode('web');
+  await app.press('tag:web 1 node');
+  await expect(app.rows('node')).toHaveText([/^webtag:web100/]);
+  await app.press('Clear filter, tag:web');
+  await app.pick('Sorted by', 'Name');
+  await expect(app.rows('node')).toHaveText([/^laptop/, /^router/, /^web/]);
+
+  await app.openNode('laptop');
+  await app.press('Set expiry');
+  await app.confirm('On a date');
+  await app.field('Date').fill('2001-01-01');
+  await app.confirm('Save');
+  await app.sees('That day has passed.');
+  await app.field('Date').fill(' 6 May 2040 ');
+  await app.confirm('Save');
+  await app.sees('laptop expires on 6 May 2040');
+  expect(new Date(fake.state.nodes[1].expiry)).toEqual(new Date(2040, 4, 6, 23, 59, 59));
+  await app.press('Set expiry');
+  await app.confirm('Never');
+  await app.confirm('Save');
+  await app.sees('laptop never expires');
+  await app.press('Owner ana');
+  await expect(app.row('Expire all nodes')).toBeVisible();
 });

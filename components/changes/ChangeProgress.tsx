@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
+import { Pill, Wrap } from '@/components/ui/Pill';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Footer, Pinned } from '@/components/ui/Screen';
 import { StepLine, type StepLook } from '@/components/ui/StepLine';
 import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/constants/colors';
 import { useChange, type ChangeRun } from '@/hooks/changes/useChange';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import type { TailnetView } from '@/hooks/servers/useServer';
+import { useLastKnown } from '@/hooks/ui/useLastKnown';
 import { t } from '@/localization';
 import { changeKey } from '@/services/changes/kinds';
-import { reviewChange, type Review } from '@/services/changes/review';
+import { reviewChange } from '@/services/changes/review';
 import type { StepReport } from '@/services/changes/steps';
 import { wordsFor } from '@/services/changes/wording';
 import type { Change } from '@/types/change';
-import { LeaveChange } from './LeaveChange';
+import { WaysOn } from './WaysOn';
 
 interface ChangeProgressProps {
   change: Change;
@@ -23,6 +28,8 @@ interface ChangeProgressProps {
   /** The run that set it off, or that is to finish it. */
   run: ChangeRun;
   onClose: () => void;
+  /** It is shown in a tab. */
+  overTabs?: boolean;
 }
 
 const LOOKS: Record<StepReport['state'], StepLook> = {
@@ -37,73 +44,51 @@ const LOOKS: Record<StepReport['state'], StepLook> = {
   skipped: 'skipped',
 };
 
-function WaysOn({
-  change,
-  review,
-  run,
-  undoing,
-  onClose,
-}: Omit<ChangeProgressProps, 'view'> & { review: Review | null; undoing: ChangeRun }): ReactElement {
-  const isBusy = run.isBusy || undoing.isBusy;
-  const isOff = isBusy || run.blockedBy !== null;
-  const undo = review?.undo;
-  const wasRefused = [run, undoing].some(({ last }) => last?.result?.outcome === 'refused');
-  // Half a rename pauses access, so it is not left unless the server refuses the ways out of it.
-  const mayLeave = review && (change.kind !== 'rename' || wasRefused || !(undo || review.canFinish));
-  return (
-    <>
-      {mayLeave && <LeaveChange change={change} disabled={isBusy} onLeft={onClose} />}
-      {undo && (
-        <Button
-          grows
-          label={t.change.undo}
-          busy={undoing.isBusy}
-          disabled={isOff}
-          onPress={() => undoing.start(undo, { resumes: true, onDone: onClose })}
-        />
-      )}
-      {(run.isBusy || review?.canFinish) && (
-        <Button
-          grows
-          kind="main"
-          label={run.isBusy ? t.steps.states.running : t.change.finish}
-          busy={run.isBusy}
-          disabled={isOff}
-          onPress={() => {
-            undoing.reset();
-            run.start(change, { resumes: true });
-          }}
-        />
-      )}
-    </>
-  );
-}
+const STAGE_TONES: Record<keyof typeof t.change.stages, Tone> = {
+  running: 'accent',
+  finished: 'good',
+  stopped: 'warning',
+};
+
+const isStepDone = ({ state }: StepReport): boolean => state === 'done';
 
 /** Each write of a change with its result, and the ways on from there. */
-export function ChangeProgress({ change, view, run, onClose }: ChangeProgressProps): ReactElement {
+export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeProgressProps): ReactElement {
   const { situation } = useSituation(view);
   const undoing = useChange();
   const entry = useUnfinished().find((each) => changeKey(each.change) === changeKey(change));
-  const review = entry && situation ? reviewChange(entry, situation) : null;
+  const lastEntry = useLastKnown(entry);
   const result = run.last?.result;
-  const reports = run.last?.reports.length ? run.last.reports : (review?.reports ?? []);
-  const isOver = !entry && !run.isBusy && !undoing.isBusy;
-  const isDone = isOver && (result?.outcome ?? 'done') === 'done';
+  const isBusy = run.isBusy || undoing.isBusy;
+  const needsReview = lastEntry && situation && !run.isBusy && (entry || result?.outcome !== 'done');
+  const review = needsReview ? reviewChange(lastEntry, situation) : null;
+  const isOver = !entry && !isBusy;
+  // A later read can show that the rest was done after all, by a late write or by someone else.
+  const isFoundDone = isOver && review?.obstacle === null && review.reports.every(isStepDone);
+  const isFinished = isFoundDone || (isOver && result?.outcome === 'done');
+  const reports = run.last?.reports.length && !isFoundDone ? run.last.reports : (review?.reports ?? []);
+  const doneCount = reports.filter(isStepDone).length;
+  const stage = isBusy ? 'running' : isFinished ? 'finished' : 'stopped';
   const { title, done } = wordsFor(change);
   // A step's own failure stands beside the step.
   const problem = undoing.error ?? (result?.reports.length === 0 ? result.problem : null) ?? review?.obstacle;
 
   const header = (
     <Pinned>
-      <Text variant="heading" role="heading" tone={isDone ? 'good' : 'strong'}>
-        {isDone && result ? done : title}
-      </Text>
-      {reports.length > 0 && (
-        <Text tone="quiet" role="status">
-          {t.change.progress(reports.filter(({ state }) => state === 'done').length, reports.length)}
+      <Card>
+        <Text variant="heading" role="heading">
+          {isFinished ? done : title}
         </Text>
-      )}
-      {isDone && !result && <Notice tone="good" title={t.change.settled} />}
+        <ProgressBar share={doneCount / Math.max(reports.length, 1)} tone={STAGE_TONES[stage]} />
+        <Wrap>
+          <Pill look="status" tone={STAGE_TONES[stage]} label={t.change.stages[stage]} />
+          {reports.length > 0 && (
+            <Text tone="quiet" role="status">
+              {t.change.progress(doneCount, reports.length)}
+            </Text>
+          )}
+        </Wrap>
+      </Card>
       {!!result?.caveat && <Notice tone="warning" title={result.caveat} />}
       {!!problem && <Notice tone="danger" title={problem} />}
       {entry && !problem && (
@@ -133,7 +118,7 @@ export function ChangeProgress({ change, view, run, onClose }: ChangeProgressPro
           />
         )}
       />
-      <Footer>
+      <Footer overTabs={overTabs}>
         {isOver ? (
           <Button grows kind="main" label={t.action.done} onPress={onClose} />
         ) : (

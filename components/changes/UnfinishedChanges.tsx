@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -10,9 +9,7 @@ import { changeKey } from '@/services/changes/kinds';
 import { wordsFor } from '@/services/changes/wording';
 import { journal } from '@/stores/changes/journal';
 import type { Change } from '@/types/change';
-
-const reviewChange = (serverId: string, change: Change): void =>
-  router.push({ pathname: '/server/[serverId]/change', params: { serverId, change: changeKey(change) } });
+import { openChange } from './links';
 
 /** Says which changes were cut short, and leads to each. With `about`, only those that it picks. */
 export function UnfinishedChanges({ about }: { about?: (change: Change) => boolean }): ReactElement | null {
@@ -42,7 +39,7 @@ export function UnfinishedChanges({ about }: { about?: (change: Change) => boole
           key={changeKey(change)}
           icon="arrow-forward"
           label={second ? wordsFor(change).title : t.change.review}
-          onPress={() => reviewChange(id, change)}
+          onPress={() => openChange(id, change)}
         />
       ))}
     </Notice>

@@ -4,15 +4,16 @@ import { Button, LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { OwnerPicker } from '@/components/users/OwnerPicker';
 import { useChange } from '@/hooks/changes/useChange';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { nodesOf } from '@/services/changes/kinds';
 import { statusOf } from '@/services/nodes/status';
 import type { Change } from '@/types/change';
-import type { TailnetNode, TailnetUser } from '@/types/tailnet';
-import { DeleteNodeDialog, ExpireNodeDialog, MoveNodeDialog, RenameNodeDialog } from './NodeDialogs';
+import type { TailnetNode } from '@/types/tailnet';
+import { ExpiryDialog } from './dialogs/ExpiryDialog';
+import { NodesDialog, type NodesQuestion } from './dialogs/NodesDialog';
+import { RenameDialog } from './dialogs/RenameDialog';
 
 interface NodeActionsProps {
   node: TailnetNode;
@@ -20,26 +21,21 @@ interface NodeActionsProps {
   onDeleted: () => void;
 }
 
-type Asking = { about: 'rename' | 'expire' | 'delete' } | { about: 'move'; owner: TailnetUser };
+type Question = NodesQuestion | { act: 'rename' | 'setExpiry'; node: TailnetNode };
 
 export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactElement {
-  const { moveNodes } = useAbilities();
+  const { moveNodes, keepsChosenExpiry } = useAbilities();
   const run = useChange();
-  const [open, setOpen] = useState<(Asking & { node: TailnetNode }) | null>(null);
-  const [isPicking, setPicking] = useState(false);
+  const [question, setQuestion] = useState<Question | null>(null);
 
-  const close = (): void => {
+  const ask = (next: Question | null): void => {
     run.reset();
-    setOpen(null);
-  };
-  const ask = (asking: Asking): void => {
-    run.reset();
-    setOpen({ ...asking, node });
+    setQuestion(next);
   };
   const confirm = (change: Change): void =>
-    run.start(change, { onDone: change.kind === 'delete' ? onDeleted : () => setOpen(null) });
-
-  const dialog = { view, run, onConfirm: confirm, onClose: close };
+    run.start(change, { onDone: change.kind === 'delete' ? onDeleted : () => setQuestion(null) });
+  const dialog = { view, run, onConfirm: confirm, onClose: () => ask(null) };
+  const askToExpire = (): void => ask({ act: 'expire', nodes: [node] });
 
   const isOff = run.blockedBy !== null;
   const isExpired = statusOf(node, view.now) === 'expired';
@@ -51,9 +47,7 @@ export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactE
       <UnfinishedChanges about={(change) => nodesOf(change).some(({ id }) => id === node.id)} />
       {!!caveat && (
         <Notice tone="warning" title={caveat}>
-          {!isExpired && (
-            <LinkButton label={t.nodes.expireNow} disabled={isOff} onPress={() => ask({ about: 'expire' })} />
-          )}
+          {!isExpired && <LinkButton label={t.nodes.expireNow} disabled={isOff} onPress={askToExpire} />}
         </Notice>
       )}
       <Section title={t.nodes.actions}>
@@ -61,22 +55,30 @@ export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactE
           icon="create-outline"
           label={t.action.rename}
           disabled={isOff}
-          onPress={() => ask({ about: 'rename' })}
+          onPress={() => ask({ act: 'rename', node })}
         />
         <Row
           icon="swap-horizontal"
           label={t.nodes.move}
           detail={whyNoMove}
           disabled={isOff || whyNoMove !== null}
-          onPress={() => setPicking(true)}
+          onPress={() => ask({ act: 'move', nodes: [node] })}
         />
+        {keepsChosenExpiry && (
+          <Row
+            icon="calendar-outline"
+            label={t.nodes.setExpiry.action}
+            disabled={isOff}
+            onPress={() => ask({ act: 'setExpiry', node })}
+          />
+        )}
         <Row
           icon="hourglass-outline"
           tone="warning"
           label={t.nodes.expire}
           detail={isExpired ? t.nodes.alreadyExpired : null}
           disabled={isOff || isExpired}
-          onPress={() => ask({ about: 'expire' })}
+          onPress={askToExpire}
         />
       </Section>
       <Button
@@ -84,21 +86,11 @@ export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactE
         icon="trash-outline"
         label={t.action.delete}
         disabled={isOff}
-        onPress={() => ask({ about: 'delete' })}
+        onPress={() => ask({ act: 'delete', nodes: [node] })}
       />
-      {isPicking && (
-        <OwnerPicker
-          title={t.nodes.move}
-          view={view}
-          exceptId={node.userId}
-          onPick={(owner) => ask({ about: 'move', owner })}
-          onClose={() => setPicking(false)}
-        />
-      )}
-      {open?.about === 'rename' && <RenameNodeDialog {...open} {...dialog} />}
-      {open?.about === 'move' && <MoveNodeDialog {...open} {...dialog} />}
-      {open?.about === 'expire' && <ExpireNodeDialog {...open} {...dialog} />}
-      {open?.about === 'delete' && <DeleteNodeDialog {...open} {...dialog} />}
+      {question?.act === 'rename' && <RenameDialog node={question.node} {...dialog} />}
+      {question?.act === 'setExpiry' && <ExpiryDialog node={question.node} {...dialog} />}
+      {question && 'nodes' in question && <NodesDialog {...question} {...dialog} />}
     </>
   );
 }

@@ -1,43 +1,99 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccessEffects } from '@/components/access/AccessEffects';
+import { openRoutes } from '@/components/routes/links';
+import { ROUTER_TONES } from '@/components/routes/looks';
+import { SwitchOutcome } from '@/components/routes/SwitchOutcome';
+import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
-import { ErrorLine } from '@/components/ui/Field';
-import { Remark, SwitchRow } from '@/components/ui/Row';
-import { useChange } from '@/hooks/changes/useChange';
+import { SwitchRow } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
+import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { useSituation } from '@/hooks/changes/useSituation';
+import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
+import { useIsFresh } from '@/hooks/overview/useIsFresh';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
-import { targetOf } from '@/services/changes/targets';
-import { routesOf, type NodeRoute } from '@/services/nodes/routes';
+import { routeName } from '@/services/nodes/routes';
+import { switchOf } from '@/services/routes/cautions';
+import { inAddressOrder } from '@/services/routes/listing';
+import { routeKey, routeTableOf, type Router } from '@/services/routes/table';
 import type { TailnetNode } from '@/types/tailnet';
 
-/** Shows only what the server holds: the switch moves once the refetch says so. */
-function RouteSwitch({ node, route }: { node: TailnetNode; route: NodeRoute }): ReactElement {
-  const { start, isBusy, error, blockedBy } = useChange();
-  const { prefixes, isExit, advertised, approved } = route;
+/** So many pending routes say who would gain access. Any others say so when they are switched on. */
+const MOST_PREVIEWS = 2;
+
+interface NodeRouteProps {
+  router: Router;
+  context: RouteContext;
+  isFresh: boolean;
+  isPreviewed: boolean;
+}
+
+/** Shows only what the server holds: the switch moves once the server says so. */
+function NodeRoute({ router, context, isFresh, isPreviewed }: NodeRouteProps): ReactElement {
+  const { route } = router;
+  const { situation } = context;
+  const routeSwitch = useRouteSwitch(router, context, isPreviewed);
+  // A copy cannot say who serves a route now.
+  const state = !isFresh && ['serving', 'standby'].includes(router.state) ? 'checking' : router.state;
   return (
     <>
       <SwitchRow
-        icon={isExit ? 'globe-outline' : 'git-network-outline'}
-        tone={advertised ? (approved ? 'good' : 'warning') : 'quiet'}
-        label={isExit ? t.nodes.exitNode : prefixes.join()}
-        detail={advertised ? (approved ? t.nodes.routeApproved : t.nodes.routePending) : t.nodes.routeStale}
-        isOn={approved}
-        busy={isBusy}
-        disabled={blockedBy !== null}
-        onChange={(isOn) => start({ kind: 'route', node: targetOf(node), prefixes, approved: isOn })}
+        icon={route.isExit ? 'globe-outline' : 'git-network-outline'}
+        tone={ROUTER_TONES[state]}
+        label={route.isExit ? t.nodes.exitNode : routeKey(route)}
+        detail={t.nodes.routeState[state]}
+        isOn={route.approved}
+        busy={routeSwitch.run.isBusy}
+        disabled={routeSwitch.run.blockedBy !== null}
+        onChange={routeSwitch.flip}
       />
-      {error !== null && <ErrorLine spaced>{error}</ErrorLine>}
+      <SwitchOutcome routeSwitch={routeSwitch} situation={situation} />
     </>
   );
 }
 
-export function NodeRoutes({ node }: { node: TailnetNode }): ReactElement {
-  const routes = routesOf(node);
+export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetView }): ReactElement {
+  const { id } = useServer();
+  const { situation } = useSituation(view);
+  const isFresh = useIsFresh(view);
+  const { warning } = usePalette();
+  const isDrawn = useAfterFirstPaint();
+  const table = routeTableOf(view.tailnet, view.now);
+  const isOwn = (router: Router): boolean => router.node.id === node.id;
+  const entries = inAddressOrder(table.filter(({ routers }) => routers.some(isOwn)));
+  const own = entries.flatMap(({ routers }) => routers.filter(isOwn));
+  const previewed = own.filter(({ state }) => state === 'pending').slice(0, MOST_PREVIEWS);
   return (
-    <Capped
-      title={t.nodes.routes}
-      items={routes}
-      renderItem={(route) => <RouteSwitch key={route.prefixes.join()} node={node} route={route} />}
-    >
-      {routes.length === 0 && <Remark>{t.nodes.noRoutes}</Remark>}
-    </Capped>
+    <>
+      <Capped
+        title={t.nodes.routes}
+        items={own}
+        renderItem={(router) => (
+          <NodeRoute
+            key={routeKey(router.route)}
+            router={router}
+            context={{ table, situation }}
+            isFresh={isFresh}
+            isPreviewed={previewed.includes(router)}
+          />
+        )}
+      >
+        <Button kind="link" label={t.routes.showAll} onPress={() => openRoutes(id)} />
+      </Capped>
+      {isDrawn &&
+        situation &&
+        previewed.map((router) => (
+          <View key={routeKey(router.route)} style={[styles.preview, { borderLeftColor: warning }]}>
+            <Text variant="label">{t.routes.ifApproved(routeName(router.route.prefixes))}</Text>
+            <AccessEffects change={switchOf(router)} situation={situation} />
+          </View>
+        ))}
+    </>
   );
 }
+
+const styles = StyleSheet.create({ preview: { gap: space.xs, paddingLeft: space.md, borderLeftWidth: 2 } });

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, ButtonRow } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Field } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useAction } from '@/hooks/ui/useAction';
@@ -15,7 +13,7 @@ import type { Server } from '@/types/server';
 
 const words = t.keyExpiry;
 
-function KeyExpiryDialog({ server, onClose }: { server: Server; onClose: () => void }): ReactElement {
+export function KeyExpiryDialog({ server, onClose }: { server: Server; onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState(typedKeyExpiry(server.keyExpiresAt));
   const [hasTried, setTried] = useState(false);
   const action = useAction();
@@ -66,29 +64,5 @@ export function KeyExpiryRow({ server }: { server: Server }): ReactElement {
       />
       {isNoting && <KeyExpiryDialog server={server} onClose={() => setNoting(false)} />}
     </>
-  );
-}
-
-export function KeyExpiryWarning({
-  server,
-  onReplace,
-}: {
-  server: Server;
-  onReplace: () => void;
-}): ReactElement | null {
-  const [isNoting, setNoting] = useState(false);
-  const expiry = useKeyExpiry(server);
-  if (!needsWarning(expiry)) return null;
-  const basis = expiry.isAssumed
-    ? words.assumedFrom(formatDate(server.keyAddedAt))
-    : words.noted(formatDate(expiry.at));
-  return (
-    <Notice tone="warning" icon="hourglass" title={words.warning(expiry)} body={`${basis} ${words.advice}`}>
-      <ButtonRow>
-        <Button kind="link" label={t.serverDetails.replaceKey} onPress={onReplace} />
-        <Button kind="link" label={words.note} onPress={() => setNoting(true)} />
-      </ButtonRow>
-      {isNoting && <KeyExpiryDialog server={server} onClose={() => setNoting(false)} />}
-    </Notice>
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { CardVerdict } from '@/components/overview/CardVerdict';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
@@ -71,6 +72,7 @@ export function ServerCard({ server, now, onDelete }: ServerCardProps): ReactEle
             </View>
           </View>
           <ServerPills server={server} />
+          <CardVerdict server={server} />
           <Text variant="caption" tone="faint">
             {facts.filter(Boolean).join(' · ')}
           </Text>

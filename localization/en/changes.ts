@@ -2,6 +2,8 @@ import { counted, figure } from './plural';
 
 const words = (title: string, done: string) => ({ title, done });
 
+const THROWAWAY = 'temporary-for-';
+
 export const changes = {
   steps: {
     create: (name: string) => `Create ${name}`,
@@ -15,10 +17,12 @@ export const changes = {
     setExpiry: (node: string) => `Set when ${node} expires`,
     approveRoute: (route: string) => `Approve ${route}`,
     withdrawRoute: (route: string) => `Withdraw ${route}`,
+    handOver: (node: string) => `Take subnet traffic off ${node}`,
     leavePolicy: (name: string) => `Take ${name} out of the policy`,
     deleteUser: (name: string) => `Delete user ${name}`,
-    throwawayForRename: (userId: string) => `temporary-for-rename-${userId}`,
-    throwawayForMove: 'temporary-for-move',
+    throwawayPrefix: THROWAWAY,
+    throwawayForRename: (userId: string) => `${THROWAWAY}rename-${userId}`,
+    throwawayForMove: `${THROWAWAY}move`,
     createThrowaway: (name: string) => `Create the user ${name}`,
     deleteThrowaway: (name: string) => `Delete ${name}, so that access follows`,
     savePolicy: 'Upload the policy',
@@ -77,7 +81,8 @@ export const changes = {
     progress: (done: number, total: number) => `${figure(done)} of ${counted(total, 'step')} done`,
     unfinished: (title: string) => `${title} did not finish`,
     several: (count: number) => counted(count, 'change'),
-    settled: 'Nothing is left to do.',
+    stages: { running: 'Working', finished: 'Finished', stopped: 'Stopped' },
+    noneUnfinished: 'This change has finished, or was left as it is.',
     unfinishedHint: 'This is what the server holds now. Nothing resumes by itself.',
     halfRenamedHint:
       'The policy is set up for this rename, and some of the user’s access may be paused. Finish the rename or undo it.',
@@ -108,7 +113,7 @@ export const changes = {
     expiry: (node: string) => `${node} is no longer expired`,
     expiryHint:
       'This release forgets an expiry when it restarts. To lock the device out for good, delete it.',
-    route: (route: string, node: string) => `${route} is approved again on ${node}`,
+    route: (route: string, node: string) => `${route.replace(/^the/, 'The')} is approved again on ${node}`,
     routeHint: 'This release brings a node’s last route back when it restarts.',
     expireAgain: 'Expire again',
     withdrawAgain: 'Withdraw again',

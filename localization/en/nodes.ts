@@ -1,4 +1,7 @@
-import { listed } from './plural';
+import { counted, figure, listed } from './plural';
+
+const are = (names: string[], one: string, several: string) =>
+  `${listed(names)} ${names.length === 1 ? one : several}`;
 
 export const nodes = {
   nodes: {
@@ -10,8 +13,30 @@ export const nodes = {
       offline: 'Offline',
       expired: 'Expired',
       pending: 'Has pending routes',
+      unseen: 'Not seen for 30 days',
+      routers: 'Routers',
+      tag: 'Tag…',
     },
-    searchHint: 'Name, owner, address or tag',
+    pickTag: 'Filter by tag',
+    count: (count: number) => counted(count, 'node'),
+    sortBy: 'Sort by',
+    sortedBy: (sort: string) => `Sorted by ${sort}`,
+    sorts: { name: 'Name', lastSeen: 'Last seen', expiry: 'Expiry', newest: 'Newest', oldest: 'Oldest' },
+    marks: {
+      router: 'Router',
+      exitNode: 'Exit node',
+      pending: 'Pending',
+      expires: (when: string) => `Expires ${when}`,
+      joined: (when: string) => `Joined ${when}`,
+    },
+    selection: {
+      start: 'Select',
+      count: (count: number) => `${figure(count)} selected`,
+      all: (count: number) => `Select all ${figure(count)}`,
+      none: 'Select none',
+      backToList: 'Back to the list',
+    },
+    searchHint: 'Name, owner, IP, tag',
     ownedBy: (name: string) => `User: ${name}`,
     clearFilter: (filter: string) => `Clear filter, ${filter}`,
     empty: 'No nodes yet',
@@ -23,6 +48,7 @@ export const nodes = {
     gone: 'This node no longer exists',
     goneHint: 'It was deleted on the server.',
     identity: 'Identity',
+    givenName: 'Given name',
     hostname: 'Hostname',
     owner: 'Owner',
     ipv4: 'IPv4',
@@ -33,13 +59,61 @@ export const nodes = {
     created: 'Created',
     lastSeen: 'Last seen',
     expiry: 'Expiry',
+    renewHint: 'Logging in again on the device renews its key.',
+    joinedBy: {
+      label: 'Joined by',
+      key: 'Pre-auth key',
+      approval: 'An admin’s approval',
+      oidc: 'Signing in with OIDC',
+      unknown: 'Unknown',
+    },
+    joinKey: {
+      summary: (id: string, owner: string | undefined, isReusable: boolean, isEphemeral: boolean) =>
+        `Key ${id}${owner ? ` of ${owner}` : ''}: ${isReusable ? 'reusable' : 'single use'}${isEphemeral ? ', ephemeral' : ''}.`,
+      validUntil: (date: string | null) => (date ? `It is valid until ${date}.` : 'It never expires.'),
+      expired: 'It has expired.',
+      open: (id: string) => `Pre-auth key ${id} can enrol another device`,
+      openHint:
+        'It is reusable and still valid, so whoever has it can join again. To revoke it, run this on the server:',
+      lookUp: (id: string) => `For KEY, put the key that the first command lists with ID ${id}.`,
+      noCommand:
+        'It is reusable and still valid. Revoke it on the server with “headscale preauthkeys expire”.',
+      more: (ids: string[]) => `The same goes for ${ids.length === 1 ? 'key' : 'keys'} ${ids.join(', ')}.`,
+    },
+    setExpiry: {
+      action: 'Set expiry',
+      title: (name: string) => `When should ${name} expire?`,
+      choices: { '30d': 'In 30 days', '180d': 'In 180 days', date: 'On a date', never: 'Never' },
+      date: 'Date',
+      example: 'YYYY-MM-DD',
+      reads: (time: string) => `It has to log in again after ${time}.`,
+      neverHint: 'It stays in the tailnet until you expire or delete it.',
+      revives: 'Its key has expired. This lets it back in without logging in.',
+      notToCome: 'Choose a time that is still to come.',
+      tooFar: (years: number) => `That is ${years} years away or more. Choose Never instead.`,
+    },
+    caution: {
+      routers: (names: string[]) => `${are(names, 'is a router', 'are routers')}.`,
+      tagged: (names: string[]) => `${are(names, 'is', 'are')} tagged, and may serve others.`,
+      online: (names: string[]) => `${are(names, 'is', 'are')} online now.`,
+      withdrawnFirst: (routes: string[]) =>
+        `${are(routes, 'is', 'are')} withdrawn first, or the standby would not take over. Approve again after the next login.`,
+      namedAs: (node: string, name: string) => `${node} (as ${name})`,
+      namedByAddress: (named: string[]) =>
+        `The policy names ${listed(named)} by address. Those rules will apply to whichever device gets the address next.`,
+    },
     routes: 'Routes',
-    noRoutes: 'This node advertises no routes.',
+    noRoutes: 'None advertised',
     exitNode: 'Exit node',
     exitRoute: 'the exit route',
-    routeApproved: 'Advertised and approved',
-    routePending: 'Advertised, pending approval',
-    routeStale: 'Approved, but not advertised',
+    routeState: {
+      serving: 'Advertised, approved and serving',
+      standby: 'Advertised and approved, on standby',
+      checking: 'Advertised and approved',
+      offline: 'Approved, but carries nothing while this node is offline',
+      pending: 'Advertised, pending approval',
+      unadvertised: 'Approved, but not advertised',
+    },
     routeKept:
       'The server took the change, but does not show it. The policy’s autoApprovers may have put the route back.',
     actions: 'Actions',
@@ -51,13 +125,16 @@ export const nodes = {
     expireConfirm: 'Expire',
     expireTitle: (name: string) => `Expire the key of ${name}?`,
     expireBody: 'The device is logged out at once, and has to log in again to rejoin.',
+    expireManyTitle: (count: number) => `Expire the keys of ${counted(count, 'node')}?`,
+    expireManyBody: 'The devices are logged out at once, and have to log in again to rejoin.',
     expiryNotKept:
       'This release forgets an expiry when the server restarts. To lock a device out for good, delete it.',
     alreadyExpired: 'The key has already expired.',
     move: 'Move to user',
     moveConfirm: 'Move',
     moveTitle: (name: string, owner: string) => `Move ${name} to ${owner}?`,
-    moveBody: (owner: string) => `It belongs to ${owner} now.`,
+    moveBody: (count: number, owners: string[]) =>
+      `${count === 1 ? 'It belongs' : 'They belong'} to ${listed(owners)} now.`,
     moveLags:
       'On this release a moved node keeps its old owner’s access, and does not get the new one’s, until Headscale restarts.',
     moveLagsWithoutOwner:
@@ -70,5 +147,7 @@ export const nodes = {
     nobodyToMoveTo: 'There is no other user.',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteBody: 'The device leaves the tailnet and loses its addresses. This cannot be undone.',
+    deleteManyBody: 'The devices leave the tailnet and lose their addresses. This cannot be undone.',
+    deleteManyPhrase: (count: number) => `delete ${count}`,
   },
 };

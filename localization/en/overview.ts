@@ -1,3 +1,7 @@
+import { counted, figure, listed } from './plural';
+
+const isOrAre = (names: string[]) => `${listed(names)} ${names.length === 1 ? 'is' : 'are'}`;
+
 export const overview = {
   overview: {
     nodes: 'Nodes',
@@ -11,4 +15,73 @@ export const overview = {
     version: 'Server version',
     lastRefresh: 'Last refresh',
   },
+  attention: {
+    title: 'Needs attention',
+    checking: 'Checking',
+    well: 'All is well',
+    wasWell: 'All was well',
+    count: (count: number) => `${counted(count, 'thing')} ${count === 1 ? 'needs' : 'need'} attention`,
+    pastCount: (count: number) => `${counted(count, 'thing')} needed attention`,
+    checked: (time: string) => `Checked at ${time}`,
+    asOf: (when: string) => `As last seen ${when}`,
+    mute: (title: string) => `Mute: ${title}`,
+    unmute: (title: string) => `Unmute: ${title}`,
+    muteAll: (count: number) => `Mute all ${figure(count)}`,
+    unmuteAll: (count: number) => `Unmute all ${figure(count)}`,
+    muted: 'Muted',
+    mutedHint: 'Each comes back if it changes',
+    nowMuted: 'Muted until it changes',
+    nothingLeft: 'Nothing is left here',
+    subnetDown: (name: string) => `${name} is down`,
+    exitDown: 'No exit node is online',
+    lastRouter: (name: string) => `${name} is on its last router`,
+    withSubnet: (subnet: string, text: string) => `${subnet} · ${text}`,
+    notHandedOver: (live: string[], holder: string | undefined) =>
+      holder
+        ? `The server still sends its traffic to ${holder}. Withdraw it there, so that ${listed(live)} can take over.`
+        : `${isOrAre(live)} online, but the server sends no traffic there. Restarting Headscale clears this.`,
+    allOffline: (routers: string[]) => `${isOrAre(routers)} offline.`,
+    about: (node: string, absence: string) => `${node} ${absence}.`,
+    lastSeen: (when: string) => `was last seen ${when}`,
+    neverSeen: 'has never connected',
+    expiredSince: (when: string) => `expired ${when}`,
+    offline: (node: string) => `${node} is offline`,
+    tagged: (tags: string[], absence: string) => `${listed(tags)} · It ${absence}.`,
+    expiring: (node: string, when: string) => `${node} expires ${when}`,
+    pending: (node: string, count: number) => `${node} has ${counted(count, 'pending route')}`,
+    offers: (routes: string[]) => `It advertises ${listed(routes)}.`,
+    policyUnreadable: 'The policy cannot be read',
+    policyHas: (findings: string) => `The policy has ${findings}`,
+    unfinishedHint: 'Nothing resumes by itself.',
+    journalHint: 'No change of several steps can start until it is discarded.',
+    apiKey: (warning: string) => `API ${warning.replace('Key', 'key')}`,
+    /** For the kinds of which there can be several. */
+    several: {
+      routeDown: (count: number) => `${figure(count)} routes are down`,
+      lastRouter: (count: number) => `${figure(count)} subnets are on their last router`,
+      comeback: (count: number) => `${figure(count)} revoked nodes or routes are back`,
+      taggedOffline: (count: number) => `${figure(count)} tagged nodes are offline`,
+      expiring: (count: number) => `${figure(count)} nodes expire within 7 days`,
+      pending: (count: number) => `${figure(count)} nodes have pending routes`,
+      unfinished: (count: number) => `${figure(count)} changes did not finish`,
+    },
+  },
+  news: {
+    title: 'Since you last looked',
+    basis: (time: string) => `Compared with what this device saw at ${time}. It is not an audit log.`,
+    policy: 'Someone else changed the policy',
+    one: {
+      nodesCame: (name: string) => `${name} joined`,
+      nodesWent: (name: string) => `${name} is gone`,
+      usersCame: (name: string) => `The user ${name} was added`,
+      usersWent: (name: string) => `The user ${name} was deleted`,
+    },
+    several: {
+      nodesCame: (count: number) => `${figure(count)} nodes joined`,
+      nodesWent: (count: number) => `${figure(count)} nodes are gone`,
+      usersCame: (count: number) => `${figure(count)} users were added`,
+      usersWent: (count: number) => `${figure(count)} users were deleted`,
+    },
+  },
+  listed,
 };

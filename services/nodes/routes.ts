@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { perObject } from '@/services/collections';
 import type { TailnetNode } from '@/types/tailnet';
 
 export const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
@@ -18,7 +19,7 @@ export const isApproved = ({ approvedRoutes }: TailnetNode, prefixes: string[]):
 export const routeName = (prefixes: string[]): string =>
   prefixes.some((prefix) => EXIT_PREFIXES.includes(prefix)) ? t.nodes.exitRoute : prefixes.join();
 
-export function routesOf(node: TailnetNode): NodeRoute[] {
+function readRoutes(node: TailnetNode): NodeRoute[] {
   const { availableRoutes, approvedRoutes } = node;
   const all = [...new Set([...availableRoutes, ...approvedRoutes])].sort();
   const subnets = all.filter((prefix) => !EXIT_PREFIXES.includes(prefix));
@@ -33,6 +34,8 @@ export function routesOf(node: TailnetNode): NodeRoute[] {
     approved: isApproved(node, prefixes),
   }));
 }
+
+export const routesOf = perObject(readRoutes);
 
 export function pendingRouteCount(node: TailnetNode): number {
   if (node.availableRoutes.length === 0) return 0;

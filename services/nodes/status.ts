@@ -1,7 +1,7 @@
 import type { NodeStatus, Tailnet, TailnetNode } from '@/types/tailnet';
 import { pendingRouteCount } from './routes';
 
-export const NODE_FILTERS = ['all', 'online', 'offline', 'expired', 'pending'] as const;
+export const NODE_FILTERS = ['all', 'online', 'offline', 'expired', 'pending', 'unseen', 'routers'] as const;
 export type NodeFilter = (typeof NODE_FILTERS)[number];
 
 export interface TailnetCounts extends Record<NodeStatus, number> {
@@ -16,9 +16,30 @@ export function statusOf({ expiry, online }: TailnetNode, now: number): NodeStat
   return online ? 'online' : 'offline';
 }
 
+const DAY_MS = 86_400_000;
+const EXPIRING_WITHIN_MS = 7 * DAY_MS;
+const UNSEEN_FOR_MS = 30 * DAY_MS;
+
+export const isExpiring = ({ expiry }: TailnetNode, now: number): boolean =>
+  expiry !== null && expiry >= now && expiry - now <= EXPIRING_WITHIN_MS;
+
+/** A node that has never connected counts from when it was created. */
+const isUnseen = ({ online, lastSeen, createdAt }: TailnetNode, now: number): boolean =>
+  !online && now - (lastSeen ?? createdAt ?? now) >= UNSEEN_FOR_MS;
+
 export function passesFilter(node: TailnetNode, filter: NodeFilter, now: number): boolean {
-  if (filter === 'all') return true;
-  return filter === 'pending' ? pendingRouteCount(node) > 0 : statusOf(node, now) === filter;
+  switch (filter) {
+    case 'all':
+      return true;
+    case 'pending':
+      return pendingRouteCount(node) > 0;
+    case 'unseen':
+      return isUnseen(node, now);
+    case 'routers':
+      return node.availableRoutes.length > 0;
+    default:
+      return statusOf(node, now) === filter;
+  }
 }
 
 export function countTailnet({ nodes, users }: Tailnet, now: number): TailnetCounts {

@@ -1,8 +1,11 @@
+import { execFileSync } from 'node:child_process';
+import { commandsToRevoke, openKeysOf } from '@/services/nodes/joinKeys';
 import { comebacksIn } from '@/services/nodes/revocations';
 import { statusOf } from '@/services/nodes/status';
 import { revocations } from '@/stores/nodes/revocations';
-import { accept } from '../contract/releaseFacts';
-import { contract } from '../contract/suite';
+import { serverById } from '@/stores/servers/servers';
+import { accept, named } from '../contract/releaseFacts';
+import { contract, testIf } from '../contract/suite';
 import { expiryOf, manage, routeOf } from '../support/changes';
 import { AT_FIRST, DONE, liveOffice, policyOf } from './liveOffice';
 
@@ -80,6 +83,50 @@ contract('a node', (start, minor) => {
     expect(comebacks).toHaveLength(forgetsAtRestart ? 1 : 0);
     for (const { change } of comebacks) await app.run(change);
     await expectRoutes([]);
+  });
+
+  testIf(minor >= 29)(
+    'keeps a chosen expiry, or none, through a restart, and with it its access',
+    async () => {
+      const { app, restart, expectAccess } = await liveOffice(start, policyOf(minor));
+      const [laptop, phone] = app.nodes('laptop', 'phone');
+      const expiry = Date.parse('2040-05-06T23:59:59Z');
+      expect(await app.run(expiryOf([phone]))).toMatchObject(DONE);
+      expect(await app.run({ kind: 'setExpiry', node: laptop, expiry })).toMatchObject(DONE);
+      await expectAccess({ ...AT_FIRST, phone: [] });
+
+      // As the dialog warns, this lets an expired device back in.
+      expect(await app.run({ kind: 'setExpiry', node: phone, expiry: null })).toMatchObject(DONE);
+      await expectAccess(AT_FIRST);
+      await restart();
+      await expectAccess(AT_FIRST);
+      const { nodes } = (await app.refresh()).tailnet;
+      expect([laptop, phone].map(({ id }) => nodes.find((node) => node.id === id).expiry)).toEqual([
+        expiry,
+        null,
+      ]);
+    },
+  );
+
+  testIf(process.env.HEADSCALE_BIN)('joined with a key that the app’s commands revoke', async () => {
+    const laptop = { name: 'laptop', owner: 1, preAuthKey: { owner: 2, reusable: true } };
+    const phone = { name: 'phone', owner: 1, preAuthKey: { owner: 2 } };
+    const server = await start({ ...named('ana', 'bo'), nodes: [phone, laptop] });
+    const app = await manage(server);
+    const openKeys = () => openKeysOf(app.tailnet().nodes, app.tailnet().serverTime);
+    const run = (command) => {
+      const words = [...command.split(' ').slice(1), '-c', server.configPath, '-o', 'json'];
+      return JSON.parse(execFileSync(process.env.HEADSCALE_BIN, words));
+    };
+    const [key] = openKeys();
+    const { list, expire } = commandsToRevoke(key, app.tailnet().users, serverById(app.id).release);
+    run(list ? expire.replace('KEY', run(list).find(({ id }) => String(id) === key.id).key) : expire);
+    await app.refresh();
+    // From 0.27 a node's record keeps its key as it was, until a restart.
+    expect(openKeys()).toHaveLength(minor >= 27 ? 1 : 0);
+    await server.restart();
+    await app.refresh();
+    expect(openKeys()).toEqual([]);
   });
 
   test('is judged expired by the server’s clock, whatever the phone’s says', async () => {

@@ -17,7 +17,7 @@ export default function ChangeRoute(): ReactElement {
         change ? (
           <ChangeReview change={change} view={view} />
         ) : (
-          <EmptyState icon="checkmark-done" title={t.general.notFound} />
+          <EmptyState icon="checkmark-done" title={t.general.notFound} hint={t.change.noneUnfinished} />
         )
       }
     </ServerScreen>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { NodeList } from '@/components/nodes/NodeList';
+import { NodesTab } from '@/components/nodes/NodesTab';
 import { WithTailnet } from '@/components/servers/ServerScreen';
 
 export default function NodesRoute(): ReactElement {
-  return <WithTailnet>{(view) => <NodeList view={view} />}</WithTailnet>;
+  return <WithTailnet>{(view) => <NodesTab view={view} />}</WithTailnet>;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Overview } from '@/components/servers/Overview';
+import { Overview } from '@/components/overview/Overview';
 import { WithTailnet } from '@/components/servers/ServerScreen';
 
 export default function OverviewRoute(): ReactElement {

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { openNode } from '@/components/links';
+import { SwitchFace } from '@/components/ui/SwitchFace';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/layout';
+import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
+import { useServer } from '@/hooks/servers/useServer';
+import { usePalette } from '@/hooks/ui/usePalette';
+import { t } from '@/localization';
+import { routeKey, type Router } from '@/services/routes/table';
+import { timeAgo } from '@/services/time';
+import { ROUTER_TONES } from './looks';
+import { SwitchOutcome } from './SwitchOutcome';
+
+export interface RoutesView extends RouteContext {
+  now: number;
+  isFresh: boolean;
+}
+
+function absenceOf({ node: { lastSeen }, status }: Router, now: number): string | null {
+  if (status === 'online') return null;
+  if (status === 'expired') return t.routes.keyExpired;
+  return lastSeen === null ? t.nodes.neverSeen : t.routes.seen(timeAgo(lastSeen, now));
+}
+
+/** Its name opens the node, and its switch approves or withdraws the route. */
+export function RouterRow({ router, view }: { router: Router; view: RoutesView }): ReactElement {
+  const { node, route, state } = router;
+  const { id } = useServer();
+  const { accent } = usePalette();
+  const routeSwitch = useRouteSwitch(router, view);
+  const { isBusy, blockedBy } = routeSwitch.run;
+  const absence = absenceOf(router, view.now);
+  const stateText = t.routes.router[state];
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable testID="router-row" onPress={() => openNode(id, node.id)} style={styles.name}>
+          <Text variant="label">{node.givenName}</Text>
+          <Text variant="caption" tone="faint">
+            <Text variant="pill" tone={view.isFresh ? ROUTER_TONES[state] : 'quiet'}>
+              {view.isFresh ? stateText : t.routes.was(stateText)}
+            </Text>
+            {absence !== null && ` · ${absence}`}
+          </Text>
+        </Touchable>
+        <Touchable
+          role="switch"
+          aria-label={t.routes.on(route.isExit ? t.nodes.exitNode : routeKey(route), node.givenName)}
+          aria-checked={route.approved}
+          disabled={isBusy || blockedBy !== null}
+          dimsWhenDisabled={false}
+          onPress={routeSwitch.flip}
+          style={styles.switch}
+        >
+          {isBusy ? (
+            <ActivityIndicator color={accent} aria-hidden />
+          ) : (
+            <SwitchFace isOn={route.approved} disabled={blockedBy !== null} />
+          )}
+        </Touchable>
+      </View>
+      <SwitchOutcome routeSwitch={routeSwitch} situation={view.situation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm },
+  name: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: space.sm + 2,
+    borderRadius: radius.tile,
+  },
+  switch: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+});

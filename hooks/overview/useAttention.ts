@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { useUnfinished } from '@/hooks/changes/useUnfinished';
+import { useKnownPolicy } from '@/hooks/policy/usePolicy';
+import { usePolicyDoubt } from '@/hooks/policy/usePolicyDoubt';
+import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { concernsIn, type Concern } from '@/services/overview/concerns';
+import type { WordingContext } from '@/services/overview/wording';
+import { routeTableOf, type RouteEntry } from '@/services/routes/table';
+import { journal } from '@/stores/changes/journal';
+import { revocations } from '@/stores/nodes/revocations';
+import { endMutesExcept, mutes } from '@/stores/overview/notes';
+import { policyDoubts } from '@/stores/policy/commit';
+import { useIsFresh } from './useIsFresh';
+import { usePolicyCheck } from './usePolicyCheck';
+
+export interface Attention {
+  /** Worst first. */
+  active: Concern[];
+  muted: Concern[];
+  /** False while something is still being read or checked, and so too early to say that all is well. */
+  isComplete: boolean;
+  isFresh: boolean;
+  routes: RouteEntry[];
+  context: WordingContext;
+}
+
+/** What needs the admin on a server. Its card and its Overview both ask this, and so always agree. */
+export function useAttention(view: TailnetView): Attention {
+  const { tailnet, now } = view;
+  const server = useServer();
+  const { id, isDemo, keyAddedAt } = server;
+  const isFresh = useIsFresh(view);
+  const keyExpiry = useKeyExpiry(server);
+  const { policy, error } = useKnownPolicy();
+  const text = policy?.text ?? '';
+  const check = usePolicyCheck(text, tailnet);
+  const doubt = usePolicyDoubt();
+  const unfinished = useUnfinished();
+  const journalState = journal.useState(id);
+  const revoked = revocations.useReading(id);
+  const muting = mutes.useReading(id);
+
+  useEffect(() => {
+    for (const records of [journal, revocations, policyDoubts, mutes]) void records.load(id);
+  }, [id]);
+
+  const routes = routeTableOf(tailnet, now);
+  const concerns = concernsIn({
+    tailnet,
+    routes,
+    now,
+    revocations: revoked?.data ?? [],
+    doubt,
+    // An outage has a banner of its own.
+    policyFailure: policy?.unreadable ?? (isFresh ? error : null),
+    findings: check.findings,
+    unfinished: unfinished.map(({ change }) => change),
+    isJournalUnreadable: journalState === 'unreadable',
+    keyExpiry: isDemo ? null : keyExpiry,
+  });
+  const isPolicyAwaited = isFresh && !policy && error === null;
+  const isComplete = muting !== undefined && !isPolicyAwaited && check.text === text;
+
+  const isCertain = isComplete && isFresh && !tailnet.isProvisional;
+  useEffect(() => {
+    if (isCertain)
+      void endMutesExcept(
+        id,
+        concerns.map((concern) => concern.id),
+      );
+  }, [id, isCertain, concerns]);
+
+  const mutedIds = new Set(muting?.data);
+  return {
+    // Until the mutes are read, a muted concern would show for a moment.
+    active: muting ? concerns.filter((concern) => !mutedIds.has(concern.id)) : [],
+    muted: concerns.filter((concern) => mutedIds.has(concern.id)),
+    isComplete,
+    isFresh,
+    routes,
+    context: { now, hostNameOf: check.hostNameOf, keyAddedAt },
+  };
+}
