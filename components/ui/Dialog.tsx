@@ -87,17 +87,17 @@ export function Dialog({
             </Text>
             {body !== undefined && <Text tone="quiet">{body}</Text>}
             <EditContext value={() => setStage('edited')}>{children}</EditContext>
-            {typedName !== undefined && (
-              <Field
-                label={t.general.typeToConfirm(typedName)}
-                value={typed}
-                onChangeText={setTyped}
-                mono
-                // The keyboard would hide what there is to read first.
-                autoFocus={!children}
-              />
-            )}
           </ScrollView>
+          {typedName !== undefined && (
+            <Field
+              label={t.general.typeToConfirm(typedName)}
+              value={typed}
+              onChangeText={setTyped}
+              mono
+              // The keyboard would hide what there is to read first.
+              autoFocus={!children}
+            />
+          )}
           {!!problem && (
             <ScrollView style={styles.problem}>
               <ErrorLine>{problem}</ErrorLine>

@@ -1,24 +1,15 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
-import { radius, space, TOUCH_SIZE } from '@/constants/layout';
+import { radius, space } from '@/constants/layout';
 import { font } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useTypedValue } from '@/hooks/ui/useTypedValue';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import { InputLine, OUTLINE, type InputProps } from './InputLine';
 import { Text } from './Text';
 import { Ripple } from './Touchable';
-
-/** Names, addresses, keys and policies are typed exactly, so the keyboard must not help. */
-export const VERBATIM = {
-  autoCapitalize: 'none',
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
-  smartInsertDelete: false,
-  importantForAutofill: 'no',
-} as const;
 
 /** Android keyboards learn from, and suggest in, every field but a password field. */
 export const secretInput = (isMasked: boolean): TextInputProps => ({
@@ -28,29 +19,10 @@ export const secretInput = (isMasked: boolean): TextInputProps => ({
   textContentType: 'oneTimeCode',
 });
 
-interface InputProps extends TextInputProps {
-  label: string;
-  error?: string | null;
-  mono?: boolean;
-  icon?: IconName;
-  trailing?: ReactNode;
-}
-
 /** Hears of every edit in the fields beneath it. */
 export const EditContext = createContext<() => void>(() => undefined);
 
-export function Input({
-  label,
-  error,
-  mono,
-  icon,
-  trailing,
-  value: given,
-  onChangeText,
-  onFocus,
-  onBlur,
-  ...input
-}: InputProps): ReactElement {
+export function Input({ value: given, onChangeText, onFocus, onBlur, ...line }: InputProps): ReactElement {
   const palette = usePalette();
   const onEdit = use(EditContext);
   const [value, showTyped] = useTypedValue(given);
@@ -63,31 +35,19 @@ export function Input({
     <PaperTextInput
       mode="outlined"
       dense
-      error={!!error}
+      error={!!line.error}
       onFocus={onFocus}
       onBlur={onBlur}
-      outlineStyle={[styles.outline, { backgroundColor: palette.field }]}
+      outlineStyle={[OUTLINE, { backgroundColor: palette.field }]}
       // Paper's own layout has a fixed height, and room for one icon at each end.
       render={(paper) => (
-        <View style={styles.box}>
-          {icon && <Icon name={icon} tone="faint" />}
-          <TextInput
-            {...VERBATIM}
-            aria-label={label}
-            aria-invalid={!!error}
-            placeholderTextColor={palette.faint}
-            selectionColor={palette.accent}
-            keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-            maxFontSizeMultiplier={2}
-            {...input}
-            value={value}
-            onChangeText={change}
-            onFocus={paper.onFocus}
-            onBlur={paper.onBlur}
-            style={[styles.input, mono && !!value && styles.mono, { color: palette.strong }]}
-          />
-          {trailing}
-        </View>
+        <InputLine
+          {...line}
+          value={value}
+          onChangeText={change}
+          onFocus={paper.onFocus}
+          onBlur={paper.onBlur}
+        />
       )}
     />
   );
@@ -156,26 +116,6 @@ export function Checkbox({ label, isChecked, onChange, trailing }: CheckboxProps
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.gap,
-    paddingRight: 2,
-  },
-  outline: { borderWidth: 1.5, borderRadius: radius.field },
-  // The outline shows the focus.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE + 5,
-    paddingRight: space.sm,
-    fontFamily: font.regular,
-    fontSize: 15,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
-  mono: { fontFamily: font.mono, fontSize: 14 },
   error: { flexDirection: 'row', gap: 6 },
   spaced: { paddingBottom: space.md },
   fill: { flex: 1 },

@@ -1,43 +1,49 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { IconButton } from './Button';
-import { Input } from './Field';
+import { InputLine, OUTLINE } from './InputLine';
 
 interface SearchFieldProps {
   initial?: string;
   hint: string;
+  autoFocus?: boolean;
   onSearch: (query: string) => void;
   onSubmit?: (query: string) => void;
 }
 
-/** Long enough for the keystroke to be drawn before the results are. */
-const SEARCH_AFTER_MS = 30;
-
-export function SearchField({ initial = '', hint, onSearch, onSubmit }: SearchFieldProps): ReactElement {
+/** A keystroke is drawn together with its results, which leaves no time for Paper's field. */
+export function SearchField({
+  initial = '',
+  hint,
+  autoFocus,
+  onSearch,
+  onSubmit,
+}: SearchFieldProps): ReactElement {
+  const { field, accent, hairline } = usePalette();
   const [text, setText] = useState(initial);
-  const [searched, setSearched] = useState(initial);
-  const search = useEffectEvent(() => {
-    setSearched(text);
-    onSearch(text);
-  });
-  useEffect(() => {
-    if (text === searched) return;
-    const timer = setTimeout(() => search(), SEARCH_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [text, searched]);
+  const [hasFocus, setHasFocus] = useState(false);
+  const search = (query: string): void => {
+    setText(query);
+    onSearch(query);
+  };
 
   return (
-    <Input
+    <InputLine
       label={t.action.search}
       icon="search"
       placeholder={hint}
+      autoFocus={autoFocus}
       value={text}
-      onChangeText={setText}
+      onChangeText={search}
+      onFocus={() => setHasFocus(true)}
+      onBlur={() => setHasFocus(false)}
       onSubmitEditing={() => onSubmit?.(text)}
       returnKeyType={onSubmit ? 'done' : 'search'}
+      frame={[OUTLINE, { backgroundColor: field, borderColor: hasFocus ? accent : hairline }]}
       trailing={
         text !== '' && (
-          <IconButton icon="close-circle" label={t.action.clearSearch} onPress={() => setText('')} />
+          <IconButton icon="close-circle" label={t.action.clearSearch} onPress={() => search('')} />
         )
       }
     />
