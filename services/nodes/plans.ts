@@ -5,6 +5,7 @@ import { isSameDevice, nodeAt, nodeChange, userChange } from '@/services/changes
 import { nameOf } from '@/services/directory';
 import type { MoveNodes, NodeTarget, RenameNode, Revocation, SetExpiry, SwitchRoute } from '@/types/change';
 import type { TailnetNode } from '@/types/tailnet';
+import { handOverSteps } from './handOver';
 import { moveEffect } from './moves';
 import { isApproved, routeName } from './routes';
 import { statusOf } from './status';
@@ -41,8 +42,9 @@ function revocationOf(
     : undefined;
 }
 
-export const expireSteps = (nodes: NodeTarget[], context: PlanContext, newOwnerId?: string): Step[] =>
-  nodes.map((target) => ({
+export const expireSteps = (nodes: NodeTarget[], context: PlanContext, newOwnerId?: string): Step[] => [
+  ...handOverSteps('expire', nodes, context, newOwnerId),
+  ...nodes.map((target) => ({
     ...nodeStep(
       target,
       {
@@ -55,17 +57,20 @@ export const expireSteps = (nodes: NodeTarget[], context: PlanContext, newOwnerI
       context,
     ),
     revokes: revocationOf(target, null, context),
-  }));
+  })),
+];
 
-export const deleteSteps = (nodes: NodeTarget[], { tailnet }: PlanContext): Step[] =>
-  nodes.map((target) => ({
+export const deleteSteps = (nodes: NodeTarget[], context: PlanContext): Step[] => [
+  ...handOverSteps('delete', nodes, context),
+  ...nodes.map((target) => ({
     id: `delete-${target.id}`,
     label: t.steps.deleteNode(target.name),
-    isDone: nodeAt(target, tailnet) === undefined,
-    changed: nodeChange(target, tailnet),
+    isDone: nodeAt(target, context.tailnet) === undefined,
+    changed: nodeChange(target, context.tailnet),
     needs: 'none',
     run: ({ client }) => client.deleteNode(target.id),
-  }));
+  })),
+];
 
 /** No release passes a move on to the policy by itself. */
 function applyMoveSteps(areMoved: boolean, context: PlanContext): Step[] {

@@ -6,6 +6,7 @@ import { messageOf } from '@/services/headscale/errors';
 import { buzz } from '@/stores/device/feedback';
 import { showToast, type ToastMessage } from '@/stores/device/toast';
 import { forgetRevocation, revocations } from '@/stores/nodes/revocations';
+import { noteOwnWrites } from '@/stores/overview/notes';
 import { policyDoubts } from '@/stores/policy/commit';
 import { rereadTailnet } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
@@ -57,6 +58,7 @@ export function announce(run: Run, result: ChangeResult): void {
 
 async function carryOut(server: Server, { change, options }: Run): Promise<ChangeResult> {
   await loadRecords(server.id);
+  await noteOwnWrites(server.id, change);
   useRunningChanges.setState({ [server.id]: change });
   try {
     const result = await attempt(server, change, options);

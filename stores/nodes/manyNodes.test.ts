@@ -78,3 +78,28 @@ test('one refusal among 500 stops no other, and the list is read once before and
   await app.finish(change);
   expectWhole();
 });
+
+test.each(['delete', 'expire'])(
+  '%s, for a serving router, ends with its standby serving after any fault',
+  async (kind) => {
+    const routes = ['10.0.0.0/24'];
+    const nodes = ['east', 'west'].map((name) => ({
+      name,
+      owner: 1,
+      online: true,
+      routes,
+      approved: routes,
+    }));
+    for (const fault of [...FAULTS, { kind: 'refusal' }]) {
+      for (const skip of [0, 1]) {
+        const { app, fake } = await office(28, { nodes });
+        const change = CHANGES[kind].of(app.nodes('east'));
+        fake.fault = { ...fault, on: NODE_WRITE, skip, times: 1 };
+        const { outcome, isUnfinished } = await app.run(change);
+        if (outcome !== 'done')
+          expect((await app.run(change, { resumes: isUnfinished })).outcome).toBe('done');
+        expect([app.tailnet().nodes.at(-1).servedRoutes, app.unfinished()]).toEqual([routes, []]);
+      }
+    }
+  },
+);

@@ -80,6 +80,20 @@ export const API_FACTS = {
     return !(Date.parse((await firstNode(server)).expiry) > 0);
   },
 
+  async deletedRouterKeepsSubnets(start, expected) {
+    const { devices, send, raw, minor } = await start(named('it'));
+    const routes = ['10.0.0.0/24'];
+    await raw.putPolicy({ acls: [accept('*', '*:*')] });
+    for (const name of ['east', 'west']) await devices.join(name, { user: 'it', byKey: true, routes });
+    await devices.join('laptop', { user: 'it', byKey: true });
+    for (const id of [1, 2]) {
+      if (minor >= 26) await send('POST', `/node/${id}/approve_routes`, { routes });
+      else await send('POST', `/routes/${(await send('GET', `/node/${id}/routes`)).routes[0].id}/enable`);
+    }
+    await send('DELETE', '/node/1');
+    return devices.observe(({ routesVia }) => routesVia('west', 'laptop').length === 0, expected);
+  },
+
   async keepsChosenExpiry(start) {
     const server = await start(withLaptop);
     const expiry = '2040-01-01T00:00:00Z';
