@@ -74,10 +74,10 @@ export const nodes = {
       expired: 'It has expired.',
       open: (id: string) => `Pre-auth key ${id} can enrol another device`,
       openHint:
-        'It is reusable and still valid, so whoever has it can join again. To revoke it, run this on the server:',
+        'The server lists it as reusable and still valid, so whoever has it can join again. To revoke it, run this on the server:',
       lookUp: (id: string) => `For KEY, put the key that the first command lists with ID ${id}.`,
       noCommand:
-        'It is reusable and still valid. Revoke it on the server with “headscale preauthkeys expire”.',
+        'The server lists it as reusable and still valid. Revoke it on the server with “headscale preauthkeys expire”.',
       more: (ids: string[]) => `The same goes for ${ids.length === 1 ? 'key' : 'keys'} ${ids.join(', ')}.`,
     },
     setExpiry: {

@@ -5,6 +5,7 @@ import { comebacksIn, revocationKey, type Comeback } from '@/services/nodes/revo
 import { pendingRouteCount } from '@/services/nodes/routes';
 import { isExpiring, statusOf } from '@/services/nodes/status';
 import { isInEffect, type RouteEntry, type RouteState } from '@/services/routes/table';
+import { sortedBy } from '@/services/sorting';
 import type { Change, PolicyDoubt, Revocation } from '@/types/change';
 import type { Finding } from '@/types/findings';
 import type { Tailnet, TailnetNode } from '@/types/tailnet';
@@ -70,7 +71,7 @@ const isServerDown = (node: TailnetNode, now: number): boolean =>
 function networkConcerns({ tailnet, routes, now }: Evidence): Concern[] {
   const concerns: Concern[] = [];
   const namedRouters = new Set<TailnetNode>();
-  for (const entry of routes) {
+  for (const entry of sortedBy(routes, ({ isExit }) => Number(isExit))) {
     const kind = ROUTE_CONCERNS[entry.state];
     if (!kind) continue;
     const routers = entry.routers.filter(isInEffect).map(({ node }) => node);
