@@ -31,8 +31,8 @@ export interface Obstacle {
     | 'routersDown'
     | 'otherRouter'
     | 'routerHidden'
+    | 'viaRouterHidden'
     | 'exitNodeHidden'
-    | 'callerHidden'
     | 'sshPortClosed';
   /** The nodes to look at. */
   nodes: TailnetNode[];

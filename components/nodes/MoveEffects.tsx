@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { Checkbox } from '@/components/ui/Field';
-import { Notice } from '@/components/ui/Notice';
+import { Notices, type NoticeItem } from '@/components/ui/Notices';
 import { t } from '@/localization';
+import { targetOf } from '@/services/changes/targets';
 import { moveEffect, tagsLostByMove } from '@/services/nodes/moves';
 import type { Situation } from '@/services/users/impact';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
@@ -17,34 +19,37 @@ interface MoveEffectsProps {
 }
 
 /** What a move does that the admin would not expect. */
-export function MoveEffects({
-  nodes,
-  owner,
-  situation,
-  deletesOwner,
-  expireMoved,
-  onExpireMoved,
-}: MoveEffectsProps): ReactElement {
+export function moveNotices(move: MoveEffectsProps): (NoticeItem | false)[] {
+  const { nodes, owner, situation, deletesOwner, expireMoved, onExpireMoved } = move;
   const losses = nodes.flatMap((node) => {
     const tags = tagsLostByMove(node, owner, situation);
     return tags.length > 0 ? [t.nodes.losesTags(node.givenName, tags)] : [];
   });
+  return [
+    losses.length > 0 && { tone: 'warning', title: losses.join('\n'), body: t.nodes.losesTagsHint },
+    moveEffect(situation) === 'restart' && {
+      tone: 'warning',
+      title: deletesOwner ? t.nodes.moveLagsWithoutOwner : t.nodes.moveLags,
+      control: !deletesOwner && (
+        <Checkbox
+          label={t.nodes.expireMoved(nodes.length)}
+          isChecked={expireMoved}
+          onChange={onExpireMoved}
+        />
+      ),
+    },
+  ];
+}
+
+export function MoveEffects(move: MoveEffectsProps): ReactElement {
+  const { nodes, owner, situation } = move;
   return (
     <>
-      {losses.length > 0 && (
-        <Notice tone="warning" icon="pricetag" title={losses.join('\n')} body={t.nodes.losesTagsHint} />
-      )}
-      {moveEffect(situation) === 'restart' && (
-        <Notice tone="warning" title={deletesOwner ? t.nodes.moveLagsWithoutOwner : t.nodes.moveLags}>
-          {!deletesOwner && (
-            <Checkbox
-              label={t.nodes.expireMoved(nodes.length)}
-              isChecked={expireMoved}
-              onChange={onExpireMoved}
-            />
-          )}
-        </Notice>
-      )}
+      <Notices items={moveNotices(move)} />
+      <AccessEffects
+        change={{ kind: 'move', nodes: nodes.map(targetOf), moveTo: owner, expireMoved: false }}
+        situation={situation}
+      />
     </>
   );
 }

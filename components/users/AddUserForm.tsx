@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
 import { changeInProgress } from '@/components/changes/ChangeProgress';
-import { Notice } from '@/components/ui/Notice';
 import { Capped } from '@/components/ui/Capped';
 import { Checkbox, Field } from '@/components/ui/Field';
-import { Hero } from '@/components/ui/Hero';
+import { Notices } from '@/components/ui/Notices';
+import { Text } from '@/components/ui/Text';
+import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
@@ -14,11 +16,11 @@ import { t } from '@/localization';
 import { parsePolicy } from '@/services/policy/text/document';
 import { cleanTyped } from '@/services/typedText';
 import { hostClash, inheritedPlaces } from '@/services/users/impact';
-import { emailProblem, userNameProblem } from '@/services/users/names';
+import { emailProblem, UNMENTIONED_NAME, userNameProblem } from '@/services/users/names';
 import { showAllUsers } from '@/stores/users/userViews';
 import type { AddUser } from '@/types/change';
 import { NameField } from './NameField';
-import { InheritedAccess } from './PolicyPlaces';
+import { PolicyPlaces } from './PolicyPlaces';
 
 const MAX_DISPLAY_NAME_LENGTH = 200;
 
@@ -28,6 +30,7 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const abilities = useAbilities();
   const { situation, previewed, canEditPolicy } = useSituation(view);
   const run = useChange();
+  const isPreviewDue = useAfterFirstPaint();
   const [typed, setTyped] = useState({ name: '', displayName: '', email: '' });
   const [chosen, setChosen] = useState<string[]>([]);
   const [isEmailLeft, setEmailLeft] = useState(false);
@@ -50,6 +53,9 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const isValid = userNameProblem(user.name, users, abilities) === null && emailError === null && !clash;
   const change: AddUser = { kind: 'add', user, groups: chosen, newestUserAt: null, created: null };
   const obstacle = useHeldBack(change) ?? (missing.length > 0 ? t.users.groupsMissing(missing) : null);
+  const inherited = situation && isValid ? inheritedPlaces(user, null, situation) : [];
+  const previewedUser =
+    inherited.length > 0 ? { name: user.name, email: user.email } : { name: UNMENTIONED_NAME };
   const finish = (): void => {
     showAllUsers(serverId, user.name);
     guard.close();
@@ -64,7 +70,7 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
       onFinished={finish}
       submit={{ label: t.action.save, disabled: !isValid || !situation || obstacle !== null, onPress: add }}
     >
-      <Hero icon="person-add" title={t.users.addTitle} hint={t.users.addHint} />
+      <Text tone="quiet">{t.users.addHint}</Text>
       <NameField
         value={typed.name}
         onChange={(name) => setTyped({ ...typed, name })}
@@ -109,9 +115,21 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
           )}
         />
       )}
-      {obstacle !== null && <Notice tone="warning" title={obstacle} />}
-      {unread !== null && <Notice tone="warning" title={t.users.addUnread} body={unread} />}
-      {situation && isValid && <InheritedAccess places={inheritedPlaces(user, null, situation)} />}
+      <Notices
+        items={[
+          obstacle !== null && { tone: 'warning', title: obstacle },
+          unread !== null && { tone: 'warning', title: t.users.addUnread, body: unread },
+          inherited.length > 0 && { tone: 'warning', title: t.users.inheritsTitle },
+        ]}
+      />
+      {isPreviewDue && situation && unread === null && (
+        <AccessEffects
+          change={{ ...change, user: previewedUser }}
+          situation={situation}
+          serverId={serverId}
+        />
+      )}
+      <PolicyPlaces title={t.users.inherited} places={inherited} />
     </ChangeForm>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
+import { Notices } from '@/components/ui/Notices';
 import { useAbilities } from '@/hooks/servers/useServer';
 import { useNodeChoice } from '@/hooks/users/useNodeChoice';
 import { t } from '@/localization';
@@ -37,11 +37,13 @@ export function ExpireAllDialog({
         onPress: () => onConfirm(chosen),
       }}
     >
-      {nodes.some(({ tags }) => tags.length > 0) && (
-        <Notice tone="warning" icon="pricetag" title={t.users.expireTagged} />
-      )}
       <NodeChecklist nodes={nodes} now={now} {...choice} />
-      {restartUndoesRevoking && <Notice tone="warning" title={t.nodes.expiryNotKept} />}
+      <Notices
+        items={[
+          nodes.some(({ tags }) => tags.length > 0) && { tone: 'warning', title: t.users.expireTagged },
+          restartUndoesRevoking && { tone: 'warning', title: t.nodes.expiryNotKept },
+        ]}
+      />
     </Dialog>
   );
 }

@@ -1,20 +1,24 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
+import { changeInProgress } from '@/components/changes/ChangeProgress';
 import { Dialog } from '@/components/ui/Dialog';
-import { Hero } from '@/components/ui/Hero';
-import { Notice } from '@/components/ui/Notice';
+import { Notices } from '@/components/ui/Notices';
+import { Text } from '@/components/ui/Text';
 import { useChange } from '@/hooks/changes/useChange';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
+import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { useRemoval } from '@/hooks/users/useRemoval';
 import { t } from '@/localization';
 import { nameOf } from '@/services/directory';
 import { isOidc } from '@/services/users/names';
 import type { RemoveUser } from '@/types/change';
 import type { TailnetUser } from '@/types/tailnet';
-import { PolicyPreview } from './PolicyPreview';
-import { RemovalNodes } from './RemovalNodes';
+import { gainNotice, PolicyChoice, policyNotices } from './PolicyChoice';
+import { PolicyPlaces } from './PolicyPlaces';
+import { nodeNotices, RemovalNodes } from './RemovalNodes';
 
 function submitLabel({ nodes: { length }, deleteUser }: RemoveUser, moves: boolean): string {
   if (!deleteUser) return (moves ? t.users.moveOnly : t.users.deleteOnly)(length);
@@ -29,7 +33,14 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const run = useChange();
   const guard = useLeaveGuard(false);
   const [confirming, setConfirming] = useState<RemoveUser | null>(null);
+  const isDecided = (!moves || change.moveTo !== null) && (change.deleteUser || change.nodes.length > 0);
+  const consent = useGainConsent(
+    isDecided ? change : null,
+    removal.situation,
+    run.isBusy || changeInProgress(run) !== null,
+  );
 
+  const places = change.deleteUser ? (policy.impact?.places ?? []) : [];
   const label = view.directory.labelOf(user);
   const leave = (): void => router.dismissTo(`/server/${serverId}/users`);
   const start = (confirmed: RemoveUser): void => {
@@ -51,27 +62,35 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
       submit={{
         label: submitLabel(change, moves),
         kind: 'danger',
-        disabled: !removal.isReady,
+        disabled: !removal.isReady || !consent.mayProceed,
         onPress: submit,
       }}
     >
-      <Hero
-        icon="person-remove"
-        tone="danger"
-        title={t.users.removeHeading(label)}
-        hint={t.users.removeHint}
-      />
-      {heldBack !== null && <Notice tone="warning" title={heldBack} />}
       <RemovalNodes removal={removal} view={view} />
-      {change.deleteUser || policy.impact?.blocker ? (
-        <PolicyPreview change="remove" state={policy} />
-      ) : (
-        <Notice tone="accent" title={t.users.userStays} />
+      {change.deleteUser && <PolicyChoice change="remove" state={policy} />}
+      {consent.shownAgainst && (
+        <AccessEffects change={change} situation={consent.shownAgainst} serverId={serverId} />
       )}
-      {isOidc(user) && <Notice tone="warning" title={t.users.oidcReturns} />}
-      {userDeleteErasesAllPreAuthKeys && (
-        <Notice tone="danger" title={t.users.erasesKeysTitle} body={t.users.erasesKeysBody} />
-      )}
+      <PolicyPlaces
+        title={t.users.inPolicy(places.length)}
+        places={places}
+        marksLostRules={change.updatePolicy}
+      />
+      <Notices
+        items={[
+          heldBack !== null && { tone: 'warning', title: heldBack },
+          ...nodeNotices(removal),
+          ...(change.deleteUser || policy.impact?.blocker ? policyNotices(policy) : []),
+          gainNotice(consent),
+          isOidc(user) && { tone: 'warning', title: t.users.oidcReturns },
+          userDeleteErasesAllPreAuthKeys && {
+            tone: 'danger',
+            title: t.users.erasesKeysTitle,
+            body: t.users.erasesKeysBody,
+          },
+        ]}
+      />
+      <Text tone="quiet">{change.deleteUser ? t.users.removeHint : t.users.userStays}</Text>
       {confirming && (
         <Dialog
           title={t.users.deleteNodesTitle(confirming.nodes.length, confirming.deleteUser ? label : null)}

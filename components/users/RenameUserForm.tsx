@@ -1,32 +1,33 @@
 import { useState, type ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
 import { changeInProgress } from '@/components/changes/ChangeProgress';
-import { Hero } from '@/components/ui/Hero';
-import { Notice } from '@/components/ui/Notice';
+import { Notices } from '@/components/ui/Notices';
+import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
+import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { usePolicyImpact } from '@/hooks/users/usePolicyImpact';
-import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
 import { hostClash, inheritedPlaces } from '@/services/users/impact';
-import { isOidc, userNameProblem } from '@/services/users/names';
+import { isOidc, UNMENTIONED_NAME, userNameProblem } from '@/services/users/names';
 import type { RenameUser } from '@/types/change';
 import type { TailnetUser } from '@/types/tailnet';
 import { NameField } from './NameField';
-import { InheritedAccess } from './PolicyPlaces';
-import { PolicyPreview } from './PolicyPreview';
+import { gainNotice, PolicyChoice, policyNotices } from './PolicyChoice';
+import { PolicyPlaces } from './PolicyPlaces';
 
 export function RenameUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
+  const { id: serverId } = useServer();
   const abilities = useAbilities();
   const known = useSituation(view);
   const policy = usePolicyImpact('rename', user, known);
   const run = useChange();
   const [typed, setTyped] = useState('');
-  // Consent is to one name's access, and does not carry over to another.
-  const [consentedTo, setConsentedTo] = useState<string | null>(null);
   const guard = useLeaveGuard(changeInProgress(run) === null && typed !== '');
 
   const newName = cleanTyped(typed);
@@ -38,12 +39,16 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const isValid = userNameProblem(newName, users, abilities) === null && !clash;
   const inherited =
     known.situation && isValid ? inheritedPlaces({ name: newName }, user, known.situation) : [];
-  const consent = {
-    isGiven: consentedTo === newName,
-    onChange: (isGiven: boolean) => setConsentedTo(isGiven ? newName : null),
-  };
-  const isReady =
-    isValid && noRename === null && policy.mayProceed && (inherited.length === 0 || consent.isGiven);
+  const isInherited = inherited.length > 0;
+  const shown = isInherited ? change : { ...change, newName: UNMENTIONED_NAME };
+  const consent = useGainConsent(
+    shown,
+    known.situation,
+    run.isBusy || changeInProgress(run) !== null,
+    isInherited ? newName : '',
+  );
+  const isReady = isValid && noRename === null && policy.mayProceed && consent.mayProceed;
+  const places = policy.impact?.places ?? [];
 
   const rename = (): void => run.start(change, { previewed: known.previewed, onDone: guard.close });
 
@@ -55,16 +60,25 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
       onFinished={guard.close}
       submit={{ label: t.action.rename, disabled: !isReady, onPress: rename }}
     >
-      <Hero
-        icon="create"
-        title={t.users.renameHeading(view.directory.labelOf(user))}
-        hint={t.users.renameHint}
-      />
-      {noRename !== null && <Notice tone="warning" title={noRename} />}
       <NameField value={typed} onChange={setTyped} others={users} clash={clash} />
-      <InheritedAccess places={inherited} consent={consent} />
-      <PolicyPreview change="rename" state={policy} />
-      {abilities.renameLags && <Notice tone="accent" title={t.users.renameLags} />}
+      <Notices
+        items={[
+          noRename !== null && { tone: 'warning', title: noRename },
+          ...policyNotices(policy),
+          gainNotice(consent, isInherited),
+        ]}
+      />
+      <PolicyChoice change="rename" state={policy} />
+      {consent.shownAgainst && (
+        <AccessEffects change={shown} situation={consent.shownAgainst} serverId={serverId} />
+      )}
+      <PolicyPlaces title={t.users.inherited} places={inherited} />
+      <PolicyPlaces title={t.users.inPolicy(places.length)} places={places} />
+      {abilities.renameLags && (
+        <Text variant="caption" tone="faint">
+          {t.users.renameLags}
+        </Text>
+      )}
     </ChangeForm>
   );
 }

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { changeInProgress, ChangeProgress } from '@/components/changes/ChangeProgress';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
+import { openNode } from '@/components/links';
 import { NodeBadge } from '@/components/nodes/NodeBadge';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
@@ -105,7 +106,7 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
             label={node.givenName}
             detail={node.ipAddresses[0]}
             trailing={<NodeBadge status={statusOf(node, now)} />}
-            onPress={() => router.push(`/server/${serverId}/node/${node.id}`)}
+            onPress={() => openNode(serverId, node.id)}
           />
         )}
       >

@@ -1,32 +1,38 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { ConflictDialog } from '@/components/policy/ConflictDialog';
+import { openDefinition } from '@/components/policy/links';
 import { IconButton } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Dialog } from '@/components/ui/Dialog';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import { Remark, Row } from '@/components/ui/Row';
+import { space } from '@/constants/layout';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { usePolicySave } from '@/hooks/policy/usePolicySave';
-import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { joinGroups, leaveGroup } from '@/services/policy/edits/groups';
 import { identitiesOf, userSpeller } from '@/services/policy/names/aliases';
 import type { PolicyDocument } from '@/services/policy/text/document';
+import type { Situation } from '@/services/users/impact';
 import type { SavePolicy } from '@/types/change';
-import type { StoredPolicy } from '@/types/policy';
 import type { TailnetUser } from '@/types/tailnet';
 
 interface UserGroupsProps {
   user: TailnetUser;
   view: TailnetView;
   groups: string[];
-  /** The server's policy: these edits never upload the draft. */
-  policy: StoredPolicy;
+  /** With the server's policy: these edits never upload the draft. */
+  situation: Situation;
   document: PolicyDocument;
 }
 
-export function UserGroups({ user, view, groups, policy, document }: UserGroupsProps): ReactElement {
-  const dialect = useAbilities().policy;
+export function UserGroups({ user, view, groups, situation, document }: UserGroupsProps): ReactElement {
+  const { id: serverId } = useServer();
+  const { policy, abilities } = situation;
+  const dialect = abilities.policy;
   const [isPicking, setPicking] = useState(false);
   const [asking, setAsking] = useState<{ verb: 'join' | 'leave'; group: string; change: SavePolicy } | null>(
     null,
@@ -79,22 +85,24 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
         title={t.users.groups}
         items={groups}
         renderItem={(group) => (
-          <Row
-            key={group}
-            icon="people-outline"
-            label={group}
-            trailing={
-              !isFile && (
-                <IconButton
-                  icon="remove-circle-outline"
-                  tone="danger"
-                  label={t.users.leaveGroup(group)}
-                  disabled={isOff}
-                  onPress={() => ask('leave', group)}
-                />
-              )
-            }
-          />
+          <View key={group} style={styles.membership}>
+            <View style={styles.group}>
+              <Row
+                icon="people-outline"
+                label={group}
+                onPress={() => openDefinition(serverId, { section: 'groups', name: group })}
+              />
+            </View>
+            {!isFile && (
+              <IconButton
+                icon="remove-circle-outline"
+                tone="danger"
+                label={t.users.leaveGroup(group)}
+                disabled={isOff}
+                onPress={() => ask('leave', group)}
+              />
+            )}
+          </View>
         )}
       >
         {groups.length === 0 && <Remark>{t.users.noGroups}</Remark>}
@@ -117,7 +125,6 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
       {asking && !saving.conflict && (
         <Dialog
           title={t.users.group[asking.verb].title(view.directory.labelOf(user), asking.group)}
-          body={t.users.group[asking.verb].body}
           action={saving}
           onClose={close}
           confirm={{
@@ -125,9 +132,16 @@ export function UserGroups({ user, view, groups, policy, document }: UserGroupsP
             kind: asking.verb === 'leave' ? 'danger' : 'main',
             onPress: () => saving.save(asking.change),
           }}
-        />
+        >
+          <AccessEffects change={asking.change} situation={situation} />
+        </Dialog>
       )}
       <ConflictDialog saving={saving} onClose={close} onReload={close} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  membership: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  group: { flex: 1 },
+});

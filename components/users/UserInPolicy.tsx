@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { PartyAccess } from '@/components/access/PartyAccess';
+import { openDefinition } from '@/components/policy/links';
 import { Capped } from '@/components/ui/Capped';
-import { Section } from '@/components/ui/Card';
 import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
-import { Remark, Row } from '@/components/ui/Row';
-import type { TailnetView } from '@/hooks/servers/useServer';
+import { Row } from '@/components/ui/Row';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { t } from '@/localization';
 import { describeProblem, parsePolicy } from '@/services/policy/text/document';
@@ -13,20 +14,16 @@ import type { TailnetUser } from '@/types/tailnet';
 import { PolicyPlaces } from './PolicyPlaces';
 import { UserGroups } from './UserGroups';
 
-/** The user's groups and tags, and every other place where the policy names them. */
+/** The user's groups, what they can reach, their tags, and every other place where the policy names them. */
 export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
+  const { id: serverId } = useServer();
   const { situation } = useSituation(view);
   if (!situation) return <Loading />;
   const { policy, abilities } = situation;
   if (policy.unreadable !== null)
     return <Notice tone="warning" title={t.users.policyUnknown} body={policy.unreadable} />;
-  if (policy.text === '') {
-    return (
-      <Section title={t.server.tabs.policy}>
-        <Remark>{t.policy.none}</Remark>
-      </Section>
-    );
-  }
+  const reach = <PartyAccess kind="user" id={user.id} end="from" situation={situation} />;
+  if (policy.text === '') return reach;
   const { document, problem } = parsePolicy(policy.text);
   if (problem)
     return (
@@ -36,7 +33,8 @@ export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetV
   const { groups, tags, elsewhere } = membershipsOf(user, document, abilities.policy);
   return (
     <>
-      <UserGroups user={user} view={view} groups={groups} policy={policy} document={document} />
+      <UserGroups user={user} view={view} groups={groups} situation={situation} document={document} />
+      {reach}
       {tags.length > 0 && (
         <Capped
           title={t.users.tagsOwned}
@@ -48,6 +46,7 @@ export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetV
               tone="tag"
               label={tag}
               detail={through && t.users.through(through)}
+              onPress={() => openDefinition(serverId, { section: 'tagOwners', name: tag })}
             />
           )}
         />

@@ -8,7 +8,8 @@ import { t } from '@/localization';
 import type { TailnetUser } from '@/types/tailnet';
 
 interface UserScreenProps {
-  title: string;
+  /** Given the user's name, while that is known. */
+  title: (name?: string) => string;
   content: ComponentType<{ user: TailnetUser; view: TailnetView }>;
   /** Stays when the user is deleted, to show how that went. */
   outlivesUser?: boolean;
@@ -17,11 +18,12 @@ interface UserScreenProps {
 /** A screen about the user in the route. */
 export function UserScreen({ title, content: Content, outlivesUser }: UserScreenProps): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
-  const current = useTailnet()?.directory.user(userId);
+  const directory = useTailnet()?.directory;
+  const current = directory?.user(userId);
   const last = useLastKnown(current);
   const user = outlivesUser ? last : current;
   return (
-    <ServerScreen title={title}>
+    <ServerScreen title={title(user && directory?.labelOf(user))}>
       {(view) =>
         user ? (
           <Content user={user} view={view} />

@@ -185,24 +185,24 @@ export const access = {
         hint: (node: string) => `${node} has the approved route, but is offline or expired.`,
       },
       otherRouter: {
-        title: 'Sent through another router',
+        title: 'Not sent to its router',
         hint: (node: string) =>
-          `The grant opens only ${node}, a standby. Another rule covers the same route, so traffic takes the active router.`,
+          `The rules open ${node}, but with a grant’s via for the same route the server sends this traffic elsewhere.`,
       },
       routerHidden: {
         title: 'Router not visible',
         hint: (node: string) =>
           `This release shows ${node} only to devices that may reach that node, or the first address of its route.`,
       },
+      viaRouterHidden: {
+        title: 'Router not visible',
+        hint: (node: string) =>
+          `On this release a grant with via does not show ${node} to its sources. They also need a rule that reaches that node.`,
+      },
       exitNodeHidden: {
         title: 'Exit node not visible',
         hint: (node: string) =>
           `This release shows ${node} only to devices that may reach that node, or have a rule just for the whole internet.`,
-      },
-      callerHidden: {
-        title: 'No way back',
-        hint: (node: string) =>
-          `With autogroup:self in use, this release connects ${node} only where rules lead in both directions.`,
       },
       sshPortClosed: {
         title: 'Port 22 is closed',

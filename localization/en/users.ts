@@ -48,13 +48,11 @@ export const users = {
     group: {
       join: {
         title: (name: string, group: string) => `Add ${name} to ${group}?`,
-        body: 'They get the access that the group gives, at once.',
         confirm: 'Add',
         done: (group: string) => `Added to ${group}`,
       },
       leave: {
         title: (name: string, group: string) => `Remove ${name} from ${group}?`,
-        body: 'They lose the access that the group gives, at once.',
         confirm: 'Remove',
         done: (group: string) => `Removed from ${group}`,
       },
@@ -88,8 +86,7 @@ export const users = {
     actions: 'Actions',
 
     add: 'Add user',
-    addTitle: 'A new user',
-    addHint: 'A user owns devices, and the policy grants access by their name.',
+    addHint: 'A new user can own devices. The policy gives them access by their name.',
     nameExample: 'ana-silva',
     nameRule:
       'Use lowercase letters, digits, dots, hyphens and underscores, starting with a letter or digit.',
@@ -107,26 +104,23 @@ export const users = {
     emailTaken: 'Another user has this email, and the policy could not tell the two apart.',
     optional: 'Optional. It cannot be changed later.',
     inheritsTitle: 'The policy already mentions this name',
-    inheritsBody: 'Whoever takes it gets the access below.',
+    inherited: 'Where the policy has this name',
+    gainsTitle: 'Someone gains access by this change',
     acceptInherited: 'Give them this access',
 
-    renameTitle: 'Rename user',
-    renameHeading: (name: string) => `Rename ${name}`,
-    renameHint: 'Headscale does not update the policy when a user is renamed. The app can.',
+    renameTitle: (name = 'user') => `Rename ${name}`,
     oidcRename: 'OIDC users take their name from the identity provider. Rename them there.',
     updatePolicy: 'Update the policy',
     inPolicy: (count: number) => `Named in ${counted(count, 'place')}`,
     notInPolicy: 'The policy does not name this user.',
-    renameLeftBehind:
-      'These places will keep the old name. The user loses that access, and the next user of that name gets it.',
+    renameLeftBehind: 'The policy keeps the old name, and the next user who takes it gets its access.',
     renameLags:
       'This release follows a rename only once a user is added or deleted, so the app adds a temporary user and deletes it again.',
     namedOtherwise: (count: number) =>
       `The policy names this user in ${counted(count, 'place')}, by email or provider id. Those go on matching after the rename.`,
     sharedTitle: 'Another user answers to this name',
     sharedBody:
-      'These places match nobody today. Left in the policy, they will give their access to the other user.',
-    sharedRename: 'Updated, they will give it to this one.',
+      'So the name matches nobody today. Wherever the policy keeps it, it will mean the other user.',
     fatalReferences:
       'The policy’s nodeAttrs name this user, directly or through a group. The server would not start again until that is changed.',
     breaksGroups: (groups: string[]) =>
@@ -135,17 +129,15 @@ export const users = {
       `The policy also has a host named ${name}, which would take over this user’s rules. Rename that host first.`,
     byHandTitle: 'Change these lines by hand',
     byHandBody:
-      'The policy is a file on the server, which the app cannot edit. Change the lines below, then reload Headscale.',
+      'The policy is a file on the server, which the app cannot edit. Change the lines listed here, then reload Headscale.',
     policyUnknown: 'The app cannot tell where the policy names this user',
     acceptByHand: 'I will update the policy myself',
     checkAgain: 'Read the policy again',
     previewStale: 'Policy changed on server. Nothing was sent: look over the updated preview.',
 
-    removeTitle: 'Delete user',
-    removeHeading: (name: string) => `Delete ${name}`,
+    removeTitle: (name = 'user') => `Delete ${name}`,
     removeHint: 'The user and their pre-auth keys are deleted. This cannot be undone.',
     ownsNodes: "Move or delete this user's nodes first",
-    ownsNodesMovable: 'Choose below what happens to each of them.',
     ownsNodesFixed: 'This release cannot move nodes between users, so they can only be deleted.',
     nodeFate: 'What happens to the chosen nodes',
     fates: { move: 'Move them', delete: 'Delete them' },
@@ -158,7 +150,7 @@ export const users = {
       'They are listed under Tagged devices, but this release will not delete the user while they exist. They may be servers that others rely on.',
     taggedUnknown: 'Could not check for tagged nodes that block the deletion',
     takeOutOfPolicy: 'Take them out of the policy',
-    removeLeftBehind: 'These places will stay, and the next user of this name gets their access.',
+    removeLeftBehind: 'The policy keeps the name, and the next user who takes it gets its access.',
     erasesKeysTitle: 'This erases every pre-auth key on the server',
     erasesKeysBody: 'Headscale 0.28 does that when any user is deleted. Devices already on the tailnet stay.',
     oidcReturns: 'This user comes back at their next sign-in, unless the identity provider blocks them.',

@@ -4,7 +4,7 @@ import type { TailnetNode, TailnetUser } from '@/types/tailnet';
 import { cached } from './memo';
 import type { AccessModel } from './model/model';
 import type { Permit } from './model/permits';
-import { SELF, type AccessRule } from './model/rules';
+import { SELF } from './model/rules';
 import { covers, has, isEmpty, overlaps, pointsIn } from './sets/pointSets';
 import { spansCover } from './sets/spans';
 
@@ -32,17 +32,6 @@ function knownRules({ permits, unsure }: AccessModel): [RulePlace, Permit[]][] {
   return [...groupBy(permits, ({ rule }) => rule)].flatMap(([rule, own]) =>
     rule.place && !inDoubt.has(rule) ? [[rule.place, own] as [RulePlace, Permit[]]] : [],
   );
-}
-
-/** The rules with an end that names no node, no user and no address. */
-export function idleRules(model: AccessModel): { rule: RulePlace; end: 'src' | 'dst' }[] {
-  const namesAddresses = ({ sources }: AccessRule): boolean =>
-    sources.some((alias) => overlaps(model.sideOf(alias).points, model.points.outside));
-  return knownRules(model).flatMap(([rule, own]): { rule: RulePlace; end: 'src' | 'dst' }[] => {
-    if (own.every((permit) => isEmpty(permit.from) && !namesAddresses(permit.rule)))
-      return [{ rule, end: 'src' }];
-    return own.every(({ named }) => isEmpty(named)) ? [{ rule, end: 'dst' }] : [];
-  });
 }
 
 const includes = (whole: Permit, part: Permit): boolean =>

@@ -46,6 +46,7 @@ export function restart(state: FakeState): void {
   const names = new Map(users.map(({ id, name }) => [id, name]));
   for (const node of nodes) Object.assign(node, onDisk[node.id], { ownerName: names.get(node.owner) ?? '' });
   state.onDisk = {};
+  state.deletedRouters = [];
   state.inForce = { policy: policy?.text ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) };
   const objection = policy?.text && objectionTo(state, policy.text, []);
   if (objection) throw new Error(`Headscale did not start: ${objection.reason}`);

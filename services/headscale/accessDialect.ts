@@ -27,11 +27,11 @@ export interface AccessDialect {
   sshStarIsAnyLogin: boolean;
   /** A rule shows a router to its sources only if it covers the first address of one of its routes. */
   routersShowByFirstAddress: boolean;
+  /** A rule whose source is a subnet shows that subnet's routers to its destinations. */
+  routersSpeakForSubnets: boolean;
   exitNodesShowByAnyRule: boolean;
   /** A rule for the internet shows exit nodes to its sources only if it has no other destination. */
   exitNodesNeedOwnRule: boolean;
-  /** With `autogroup:self` in use, a device is shown only those that it may reach, and cannot answer others. */
-  selfHidesCallers: boolean;
 }
 
 /** `within` says whether the release lies between two minor versions, both included. */
@@ -52,8 +52,8 @@ export function accessDialect(within: (first: number, last?: number) => boolean)
     sshSkipsNeighbours: within(0, 23),
     sshStarIsAnyLogin: within(0, 26),
     routersShowByFirstAddress: within(0, 25),
+    routersSpeakForSubnets: within(29),
     exitNodesShowByAnyRule: within(26, 26),
     exitNodesNeedOwnRule: within(27, 28),
-    selfHidesCallers: within(27, 27),
   };
 }

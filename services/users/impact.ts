@@ -12,10 +12,10 @@ import {
   referencesTo,
   withoutTwin,
 } from '@/services/policy/names/references';
-import { fieldOf, textsOf } from '@/services/policy/text/tree';
 import type { RemoveUser, RenameUser } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import type { NewUser, Tailnet, TailnetUser } from '@/types/tailnet';
+import { describePlaces, type PolicyPlace } from './places';
 
 /** What a change is planned against. */
 export interface Situation {
@@ -32,19 +32,6 @@ export const unreadPolicy = (reason: string): StoredPolicy => ({
   unreadable: reason,
 });
 
-/** A place in the policy, in words. */
-export interface PolicyPlace {
-  key: number;
-  section: Mention['section'];
-  under: string;
-  title: string;
-  /** What is written there. */
-  written: string;
-  line: number;
-  /** The rule that holds it goes entirely, as it would be left with no source or no destination. */
-  losesRule: boolean;
-}
-
 /** What renaming or deleting a user does to the policy. */
 export interface Impact {
   places: PolicyPlace[];
@@ -58,31 +45,6 @@ export interface Impact {
   blocker: string | null;
   /** Why the places cannot be listed. */
   unknown: string | null;
-}
-
-function describePlaces(
-  { text }: PolicyDocument,
-  mentions: Mention[],
-  lostRules = new Set<string>(),
-): PolicyPlace[] {
-  let [line, counted] = [1, 0];
-  return [...mentions]
-    .sort((a, b) => a.node.offset - b.node.offset)
-    .map(({ section, under, entry, node }) => {
-      line += text.slice(counted, node.offset).split('\n').length - 1;
-      counted = node.offset;
-      const [src, dst] = ['src', 'dst'].map((name) => textsOf(fieldOf(entry?.node, name)).join(', '));
-      const title = t.users.place[section](under, (entry?.index ?? 0) + 1);
-      return {
-        key: node.offset,
-        section,
-        under,
-        title,
-        line,
-        losesRule: lostRules.has(`${section} ${entry?.index}`),
-        written: src && dst ? `${src} → ${dst}` : node.value,
-      };
-    });
 }
 
 export function isShared(

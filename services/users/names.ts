@@ -5,6 +5,9 @@ import type { TailnetUser } from '@/types/tailnet';
 
 const MAX_NAME_LENGTH = 63;
 
+/** Stands in a preview for any name that the policy does not mention, so that typing one works nothing out anew. */
+export const UNMENTIONED_NAME = 'name-that-no-policy-mentions';
+
 /** `others` are the users that it must not collide with. */
 export function userNameProblem(
   name: string,

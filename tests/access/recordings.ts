@@ -32,13 +32,24 @@ export function toQuestion([source, address, protocol, port]) {
   };
 }
 
+function withServed(tailnet, served) {
+  if (!served) return tailnet;
+  const routesOf = ({ id, approvedRoutes }) =>
+    approvedRoutes.filter((route) => route.endsWith('/0') || served.includes(`${id} ${route}`));
+  return { ...tailnet, nodes: tailnet.nodes.map((node) => ({ ...node, servedRoutes: routesOf(node) })) };
+}
+
 /** Yields what the model says of each recorded answer: `agrees`, `declines` with its reason, or `differs`. */
 export function* replay(recording, server = serverOf(recording)) {
   const questions = recording.questions.map(toQuestion);
   // The devices were all connected, whatever the API's flag said at the time.
   const clock = { now: 0, isStale: true };
-  for (const { policy, allowed, delivered } of recording.cases) {
-    const model = accessModelOf({ ...server, policy: { text: policy, unreadable: null } });
+  for (const { policy, allowed, delivered, served } of recording.cases) {
+    const model = accessModelOf({
+      ...server,
+      tailnet: withServed(server.tailnet, served),
+      policy: { text: policy, unreadable: null },
+    });
     for (const [at, question] of questions.entries()) {
       const answer = answerTo(question, model);
       const isAllowed = answer.verdict === 'allowed';

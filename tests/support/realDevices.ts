@@ -95,6 +95,9 @@ export function realDevices(server) {
       let views;
       const isBack = async () => Object.values((views = await call('/views'))).every(Boolean);
       if (!(await until(isBack))) throw new Error('A device did not come back online.');
+      // Those that were back first have yet to hear of the routers that followed.
+      await sleep(QUIET_MS);
+      await until(isBack);
       return views;
     },
 

@@ -13,8 +13,7 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
-import { lengthOf } from '@/services/access/sets/spans';
-import { HIGHEST_PORT, worthNaming } from '@/services/access/sets/traffic';
+import { HIGHEST_PORT, portCount, worthNaming } from '@/services/access/sets/traffic';
 import { groupBy } from '@/services/collections';
 
 /** Access that one model has and others lack. */
@@ -58,7 +57,7 @@ function beyond(candidate: Permit, cuts: Permit[], { points }: AccessModel): Sur
   const rest = trim(candidate, cuts, points.speakers);
   if (!rest) return [];
   // "All ports but these, on all devices but those" says less than "everything that is new to them".
-  const limit = lengthOf(rest.flow.traffic) > HIGHEST_PORT ? 1 : MOST_PIECES;
+  const limit = portCount(rest.flow.traffic) > HIGHEST_PORT ? 1 : MOST_PIECES;
   const pieces = piecesOf(rest, limit, points.speakers);
   if (pieces) return pieces.map((piece) => ({ ...piece, isPartial: false }));
   const from = sourcesLeft(rest.flow, rest.cuts, points.speakers);

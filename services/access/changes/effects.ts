@@ -34,6 +34,8 @@ export interface Effect {
   lines: EffectLine[];
   /** The one in which this is allowed: after the change for a gain, before it for a loss. */
   model: AccessModel;
+  /** Its rules have the numbers that they have in the server's policy. */
+  isNumberedAsSaved: boolean;
 }
 
 export interface Effects {
@@ -75,9 +77,10 @@ function toLines(surplus: Surplus[]): EffectLine[] {
 
 function oneWay(kind: Effect['kind'], model: AccessModel, other: AccessModel): Omit<Effects, 'isUnknown'> {
   const surplus = surplusOf(model, other);
+  const isNumberedAsSaved = kind === 'loss' || model.policy.rules.length === other.policy.rules.length;
   const bySources = batchesOf(toLines(surplus), ({ from }) => keyOf(from));
   return {
-    effects: bySources.map((lines) => ({ kind, from: lines[0].from, lines, model })),
+    effects: bySources.map((lines) => ({ kind, from: lines[0].from, lines, model, isNumberedAsSaved })),
     doubts: doubtsAbout(surplus, model, other),
   };
 }
@@ -108,6 +111,12 @@ export function effectsOf(change: Change, situation: Situation): Effects | null 
     return outcome && effectsBetween(start, outcome);
   });
 }
+
+/** The same for the same effects. */
+export const signatureOf = (effects: Effect[]): string =>
+  effects
+    .flatMap(({ lines }) => lines.map(({ from, to, traffic }) => `${keyOf(from)} ${keyOf(to)} ${traffic}`))
+    .join();
 
 /** True also where that cannot be ruled out. */
 export function altersAccess(change: Change, situation: Situation): boolean {

@@ -44,6 +44,9 @@ export function findRouters({ nodes, points }: Ground): Router[] {
 export const carriedBy = (routers: Router[]): PointSet =>
   union(routers.flatMap(({ subnets, exits }) => [subnets, exits]));
 
+export const carries = ({ subnets, exits }: Router, set: PointSet): boolean =>
+  overlaps(subnets, set) || overlaps(exits, set);
+
 export const isVia = ({ tags }: TailnetNode, via: string[]): boolean =>
   via.length === 0 || via.some((tag) => tags.includes(tag));
 

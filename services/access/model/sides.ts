@@ -27,6 +27,7 @@ export interface Side {
 
 export interface Sides {
   sideOf: (alias: string) => Side;
+  people: PointSet;
   /** Every node and user. */
   inside: PointSet;
 }
@@ -114,5 +115,5 @@ export function resolveSides({ nodes, users, policy, abilities, points }: Ground
     return dialect.strictNames || rangeOf(alias) ? addressSide(alias, false) : asUser;
   }
 
-  return { sideOf: cached(resolve), inside };
+  return { sideOf: cached(resolve), people, inside };
 }

@@ -3,12 +3,9 @@ import type { Permit } from '@/services/access/model/permits';
 import { BOTH_FAMILIES } from '@/services/access/sets/addresses';
 import { flowsOverlap, sourcesLeft, type Flow } from '@/services/access/sets/flows';
 import {
-  covers,
-  has,
   intersect,
   isEmpty,
   NO_POINTS,
-  overlaps,
   sizeOf,
   union,
   type PointSet,
@@ -16,8 +13,7 @@ import {
 import { trafficOf } from '@/services/access/sets/traffic';
 import { statusOf } from '@/services/nodes/status';
 import type { Clock, Obstacle } from '@/types/access';
-import { allowedEnd, withoutLoop, type Answer } from './answer';
-import { hidesCallers, peersOf } from './peers';
+import { withoutLoop, type Answer } from './answer';
 import { routeObstacles } from './routeObstacles';
 import { SSH_PORT } from './services';
 
@@ -31,23 +27,6 @@ function nodeObstacles({ asked }: Answer, { points }: AccessModel, { now, isStal
   const expired: Obstacle = { kind: 'expired', nodes, isTotal: sources.isTotal || targets.isTotal };
   const offline = inState('offline', asked.to);
   return [...(nodes.length > 0 ? [expired] : []), ...(offline.isTotal && !isStale ? [offline] : [])];
-}
-
-function callerObstacles(answer: Answer, model: AccessModel): Obstacle[] {
-  if (!hidesCallers(model)) return [];
-  const { points, inside } = model;
-  const { asked, permits } = answer;
-  // One node is enough to make the point.
-  for (const node of points.nodesIn(asked.to)) {
-    const point = points.ofNode(node.id);
-    const inward = permits.filter(({ to }) => has(to, point));
-    const callers = intersect(allowedEnd('from', asked, inward), inside);
-    if (isEmpty(callers)) continue;
-    const peers = peersOf(point, model);
-    const isTotal = sizeOf(asked.to) === 1 && !overlaps(peers, callers);
-    if (!covers(peers, callers)) return [{ kind: 'callerHidden', nodes: [node], isTotal }];
-  }
-  return [];
 }
 
 /** A login gets no further than the packet filter. Gives the sources that it stops anywhere, and whether it stops all. */
@@ -87,6 +66,5 @@ export function obstaclesTo(answer: Answer, model: AccessModel, clock: Clock): O
     ...nodeObstacles(answer, model, clock),
     ...routeObstacles(answer, model, clock),
     ...loginObstacles(answer, model),
-    ...callerObstacles(answer, model),
   ];
 }

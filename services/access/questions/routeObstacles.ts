@@ -1,34 +1,31 @@
 import type { AccessModel } from '@/services/access/model/model';
-import { carriedBy, isVia, routerWith, type Router } from '@/services/access/model/routers';
-import { INTERNET } from '@/services/access/model/rules';
+import { carriedBy, carries, isVia, routerWith, type Router } from '@/services/access/model/routers';
 import { covers, intersect, isEmpty, minus, overlaps, type PointSet } from '@/services/access/sets/pointSets';
 import { statusOf } from '@/services/nodes/status';
 import type { Clock, Obstacle } from '@/types/access';
 import type { TailnetNode } from '@/types/tailnet';
 import { allowedEnd, permitsNaming, type Answer } from './answer';
-import { hidesCallers, peersOf } from './peers';
+import { peersOf } from './peers';
+import { steeredAway } from './steering';
 
-const carries = ({ subnets, exits }: Router, set: PointSet): boolean =>
-  overlaps(subnets, set) || overlaps(exits, set);
+function visibilityObstacles({ asked, permits }: Answer, carriers: Router[], model: AccessModel): Obstacle[] {
+  const steered = permits.filter(({ rule }) => rule.via.length > 0);
+  const active = carriers.filter(({ node }) =>
+    carries(routerWith(node, node.servedRoutes, model.points), asked.to),
+  );
+  const used = steered.length === 0 && active.length > 0 ? active : carriers;
 
-/** Once a rule without `via` covers a route too, its sources use the router that serves everyone. */
-function isSteeredAway(
-  { asked, permits }: Answer,
-  carriers: Router[],
-  { points, permits: all }: AccessModel,
-): boolean {
-  if (permits.some(({ rule }) => rule.via.length === 0)) return false;
-  const plain = all.filter(
-    ({ rule, target, from }) =>
-      rule.via.length === 0 && target !== '*' && target !== INTERNET && covers(from, asked.from),
-  );
-  const isTakenOver = (route: string): boolean =>
-    plain.some(({ named }) => overlaps(named, points.stretchesOf(route)));
-  return carriers.every(({ node, routes }) =>
-    routes
-      .filter((route) => carries(routerWith(node, [route], points), asked.to))
-      .every((route) => !node.servedRoutes.includes(route) && isTakenOver(route)),
-  );
+  const allowed = intersect(allowedEnd('from', asked, permits), model.inside);
+  let strangers = allowed;
+  for (const { point } of used) {
+    if (!isEmpty(strangers)) strangers = minus(strangers, peersOf(point, model));
+  }
+  if (isEmpty(strangers)) return [];
+
+  const found = { nodes: used.map(({ node }) => node), isTotal: covers(strangers, allowed) };
+  if (steered.length > 0) return [{ ...found, kind: 'viaRouterHidden' }];
+  const isExit = used.every(({ subnets }) => !overlaps(subnets, asked.to));
+  return [{ ...found, kind: isExit ? 'exitNodeHidden' : 'routerHidden' }];
 }
 
 function carrierObstacles(answer: Answer, carriers: Router[], model: AccessModel, clock: Clock): Obstacle[] {
@@ -38,17 +35,13 @@ function carrierObstacles(answer: Answer, carriers: Router[], model: AccessModel
     clock.isStale ? statusOf(node, clock.now) === 'expired' : statusOf(node, clock.now) !== 'online';
   if (nodes.every(isDown)) return [{ kind: 'routersDown', nodes, isTotal: isAllRouted }];
   if (answer.permits.length === 0) return [];
-  if (isSteeredAway(answer, carriers, model)) return [{ kind: 'otherRouter', nodes, isTotal: isAllRouted }];
-
   const allowed = intersect(allowedEnd('from', answer.asked, answer.permits), model.inside);
-  let strangers = allowed;
-  for (const { point } of carriers) {
-    if (!isEmpty(strangers)) strangers = minus(strangers, peersOf(point, model));
-  }
-  if (isEmpty(strangers)) return [];
-  const isExit = carriers.every(({ subnets }) => !overlaps(subnets, answer.asked.to));
-  const kind = hidesCallers(model) ? 'callerHidden' : isExit ? 'exitNodeHidden' : 'routerHidden';
-  return [{ kind, nodes, isTotal: isAllRouted && covers(strangers, allowed) }];
+  const working = carriers.filter(({ node }) => !isDown(node));
+  const astray = intersect(allowed, steeredAway(answer.asked.to, working, model));
+  const found: Obstacle[] = isEmpty(astray)
+    ? visibilityObstacles(answer, working, model)
+    : [{ kind: 'otherRouter', nodes, isTotal: covers(astray, allowed) }];
+  return found.map((obstacle) => ({ ...obstacle, isTotal: obstacle.isTotal && isAllRouted }));
 }
 
 /** What keeps traffic from addresses outside the tailnet. */

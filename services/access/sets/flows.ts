@@ -1,7 +1,7 @@
 import { FAMILIES, type Family } from './addresses';
 import { covers, intersect, minus, NO_POINTS, overlaps, sizeOf, union, type PointSet } from './pointSets';
-import { joinSpans, lengthOf, sharedSpans, spansCover, spansOverlap, spansWithout } from './spans';
-import type { Traffic } from './traffic';
+import { joinSpans, sharedSpans, spansCover, spansOverlap, spansWithout } from './spans';
+import { portCount, type Traffic } from './traffic';
 
 /** This traffic, from each of these points to each of those, over these address families. */
 export interface Flow {
@@ -30,7 +30,7 @@ export const reversed = (flow: Flow): Flow => ({ ...flow, from: flow.to, to: flo
 
 /** Many ports count for less than many devices. */
 const widthOf = ({ from, to, traffic }: Flow): number =>
-  sizeOf(from) * sizeOf(to) * Math.log2(1 + lengthOf(traffic));
+  sizeOf(from) * sizeOf(to) * Math.log2(1 + portCount(traffic));
 
 export const widestFirst = <F extends Flow>(flows: F[]): F[] =>
   flows

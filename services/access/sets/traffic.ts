@@ -88,6 +88,10 @@ export function worthNaming(traffic: Traffic): Traffic {
   return rest.length > 0 ? rest : PING;
 }
 
+/** An open-ended run of logins counts as one. */
+export const portCount = (traffic: Traffic): number =>
+  traffic.reduce((count, [first, last]) => count + (last - first > HIGHEST_PORT ? 1 : last - first + 1), 0);
+
 export function trafficOf(service: Service): Traffic {
   if (service.kind === 'ping') return PING;
   if (service.kind === 'login') return loginTraffic(service.login);

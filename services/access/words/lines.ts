@@ -6,7 +6,7 @@ import { sshPortFor } from '@/services/access/questions/obstacles';
 import type { Reach, ReachLine } from '@/services/access/questions/reach';
 import { covers, isEmpty } from '@/services/access/sets/pointSets';
 import type { Tailnet } from '@/types/tailnet';
-import { namerFor } from './names';
+import { FEW, namerFor } from './names';
 import { describeFlow } from './traffic';
 
 export const ruleName = ({ place }: AccessRule): string =>
@@ -28,8 +28,10 @@ export function describeEffect(
 ): { who: string; count: string | null } {
   const aliases = new Set(lines.flatMap(({ rules }) => rules.flatMap(({ sources }) => sources)));
   const [users, nodes] = [model.points.usersIn(from).length, model.points.nodesIn(from).length];
+  // A few people are named, since a group's name does not say who is in it.
+  const helpful = [...aliases].filter((alias) => users > FEW || !model.policy.groups.has(alias));
   return {
-    who: t.access.leading(namerFor(model, tailnet).sources(from, [...aliases])),
+    who: t.access.leading(namerFor(model, tailnet).sources(from, helpful)),
     count: users > 0 || nodes > 1 ? t.access.headcount(users, nodes) : null,
   };
 }

@@ -21,7 +21,7 @@ type End = 'sources' | 'targets';
 export type Namer = Record<End, (set: PointSet, aliases: string[]) => string>;
 
 /** Up to so many names read better than a group with exceptions. */
-const FEW = 3;
+export const FEW = 3;
 
 export function namerFor(model: AccessModel, tailnet: Tailnet): Namer {
   const { points, owners, policy, routers, inside } = model;

@@ -4,5 +4,5 @@ import { UserScreen } from '@/components/users/UserScreen';
 import { t } from '@/localization';
 
 export default function ConnectDeviceRoute(): ReactElement {
-  return <UserScreen title={t.devices.connect} content={ConnectDevice} />;
+  return <UserScreen title={() => t.devices.connect} content={ConnectDevice} />;
 }

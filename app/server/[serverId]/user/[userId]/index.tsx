@@ -4,5 +4,5 @@ import { UserScreen } from '@/components/users/UserScreen';
 import { t } from '@/localization';
 
 export default function UserDetailsRoute(): ReactElement {
-  return <UserScreen title={t.users.title} content={UserDetails} />;
+  return <UserScreen title={() => t.users.title} content={UserDetails} />;
 }

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { effectsOf, signatureOf } from '@/services/access/changes/effects';
+import type { Situation } from '@/services/users/impact';
+import type { RemoveUser, RenameUser } from '@/types/change';
+
+export interface GainConsent {
+  /** What to preview against. Null until the form has been drawn once and the policy is known. */
+  shownAgainst: Situation | null;
+  isNeeded: boolean;
+  isGiven: boolean;
+  setGiven: (isGiven: boolean) => void;
+  mayProceed: boolean;
+}
+
+/**
+ * A rename or removal is not meant to give anyone access, so the admin has to agree to any that it gives,
+ * unless they chose a new owner. `inheritedName` is a new name that the policy already mentions.
+ */
+export function useGainConsent(
+  change: RenameUser | RemoveUser | null,
+  situation: Situation | null,
+  isSent: boolean,
+  inheritedName = '',
+): GainConsent {
+  const isDue = useAfterFirstPaint();
+  // Consent is to the access that was shown, and does not carry over to any other.
+  const [agreedTo, setAgreedTo] = useState('');
+  const shownAgainst = isDue && change ? situation : null;
+  const isMove = change?.kind === 'remove' && change.moveTo !== null;
+  const effects =
+    change && shownAgainst && !isMove && !isSent ? (effectsOf(change, shownAgainst)?.effects ?? []) : [];
+  const terms = inheritedName + signatureOf(effects.filter(({ kind }) => kind === 'gain'));
+  return {
+    shownAgainst,
+    isNeeded: terms !== '',
+    isGiven: agreedTo === terms,
+    setGiven: (isGiven) => setAgreedTo(isGiven ? terms : ''),
+    mayProceed: shownAgainst !== null && (terms === '' || agreedTo === terms),
+  };
+}

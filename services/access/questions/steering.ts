@@ -1,0 +1,50 @@
+import type { AccessModel } from '@/services/access/model/model';
+import type { Permit } from '@/services/access/model/permits';
+import { isVia, type Router } from '@/services/access/model/routers';
+import { INTERNET } from '@/services/access/model/rules';
+import {
+  intersect,
+  minus,
+  NO_POINTS,
+  overlaps,
+  union,
+  type PointSet,
+} from '@/services/access/sets/pointSets';
+import { EXIT_PREFIXES } from '@/services/nodes/routes';
+
+const sourcesOf = (permits: Permit[]): PointSet => union(permits.map(({ from }) => from));
+
+/**
+ * A grant with `via` takes a whole route from every router but the oldest that has its tag. Its sources
+ * go back to the active router if a rule without `via` covers the route too, though not through `*`.
+ */
+function deniedRoute({ node }: Router, route: string, { points, permits, routers }: AccessModel): PointSet {
+  const stretches = points.stretchesOf(route);
+  const covering = permits.filter(({ target, named }) => target !== '*' && overlaps(named, stretches));
+  const steering = covering.filter(({ rule, target }) => rule.via.length > 0 && target !== INTERNET);
+  const plain = sourcesOf(covering.filter(({ rule }) => rule.via.length === 0));
+
+  const older = routers.filter(
+    (other) => other.routes.includes(route) && Number(other.node.id) < Number(node.id),
+  );
+  const sentHere = sourcesOf(
+    steering.filter(
+      ({ rule: { via } }) => isVia(node, via) && !older.some((other) => isVia(other.node, via)),
+    ),
+  );
+  const served = node.servedRoutes.includes(route) ? union([sentHere, plain]) : minus(sentHere, plain);
+  return minus(sourcesOf(steering), served);
+}
+
+/** The sources that grants with `via` keep from every one of these routers. */
+export function steeredAway(to: PointSet, carriers: Router[], model: AccessModel): PointSet {
+  if (model.policy.rules.every(({ via }) => via.length === 0)) return NO_POINTS;
+  if (carriers.some(({ exits }) => overlaps(exits, to))) return NO_POINTS;
+  return carriers
+    .flatMap((router) =>
+      router.routes
+        .filter((route) => !EXIT_PREFIXES.includes(route) && overlaps(model.points.stretchesOf(route), to))
+        .map((route) => deniedRoute(router, route, model)),
+    )
+    .reduce(intersect, model.inside);
+}
