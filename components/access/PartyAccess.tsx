@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
-import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Situation } from '@/services/users/impact';

@@ -9,7 +9,7 @@ import { Capped } from '@/components/ui/Capped';
 import { SwitchRow } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useIsFresh } from '@/hooks/overview/useIsFresh';

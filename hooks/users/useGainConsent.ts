@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAfterFirstPaint } from '@/hooks/access/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { effectsOf, signatureOf } from '@/services/access/changes/effects';
 import type { Situation } from '@/services/users/impact';
 import type { RemoveUser, RenameUser } from '@/types/change';

@@ -1,11 +1,11 @@
 import { groupBy } from '@/services/collections';
 import type { RulePlace } from '@/types/policy';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
-import { cached } from './memo';
+import { cached } from '@/services/memo';
 import type { AccessModel } from './model/model';
 import type { Permit } from './model/permits';
 import { SELF } from './model/rules';
-import { covers, has, isEmpty, overlaps, pointsIn } from './sets/pointSets';
+import { covers, firstOf, has, isEmpty, overlaps } from './sets/pointSets';
 import { spansCover } from './sets/spans';
 
 /** The users and nodes that a name in a rule stands for, or null if that cannot be told. */
@@ -37,9 +37,9 @@ function knownRules({ permits, unsure }: AccessModel): [RulePlace, Permit[]][] {
 const includes = (whole: Permit, part: Permit): boolean =>
   (whole.target !== SELF || part.target === SELF) &&
   (part.families & ~whole.families) === 0 &&
-  covers(whole.from, part.from) &&
+  spansCover(whole.traffic, part.traffic) &&
   covers(whole.named, part.named) &&
-  spansCover(whole.traffic, part.traffic);
+  covers(whole.from, part.from);
 
 /**
  * The rules that allow nothing beyond what one other rule does, as the tailnet stands. All of them can
@@ -55,7 +55,7 @@ export function needlessRules(model: AccessModel): { rule: RulePlace; coveredBy:
   const coveredBy = new Map<RulePlace, RulePlace>();
   // From the end, so that of two equal rules the first stays.
   for (const { place, own } of [...rules].reverse()) {
-    const [source] = own[0] ? pointsIn(own[0].from) : [];
+    const source = own[0] && firstOf(own[0].from);
     if (source === undefined) continue;
     const wider = rulesFrom(source).find(
       (other) =>

@@ -1,5 +1,5 @@
 import { batchesOf } from '@/services/access/batches';
-import { recentResults } from '@/services/access/memo';
+import { recentResults } from '@/services/memo';
 import {
   comparableModels,
   doubtsIn,

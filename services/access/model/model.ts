@@ -1,4 +1,4 @@
-import { recentResults } from '@/services/access/memo';
+import { recentResults } from '@/services/memo';
 import { flowsOverlap, type Flow } from '@/services/access/sets/flows';
 import type { Situation } from '@/services/users/impact';
 import type { StoredPolicy } from '@/types/policy';

@@ -1,4 +1,4 @@
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { groupBy } from '@/services/collections';
 import { pointsIn, setOf, type PointSet } from '@/services/access/sets/pointSets';
 import type { Abilities } from '@/services/headscale/releases';

@@ -1,4 +1,4 @@
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { BOTH_FAMILIES, FAMILIES, IPV4, IPV6, type Family } from '@/services/access/sets/addresses';
 import type { Flow } from '@/services/access/sets/flows';
 import { intersect, NO_POINTS, union, type PointSet } from '@/services/access/sets/pointSets';

@@ -1,4 +1,4 @@
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import {
   addressValue,
   byValue,

@@ -1,6 +1,6 @@
 import { getNodeValue, type Node } from 'jsonc-parser';
 import { t } from '@/localization';
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { joinSpans } from '@/services/access/sets/spans';
 import { ANY_LOGIN, ANY_TRAFFIC, appTraffic, type Traffic } from '@/services/access/sets/traffic';
 import type { Abilities } from '@/services/headscale/releases';

@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { groupBy } from '@/services/collections';
 import { IPV4, IPV6, rangeOf, type AddressRange, type Family } from '@/services/access/sets/addresses';
 import {

@@ -77,6 +77,8 @@ export function pointsIn({ words, used }: PointSet): number[] {
   return points;
 }
 
+export const firstOf = ({ words, used }: PointSet): number | undefined => pointsIn({ words, used: used.slice(0, 1) })[0];
+
 export function sizeOf({ words, used }: PointSet): number {
   let size = 0;
   for (const at of used) for (let rest = wordAt(words, at); rest !== 0; rest &= rest - 1) size += 1;

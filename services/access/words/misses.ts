@@ -2,7 +2,7 @@ import { t } from '@/localization';
 import { permitsTouching } from '@/services/access/model/model';
 import { groupBreakers, type Permit } from '@/services/access/model/permits';
 import { SELF, type AccessRule } from '@/services/access/model/rules';
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { permitsNaming } from '@/services/access/questions/answer';
 import { BOTH_FAMILIES, IPV4 } from '@/services/access/sets/addresses';
 import { overlaps, sizeOf } from '@/services/access/sets/pointSets';

@@ -1,4 +1,4 @@
-import { recentResults } from '@/services/access/memo';
+import { recentResults } from '@/services/memo';
 import { groupBy } from '@/services/collections';
 import type { Abilities } from '@/services/headscale/releases';
 import { parsePolicy } from '@/services/policy/text/document';

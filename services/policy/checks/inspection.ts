@@ -1,6 +1,6 @@
 import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
-import { cached } from '@/services/access/memo';
+import { cached } from '@/services/memo';
 import { accessModelOf, type AccessModel } from '@/services/access/model/model';
 import { coverageOf } from '@/services/access/ruleUse';
 import { groupBy } from '@/services/collections';

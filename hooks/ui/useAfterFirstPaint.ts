@@ -1,4 +1,4 @@
 import { useDeferredValue } from 'react';
 
-/** False in a screen's first frame, so that working out access never holds up its opening. */
+/** False in a screen's first frame, so that slow work never holds up its opening. */
 export const useAfterFirstPaint = (): boolean => useDeferredValue(true, false);
