@@ -49,13 +49,29 @@ test('a long policy is searched, typed in and replaced, and its other lines keep
     await app.press('Undo typing');
     await expect(page.getByTestId('draft-flag')).toBeHidden({ timeout: 500 });
   }).toPass();
+  await app.sees('No problems found');
   await typeAfterPort(', "*:7"');
   await page.keyboard.press('End');
   await page.keyboard.press('Enter');
+  // On Android, CodeMirror acts on Enter a frame later.
+  await expect(text.locator('.cm-activeLine')).toHaveText(/^ {4}$/);
   await page.keyboard.type('// new');
   expect(await upload()).toBe(MIXED.replace(rule(859), `${rule('859", "*:7')}\r\n    // new`));
 
-  await app.sees('No problems found');
   await text.fill(`{"acls": [\n${rule(1)}\n]}`);
   expect(await upload()).toBe(`{"acls": [\n${rule(1)}\n]}`);
+});
+
+test('advice is marked apart from refusals, in a read-only policy too', async ({ app, open }) => {
+  const policy = '{"acls": [\n{"action": "accept", "src": ["anna@"], "dst": ["*:http"]}\n]}\n';
+  await open(28, { users: [{ name: 'ana' }], policy, policyMode: 'file' }, 'Policy');
+  await app.press('Text view');
+  const text = app.field('Policy text');
+  await expect(text.locator('.cm-lintRange-error')).toHaveText('"*:http"');
+  await expect(text.locator('.cm-lintRange-warning')).toHaveText('"anna@"');
+  await app.press('Next problem');
+  await app.sees(/^Line 2, column 30: .*ana@/);
+  await text.click();
+  await app.page.keyboard.type('x');
+  await app.showsPolicy(policy);
 });

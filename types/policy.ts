@@ -52,6 +52,9 @@ export interface ListEntry {
   value: string;
   /** Its place in the list as written, unless it is new. */
   origin?: number;
+  /** A destination's ports, which its form holds apart from `value`, and the two as they were written. */
+  ports?: string;
+  written?: string;
 }
 
 export interface PolicyModel {

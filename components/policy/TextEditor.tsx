@@ -1,122 +1,90 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
-import { Button, IconButton } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { usePolicyBase, usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
+import { useCheckedText } from '@/hooks/policy/useCheckedText';
+import { usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useTypingLink } from '@/hooks/policy/useTypingLink';
-import { useAbilities } from '@/hooks/servers/useServer';
 import { useSettled } from '@/hooks/ui/useSettled';
-import { t } from '@/localization';
-import { problemsIntroduced } from '@/services/policy/checks/validate';
+import { isRefusal } from '@/services/policy/checks/refusals';
 import { positionOf } from '@/services/policy/text/tree';
 import { rangeOf } from '@/services/policy/text/typing';
+import type { PolicyView } from '@/stores/policy/policyViews';
 import type { Command, Mark, Matches } from '@/types/codeView';
 import { CodeFrame } from './text/CodeFrame';
 import type { CodeViewProps } from './text/CodeView';
 import { FindBar } from './text/FindBar';
-import { ProblemBar } from './text/ProblemBar';
+import { TextStatus } from './text/TextStatus';
+import { TextTools } from './text/TextTools';
 
 /** A longer text takes longer to check, so its check waits for a longer pause. */
 const checkAfterMs = (text: string): number => 350 + Math.round(text.length / 100_000) * 100;
 const MOST_MARKS = 200;
 
-interface TextEditorProps {
+interface TextEditorProps extends Pick<PolicyView, 'spot'> {
   editor: PolicyDraftState;
-  /** A place in the text to go to, each time that this is a new object. */
-  reveal?: { offset: number };
 }
 
-export function TextEditor({ editor: { isEditable, edit }, reveal }: TextEditorProps): ReactElement {
+export function TextEditor({ editor, spot }: TextEditorProps): ReactElement {
   const text = usePolicyText();
-  const link = useTypingLink(text, edit);
+  const link = useTypingLink(text, editor.edit);
   const hasKeyboard = useKeyboardState((keyboard) => keyboard.isVisible);
   const [query, setQuery] = useState<string | null>(null);
   const [matches, setMatches] = useState<Matches>({ current: 0, total: 0 });
   const [command, setCommand] = useState<CodeViewProps['command']>(null);
   const run = (next: Command): void => setCommand((last) => ({ ...next, id: (last?.id ?? 0) + 1 }));
 
-  const [revealed, setRevealed] = useState<TextEditorProps['reveal']>();
-  if (reveal !== revealed) {
-    setRevealed(reveal);
-    if (reveal) run({ name: 'reveal', at: positionOf(text, reveal.offset) });
+  const [revealed, setRevealed] = useState<TextEditorProps['spot']>();
+  if (spot !== revealed) {
+    setRevealed(spot);
+    if (spot) run({ name: 'reveal', at: positionOf(text, spot.offset) });
   }
 
-  const checked = useSettled(text, checkAfterMs(text));
-  const [base, dialect] = [usePolicyBase(), useAbilities().policy];
-  const problems = useMemo(() => problemsIntroduced(base, checked, dialect), [base, checked, dialect]);
+  const checked = useCheckedText(useSettled(text, checkAfterMs(text)));
   const marks = useMemo(
     () =>
-      problems.slice(0, MOST_MARKS).map((problem): Mark => ({
-        ...rangeOf(checked, problem),
-        severity: 'error',
-        message: problem.message,
-      })),
-    [checked, problems],
+      checked?.findings.slice(0, MOST_MARKS).map((finding): Mark => ({
+        ...rangeOf(checked.text, finding),
+        severity: isRefusal(finding) ? 'error' : 'warning',
+        message: finding.message,
+      })) ?? [],
+    [checked],
   );
 
+  // It measures its own frame against the keyboard's height, so it needs no focused field of the app's.
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+      {query === null ? (
+        <TextTools
+          isEditable={editor.isEditable}
+          hasKeyboard={hasKeyboard}
+          run={run}
+          onFind={() => setQuery('')}
+        />
+      ) : (
+        <FindBar
+          query={query}
+          matches={matches}
+          onQuery={setQuery}
+          run={run}
+          onClose={() => setQuery(null)}
+        />
+      )}
       <View style={styles.frame}>
         <CodeFrame
           {...link}
-          isEditable={isEditable}
+          isEditable={editor.isEditable}
           marks={marks}
           query={query ?? ''}
           command={command}
           onMatches={setMatches}
         />
-        {query === null && (
-          <ProblemBar
-            text={checked}
-            problems={problems}
-            canFix={isEditable}
-            isBrief={hasKeyboard}
-            onReveal={({ offset }) => run({ name: 'reveal', at: positionOf(checked, offset) })}
-          />
-        )}
-        {query !== null ? (
-          <FindBar
-            query={query}
-            matches={matches}
-            onQuery={setQuery}
-            run={run}
-            onClose={() => setQuery(null)}
-          />
-        ) : (
-          <View style={styles.tools}>
-            <Text
-              variant="caption"
-              tone={problems.length > 0 ? 'danger' : 'good'}
-              role="status"
-              style={styles.fill}
-            >
-              {problems.length > 0 ? t.policyText.problems(problems.length) : t.policy.syntaxOk}
-            </Text>
-            {isEditable && (
-              <>
-                <IconButton
-                  repeats
-                  icon="arrow-undo"
-                  label={t.policyText.undo}
-                  onPress={() => run({ name: 'undo' })}
-                />
-                <IconButton
-                  repeats
-                  icon="arrow-redo"
-                  label={t.policyText.redo}
-                  onPress={() => run({ name: 'redo' })}
-                />
-              </>
-            )}
-            <IconButton icon="search" label={t.policyText.find} onPress={() => setQuery('')} />
-            {/* The keyboard covers Save, and only the page can close one that it has opened. */}
-            {hasKeyboard && (
-              <Button kind="link" label={t.action.done} onPress={() => run({ name: 'blur' })} />
-            )}
-          </View>
-        )}
+        <TextStatus
+          checked={checked}
+          editor={editor}
+          isBrief={hasKeyboard || query !== null}
+          onReveal={(at) => run({ name: 'reveal', at })}
+        />
       </View>
     </KeyboardAvoidingView>
   );
@@ -124,6 +92,6 @@ export function TextEditor({ editor: { isEditable, edit }, reveal }: TextEditorP
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  frame: { flex: 1, gap: space.xs, paddingHorizontal: space.edge, paddingBottom: space.xs },
-  tools: { flexDirection: 'row', alignItems: 'center' },
+  // Narrower margins than the cards', as every column of text counts.
+  frame: { flex: 1, gap: space.xs, paddingHorizontal: space.md, paddingBottom: space.xs },
 });

@@ -1,4 +1,5 @@
 import { useServer } from '@/hooks/servers/useServer';
+import { dropLeftovers } from '@/services/policy/edits/leftovers';
 import { editDraft } from '@/stores/policy/drafts';
 import { drafts } from '@/stores/servers/serverRecords';
 import { useKnownPolicy } from './usePolicy';
@@ -8,6 +9,8 @@ export interface PolicyDraftState {
   isUnreadable: boolean;
   isEditable: boolean;
   edit: (change: (text: string) => string, isTyping?: boolean) => void;
+  /** An edit that deletes something. A section that was made only to hold it goes too. */
+  remove: (change: (text: string) => string) => void;
   discard: () => Promise<void>;
 }
 
@@ -21,6 +24,10 @@ export function usePolicyDraft(): PolicyDraftState {
     isEditable:
       policy?.mode !== 'file' && (state === 'found' || (policy !== undefined && state === 'missing')),
     edit: (change, isTyping) => editDraft(id, change, isTyping),
+    remove: (change) => {
+      const savedText = drafts.get(id)?.baseText ?? policy?.text ?? '';
+      editDraft(id, (text) => dropLeftovers(text, change(text), savedText));
+    },
     discard: () => drafts.discard(id),
   };
 }

@@ -1,24 +1,24 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { HostForm, NamedListForm } from '@/components/policy/DefinitionForm';
-import { DraftScreen } from '@/components/policy/DraftForm';
+import { DefinitionForm } from '@/components/policy/forms/DefinitionForm';
+import { DraftScreen } from '@/components/policy/forms/DraftScreen';
 import { NotFoundScreen } from '@/components/ui/Fallbacks';
+import { useFormSource } from '@/hooks/policy/useFormSource';
+import { t } from '@/localization';
 import { NAMED_SECTIONS } from '@/types/policy';
 
 export default function DefinitionRoute(): ReactElement {
-  const params = useLocalSearchParams<{ section?: string; name?: string }>();
+  const { name, typed, ...params } = useLocalSearchParams<{
+    section?: string;
+    name?: string;
+    typed?: string;
+  }>();
+  const source = useFormSource();
   const section = NAMED_SECTIONS.find((known) => known === params.section);
-  const { name } = params;
-  if (!section || !name) return <NotFoundScreen />;
+  if (!section) return <NotFoundScreen />;
   return (
-    <DraftScreen title={name}>
-      {(context) =>
-        section === 'hosts' ? (
-          <HostForm name={name} {...context} />
-        ) : (
-          <NamedListForm section={section} name={name} {...context} />
-        )
-      }
+    <DraftScreen title={name ?? t.policy.add[section]} source={source}>
+      <DefinitionForm section={section} name={name} typed={typed} />
     </DraftScreen>
   );
 }

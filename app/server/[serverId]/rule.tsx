@@ -1,15 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DraftScreen } from '@/components/policy/DraftForm';
-import { RuleForm } from '@/components/policy/RuleForm';
-import { t } from '@/localization';
+import { NewRuleScreen, RuleScreen } from '@/components/policy/forms/RuleScreen';
+import { RULE_SECTIONS } from '@/types/policy';
 
 export default function RuleRoute(): ReactElement {
-  const param = useLocalSearchParams<{ index?: string }>().index ?? '';
-  const index = /^\d+$/.test(param) ? Number(param) : undefined;
+  const params = useLocalSearchParams<{ section?: string; index?: string; numbering?: string }>();
+  const section = RULE_SECTIONS.find((known) => known === params.section) ?? 'acls';
+  if (params.index === undefined) return <NewRuleScreen section={section} />;
   return (
-    <DraftScreen title={index === undefined ? t.policy.addRule : t.policy.editRule(index + 1)}>
-      {(context) => <RuleForm index={index} {...context} />}
-    </DraftScreen>
+    <RuleScreen section={section} index={Number(params.index)} isAsSaved={params.numbering === 'saved'} />
   );
 }

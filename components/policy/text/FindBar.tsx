@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { EditorBar } from '@/components/policy/EditorBar';
 import { IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -18,28 +19,28 @@ interface FindBarProps {
 export function FindBar({ query, matches, onQuery, run, onClose }: FindBarProps): ReactElement {
   const next = (): void => run({ name: 'next' });
   const step = { repeats: true, disabled: matches.total === 0 };
+  const field = (
+    <Input
+      autoFocus
+      label={t.policyText.find}
+      placeholder={t.policyText.find}
+      value={query}
+      onChangeText={onQuery}
+      onSubmitEditing={next}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      returnKeyType="search"
+      trailing={
+        query !== '' && (
+          <Text variant="caption" tone="quiet" role="status" style={styles.count}>
+            {t.policyText.matches(matches.current, matches.total)}
+          </Text>
+        )
+      }
+    />
+  );
   return (
-    <View style={styles.bar}>
-      <View style={styles.fill}>
-        <Input
-          autoFocus
-          label={t.policyText.find}
-          placeholder={t.policyText.find}
-          value={query}
-          onChangeText={onQuery}
-          onSubmitEditing={next}
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          returnKeyType="search"
-          trailing={
-            query !== '' && (
-              <Text variant="caption" tone="quiet" role="status" style={styles.count}>
-                {t.policyText.matches(matches.current, matches.total)}
-              </Text>
-            )
-          }
-        />
-      </View>
+    <EditorBar main={field}>
       <IconButton
         {...step}
         icon="chevron-up"
@@ -48,12 +49,10 @@ export function FindBar({ query, matches, onQuery, run, onClose }: FindBarProps)
       />
       <IconButton {...step} icon="chevron-down" label={t.policyText.next} onPress={next} />
       <IconButton icon="close" label={t.policyText.closeFind} onPress={onClose} />
-    </View>
+    </EditorBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center' },
-  fill: { flex: 1 },
   count: { paddingRight: space.sm },
 });

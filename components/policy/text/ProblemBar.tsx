@@ -1,30 +1,31 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openDefinition } from '@/components/policy/links';
+import { FINDING_LOOKS } from '@/components/policy/looks';
+import { remediesFor } from '@/components/policy/problems/remedies';
 import { IconButton, LinkButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/layout';
+import type { CheckedText } from '@/hooks/policy/useCheckedText';
 import { useServer } from '@/hooks/servers/useServer';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { describeProblem } from '@/services/policy/text/document';
-import type { PolicyProblem } from '@/types/policy';
+import { positionOf } from '@/services/policy/text/tree';
+import type { Position } from '@/types/codeView';
 
-interface ProblemBarProps {
-  text: string;
-  problems: PolicyProblem[];
+interface ProblemBarProps extends CheckedText {
   canFix: boolean;
   /** With the keyboard open there is room for a line or two. */
   isBrief: boolean;
-  onReveal: (problem: PolicyProblem) => void;
+  onReveal: (at: Position) => void;
 }
 
-/** One problem at a time. A tap goes to it. */
+/** One finding at a time, with its likeliest fix. A tap goes to it. */
 export function ProblemBar({
   text,
-  problems,
+  findings,
   canFix,
   isBrief,
   onReveal,
@@ -32,35 +33,45 @@ export function ProblemBar({
   const { id } = useServer();
   const paints = usePaints();
   const [chosen, setChosen] = useState(0);
-  const index = chosen < problems.length ? chosen : 0;
-  const problem = problems[index];
-  if (!problem) return null;
+  const index = chosen < findings.length ? chosen : 0;
+  const finding = findings[index];
+  if (!finding) return null;
 
-  const { missing } = problem;
-  const showNext = (): void => {
-    const next = (index + 1) % problems.length;
-    setChosen(next);
-    onReveal(problems[next] ?? problem);
+  const { icon, tone } = FINDING_LOOKS[finding.severity];
+  const [remedy] = canFix && !isBrief ? remediesFor(id, text, finding) : [];
+  const goTo = (at: number): void => {
+    setChosen(at);
+    onReveal(positionOf(text, findings[at]?.offset ?? 0));
   };
   return (
-    <View role="alert" style={[styles.bar, paints.tint.danger]}>
+    <View role="alert" style={[styles.bar, paints.tint[tone]]}>
       <View style={styles.fill}>
-        <Touchable repeats onPress={() => onReveal(problem)} style={styles.problem}>
-          <Icon name="alert-circle" tone="danger" size={20} />
-          <Text variant="caption" numberOfLines={isBrief ? 2 : 5} style={styles.fill}>
-            {describeProblem(text, problem)}
+        <Touchable repeats onPress={() => goTo(index)} style={styles.problem}>
+          <Icon name={icon} tone={tone} size={18} />
+          <Text
+            variant="caption"
+            numberOfLines={isBrief ? 2 : 4}
+            maxFontSizeMultiplier={1.4}
+            style={styles.fill}
+          >
+            {describeProblem(text, finding)}
           </Text>
         </Touchable>
-        {canFix && missing && !isBrief && (
+        {remedy && (
           <LinkButton
-            icon="add"
-            label={t.policy.define(missing.name)}
-            onPress={() => openDefinition(id, missing)}
+            icon={remedy.leaves ? 'add' : 'checkmark'}
+            label={remedy.label}
+            onPress={remedy.apply}
           />
         )}
       </View>
-      {problems.length > 1 && (
-        <IconButton repeats icon="arrow-down" label={t.policyText.nextProblem} onPress={showNext} />
+      {findings.length > 1 && (
+        <IconButton
+          repeats
+          icon="arrow-down"
+          label={t.policyText.nextProblem}
+          onPress={() => goTo((index + 1) % findings.length)}
+        />
       )}
     </View>
   );

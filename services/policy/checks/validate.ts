@@ -1,55 +1,12 @@
-import { t } from '@/localization';
 import { perObject } from '@/services/collections';
-import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import { policyShape } from '@/services/headscale/policyGrammar';
-import type { Abilities } from '@/services/headscale/releases';
-import { kindOf } from '@/services/policy/names/aliases';
-import type { Section } from '@/services/policy/names/mentions';
 import { parsePolicy, type ParsedPolicy, type PolicyDocument } from '@/services/policy/text/document';
-import type { Definition, PolicyModel, PolicyProblem } from '@/types/policy';
-import { findingsAdded } from './findings';
-import { isRefusal } from './refusals';
+import type { PolicyModel, PolicyProblem } from '@/types/policy';
 import { checkShape, type ShapeRules } from './shape';
-
-/** What is wrong with one name in one place, if anything. */
-function aliasProblem(
-  alias: string,
-  section: Section,
-  model: PolicyModel,
-  dialect: PolicyDialect,
-): Omit<PolicyProblem, 'offset'> | null {
-  const undefinedIn = (where: Definition['section']): Omit<PolicyProblem, 'offset'> | null =>
-    model[where].has(alias)
-      ? null
-      : { message: t.policyProblem.undefined[where](alias), missing: { section: where, name: alias } };
-
-  const kind = kindOf(alias);
-  if (section === 'groups' && kind !== 'user' && (kind !== 'word' || dialect.strictNames)) {
-    return { message: kind === 'word' ? t.policyProblem.needsAt(alias) : t.policyProblem.notAName(alias) };
-  }
-  if (kind === 'group') return undefinedIn('groups');
-  if (!dialect.strictNames) return null;
-  if (kind === 'tag') return undefinedIn('tagOwners');
-  if (kind !== 'word') return null;
-  return section === 'tagOwners' || section === 'autoApprovers'
-    ? { message: t.policyProblem.needsAt(alias) }
-    : undefinedIn('hosts');
-}
-
-export const aliasProblems = (
-  aliases: string[],
-  section: Section,
-  model: PolicyModel,
-  dialect: PolicyDialect,
-): Omit<PolicyProblem, 'offset'>[] =>
-  aliases.flatMap((alias) => aliasProblem(alias, section, model, dialect) ?? []);
 
 /** Releases up to 0.25 call this an empty policy, and refuse it. */
 export const definesNothing = ({ groups, hosts, acls }: PolicyModel): boolean =>
   groups.size + hosts.size + acls.length === 0;
-
-export const problemsIntroduced = (baseText: string, text: string, dialect: PolicyDialect): PolicyProblem[] =>
-  findingsAdded(baseText, text, { policy: dialect } as Abilities, null).filter(isRefusal);
 
 const CARD_SECTIONS = ['groups', 'tagOwners', 'hosts', 'acls', 'grants', 'ssh', 'autoApprovers'];
 const WIDEST_SHAPE = policyShape(() => true);

@@ -1,5 +1,5 @@
 import type { Edit, Node } from 'jsonc-parser';
-import { STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
+import { commentsIn, STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
 import { RENAME_MARK } from '@/services/policy/text/comments';
 import { slotOf } from '@/services/policy/text/slots';
 import { insertAt, replaceRange } from '@/services/policy/text/splices';
@@ -31,8 +31,7 @@ export const pauseOf = (names: Names): string => `/* paused ${label(names)}: `;
 
 /** Whether any rename has left a mark or a pause in the text. */
 export const hasBridge = (text: string): boolean =>
-  text.includes(' for a rename') &&
-  (text.match(new RegExp(STRING_OR_COMMENT, 'g')) ?? []).some((token) => RENAME_MARK.test(token));
+  text.includes(' for a rename') && commentsIn(text).some((comment) => RENAME_MARK.test(comment));
 
 export const hasMarksOf = (text: string, names: Names): boolean =>
   [markOf('twin', names), markOf('standIn', names), pauseOf(names)].some((mark) => text.includes(mark));

@@ -1,6 +1,6 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import { usesOf } from '@/services/policy/names/references';
-import { openPolicy } from '@/services/policy/text/document';
+import { openPolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { applyEdits, replaceNode } from '@/services/policy/text/splices';
 import type { Definition } from '@/types/policy';
 import { nameIn, quote, removeField, renameField, sectionNamed, type Field } from './fields';
@@ -27,3 +27,7 @@ export function deleteDefinition(text: string, definition: Definition, dialect: 
   const uses = usesOf(openPolicy(text), definition, dialect);
   return removeField(applyEdits(text, removeNodes(text, nodesToWithdraw(uses))), fieldFor(definition));
 }
+
+/** Where it is defined, if it is. */
+export const offsetOfDefinition = ({ root }: PolicyDocument, definition: Definition): number | undefined =>
+  fieldFor(definition).locate(root)?.parent?.offset;

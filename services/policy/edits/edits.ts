@@ -2,12 +2,13 @@ import { lineEndAt } from '@/services/policy/text/cleanText';
 import { openPolicy } from '@/services/policy/text/document';
 import { appendItems, removalEdits, type Layout } from '@/services/policy/text/listEdits';
 import { separateNeighbours, swapNeighbours } from '@/services/policy/text/listMoves';
-import { EMPTY_RULE, RULE_FIELDS, ruleTitle } from '@/services/policy/text/rules';
+import { RULE_FIELDS, ruleTitle } from '@/services/policy/text/rules';
 import { indentUnitOf } from '@/services/policy/text/slots';
 import { applyEdits, insertAt } from '@/services/policy/text/splices';
 import { endOf, itemsOf } from '@/services/policy/text/tree';
 import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
 import {
+  asEntries,
   fieldIn,
   nameIn,
   need,
@@ -20,10 +21,10 @@ import {
 } from './fields';
 import { entryOfRule, locateRule, setRuleComment } from './ruleComments';
 
-export type NamedListSection = 'groups' | 'tagOwners';
+type NamedListSection = 'groups' | 'tagOwners';
 
 /** What is left out stays as it is. */
-export type RuleChanges = {
+type RuleChanges = {
   [Name in keyof RuleContent]?: RuleContent[Name] extends string ? string : WantedList;
 };
 
@@ -41,16 +42,18 @@ export function setNamedList(
 export const defineHost = (text: string, name: string, address: string): string =>
   setText(text, nameIn(sectionNamed('hosts'), name), address);
 
-function writtenFields(rule: RuleContent, section: RuleSection): string[] {
+function writtenFields(rule: RuleChanges, section: RuleSection): string[] {
   return RULE_FIELDS[section].flatMap((name) => {
-    const value = rule[name];
-    if (value.length === 0) return [];
-    return `"${name}": ${typeof value === 'string' ? quote(value) : `[${value.map(quote).join(', ')}]`}`;
+    const wanted = rule[name] ?? '';
+    if (wanted.length === 0) return [];
+    if (typeof wanted === 'string') return `"${name}": ${quote(wanted)}`;
+    const items = asEntries(wanted).map(({ value }) => quote(value));
+    return `"${name}": [${items.join(', ')}]`;
   });
 }
 
-export function addRule(text: string, content: Partial<RuleContent>, section: RuleSection = 'acls'): string {
-  const rule = { ...EMPTY_RULE, action: 'accept', ...content };
+export function addRule(text: string, content: RuleChanges, section: RuleSection = 'acls'): string {
+  const rule = { action: 'accept', ...content };
   const ready = withField(text, sectionNamed(section), '[]');
   const list = need(ready, sectionNamed(section), 'array');
   const last = itemsOf(list).at(-1);
@@ -63,7 +66,7 @@ export function addRule(text: string, content: Partial<RuleContent>, section: Ru
   };
   const place = { section, index: itemsOf(list).length };
   const added = appendItems(ready, list, render, true);
-  return rule.comment === '' ? added : setRuleComment(added, place, rule.comment);
+  return rule.comment ? setRuleComment(added, place, rule.comment) : added;
 }
 
 export function updateRule(text: string, place: RulePlace, changes: RuleChanges): string {

@@ -22,6 +22,12 @@ export interface Field {
 /** A plain value stands for the first equal item that nothing else has claimed, or else for a new one. */
 export type WantedList = (string | ListEntry)[];
 
+export const entriesOf = (values: string[]): ListEntry[] =>
+  values.map((value, origin) => ({ value, origin }));
+
+export const asEntries = (wanted: WantedList): ListEntry[] =>
+  wanted.map((entry) => (typeof entry === 'string' ? { value: entry } : entry));
+
 export const quote = (value: string): string => JSON.stringify(value);
 
 const locatorOf = (owner: Field['owner']): Locate => (typeof owner === 'function' ? owner : owner.locate);
@@ -83,7 +89,7 @@ export function setText(text: string, field: Field, value: string): string {
 
 /** Gives each wanted entry the item that it stands for, if there is one. */
 function claim(items: Node[], wanted: WantedList): { value: string; item: Node | undefined }[] {
-  const entries = wanted.map((entry): ListEntry => (typeof entry === 'string' ? { value: entry } : entry));
+  const entries = asEntries(wanted);
   const origins = new Set(entries.map(({ origin }) => origin));
   const unclaimed = groupBy(items.filter((_, index) => !origins.has(index)).reverse(), textOf);
   return entries.map(({ value, origin }) => ({

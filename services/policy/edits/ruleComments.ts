@@ -1,6 +1,6 @@
 import type { Edit } from 'jsonc-parser';
-import { lineEndAt } from '@/services/policy/text/cleanText';
-import { entryOf, type Entry } from '@/services/policy/text/comments';
+import { commentsIn, lineEndAt } from '@/services/policy/text/cleanText';
+import { commentsOn, entryOf, type Entry } from '@/services/policy/text/comments';
 import { openPolicy } from '@/services/policy/text/document';
 import { ruleAt, ruleTitle, titleComments } from '@/services/policy/text/rules';
 import { indentAt, skipSpaces, skipSpacesBack, type Piece } from '@/services/policy/text/slots';
@@ -64,4 +64,16 @@ export function setRuleComment(text: string, place: RulePlace, comment: string):
   // There it would be read as a heading or as code. Inside the braces it can only be this rule's.
   const bare = rewrite(text, place, []);
   return applyEdits(bare, [insertAt(entryOfRule(bare, place).start + 1, asBlock(lines))]);
+}
+
+/** Every comment that goes when the rule is deleted, as it is written. */
+export function commentsOfRule(text: string, place: RulePlace): { above: string[]; others: string[] } {
+  const { above, leading, trailing, start, end } = entryOfRule(text, place);
+  const written = (comments: Piece[]): string[] =>
+    comments.map((piece) => text.slice(piece.start, piece.end));
+  const inside = commentsIn(text.slice(start, end));
+  return {
+    above: written(commentsOn(above)),
+    others: [...written(leading), ...inside, ...written(trailing)],
+  };
 }

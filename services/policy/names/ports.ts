@@ -4,7 +4,7 @@ import { splitPorts } from './mentions';
 
 const HIGHEST_PORT = 65535;
 
-export interface Destination {
+interface Destination {
   alias: string;
   /** Without the colon. Empty until the admin chooses: all ports is never assumed. */
   ports: string;
@@ -27,6 +27,12 @@ export function tidyPorts(typed: string): string {
     .split(/[\s,]+/)
     .filter(Boolean)
     .join();
+}
+
+/** A grant's ports as people type them, such as "TCP 80, 443", in the form that servers take. */
+export function tidyTraffic(typed: string): string {
+  const [, protocol, ports = typed] = /^([a-z][\w-]*|\d+(?=:))[\s:/]+(.*)$/i.exec(typed) ?? [];
+  return protocol === undefined ? tidyPorts(ports) : `${protocol.toLowerCase()}:${tidyPorts(ports)}`;
 }
 
 /** A destination that is in a rule, and so ends in ports. */

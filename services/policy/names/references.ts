@@ -1,5 +1,7 @@
+import { t } from '@/localization';
 import { groupBy, perObject } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { approvalName } from '@/services/policy/text/approvers';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import type { Definition } from '@/types/policy';
 import { aliasAsRead, identityIn } from './aliases';
@@ -42,6 +44,18 @@ export function usesOf(
 export const onePerHolder = (mentions: Mention[]): Mention[] => [
   ...new Map(mentions.map((mention) => [mention.entry?.node ?? mention.node.parent, mention])).values(),
 ];
+
+/** What to call the rule, test or list that holds a mention. */
+export function holderName({ section, under, entry }: Mention): string {
+  switch (section) {
+    case 'groups':
+    case 'tagOwners':
+    case 'autoApprovers':
+      return t.policyForm.listName[section](approvalName(under));
+    default:
+      return t.policy.ruleName[section]((entry?.index ?? 0) + 1);
+  }
+}
 
 /** Rules that read this name as a host, or up to 0.25 as a user of that name who has nodes. */
 export function hostMentionsOf(document: PolicyDocument, name: string, dialect: PolicyDialect): Mention[] {

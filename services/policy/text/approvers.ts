@@ -1,9 +1,13 @@
+import { t } from '@/localization';
 import { perObject } from '@/services/collections';
 import type { PolicyDocument } from './document';
 import { fieldOf, fieldsNamed, membersOf, textsOf, type Member } from './tree';
 
 /** Stands where a route would, for those who may offer an exit node. */
 export const EXIT_NODE = 'exitNode';
+
+export const approvalName = (route: string): string =>
+  route === EXIT_NODE ? t.policyForm.approvalKinds.exitNode : route;
 
 /** A route, and whose nodes have it approved without an admin. */
 export interface AutoApproval {

@@ -1,6 +1,11 @@
 /** Matches strings and comments, so that a scan can step over what they hold. */
 export const STRING_OR_COMMENT = String.raw`"[^"\\\n]*(?:\\[\s\S][^"\\\n]*)*"?|\/\/[^\n]*|\/\*[\s\S]*?(?:\*\/|$)`;
 
+export const commentsIn = (text: string): string[] =>
+  (text.match(new RegExp(STRING_OR_COMMENT, 'g')) ?? [])
+    .filter((token) => token.startsWith('/'))
+    .map((comment) => comment.trimEnd());
+
 const ZERO_WIDTH = /[\uFEFF\u200B]/;
 const ODD_SPACE = /[\uFEFF\u200B\u00A0\u2002-\u200A\u202F\u3000]/;
 const ODD_SPACE_IN_CODE = new RegExp(`${STRING_OR_COMMENT}|(${ODD_SPACE.source})`, 'g');

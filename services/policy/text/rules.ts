@@ -3,7 +3,7 @@ import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
 import { commentsOn, entryOf, headingOf, kindOfComments, wordsOf, type Entry } from './comments';
 import { toRule, type PolicyDocument } from './document';
 import { isComment, piecesBetween, type Piece } from './slots';
-import { endOf, fieldOf, itemsOf, textOf, textsOf } from './tree';
+import { endOf, fieldOf, itemsOf, membersOf, textOf, textsOf } from './tree';
 
 export interface WrittenRule extends RuleContent {
   node: Node;
@@ -92,4 +92,13 @@ export const ruleTitle = (document: PolicyDocument, place: RulePlace): string =>
 /** A rule without its place in the text. */
 export function contentOf({ node: _node, heading: _heading, ...content }: WrittenRule): RuleContent {
   return content;
+}
+
+export const ruleCount = ({ root }: PolicyDocument, section: RuleSection): number =>
+  itemsOf(fieldOf(root, section)).length;
+
+/** The keys of a rule that the editor keeps, but does not show. */
+export function otherFieldsOf({ node }: WrittenRule, section: RuleSection): string[] {
+  const known = new Set(RULE_FIELDS[section].map((name) => fieldOf(node, name)));
+  return membersOf(node).flatMap(({ key, value }) => (known.has(value) ? [] : key));
 }

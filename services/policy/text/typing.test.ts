@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { oddSpaceMends } from './cleanText';
+import { oddSpaceMends, readyForUpload } from './cleanText';
 import { applyTyping, rangeOf } from './typing';
 
 const at = (line, column) => ({ line, column });
@@ -42,5 +42,13 @@ test('a problem marks its string, or else one character', () => {
   expect([marked(4), marked(9)]).toEqual([
     { from: at(2, 2), to: at(2, 6) },
     { from: at(2, 7), to: at(2, 8) },
+  ]);
+});
+
+test('a closing comment gets its line end', () => {
+  expect(['{} // end }', '{"a": "//"}', '{} /* a */'].map(readyForUpload)).toEqual([
+    '{} // end }\n',
+    '{"a": "//"}',
+    '{} /* a */',
   ]);
 });

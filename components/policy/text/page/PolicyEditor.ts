@@ -12,6 +12,7 @@ import {
 import { Compartment, EditorState, Text, type Extension } from '@codemirror/state';
 import {
   EditorView,
+  highlightActiveLine,
   highlightActiveLineGutter,
   highlightSpecialChars,
   keymap,
@@ -51,6 +52,7 @@ const ALWAYS: Extension = [
   EditorView.lineWrapping,
   hangingIndents,
   lineNumbers(),
+  highlightActiveLine(),
   highlightActiveLineGutter(),
   highlightSpecialChars(),
   policyLanguage,

@@ -29,10 +29,10 @@ export const hangingIndents = EditorView.decorations.of(({ state, viewport }): D
 
 export function themed({ palette, fontFamily, fontSize }: Look): Extension {
   const { wash } = palette;
-  const underlined = (tone: 'danger' | 'warning'): Record<string, string> => ({
+  const underlined = (tone: 'danger' | 'warning', style: string): Record<string, string> => ({
     backgroundImage: 'none',
     backgroundColor: wash[tone],
-    textDecoration: `underline wavy ${palette[tone]}`,
+    textDecoration: `underline ${style} ${palette[tone]}`,
   });
   const theme = {
     '&': { height: '100%', color: palette.strong, backgroundColor: palette.field, fontSize: `${fontSize}px` },
@@ -51,6 +51,7 @@ export function themed({ palette, fontFamily, fontSize }: Look): Extension {
     '.cm-gutters': { color: palette.faint, backgroundColor: palette.field, border: 'none' },
     '.cm-lineNumbers .cm-gutterElement': { padding: `0 ${space.xs}px 0 ${space.sm}px` },
     '.cm-activeLineGutter': { color: palette.strong, backgroundColor: wash.quiet },
+    '.cm-activeLine': { backgroundColor: wash.quiet },
     '.cm-panels': { display: 'none' },
     '.cm-searchMatch': { backgroundColor: wash.accent, outline: `1px solid ${palette.accent}` },
     '.cm-searchMatch-selected, .cm-searchMatch-selected *': {
@@ -62,8 +63,8 @@ export function themed({ palette, fontFamily, fontSize }: Look): Extension {
       outline: `1px solid ${palette.faint}`,
     },
     '.cm-specialChar': { color: palette.danger },
-    '.cm-lintRange-error': underlined('danger'),
-    '.cm-lintRange-warning': underlined('warning'),
+    '.cm-lintRange-error': underlined('danger', 'wavy'),
+    '.cm-lintRange-warning': underlined('warning', 'dotted'),
     '.cm-lintPoint-error:after': { borderBottomColor: palette.danger },
   };
   const colors = HighlightStyle.define([

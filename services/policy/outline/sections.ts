@@ -1,7 +1,7 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
-import type { PolicyDocument } from './document';
-import { fieldOf, membersOf } from './tree';
+import type { PolicyDocument } from '@/services/policy/text/document';
+import { fieldOf, membersOf } from '@/services/policy/text/tree';
 
 const CARD_SECTIONS = [...RULE_SECTIONS, ...NAMED_SECTIONS, 'autoApprovers'] as const;
 

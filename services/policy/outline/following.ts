@@ -1,7 +1,7 @@
 import { groupBy, perObject } from '@/services/collections';
 import type { RulePlace } from '@/types/policy';
-import type { PolicyDocument } from './document';
-import { contentOf, rulesIn, type WrittenRule } from './rules';
+import type { PolicyDocument } from '@/services/policy/text/document';
+import { contentOf, rulesIn, type WrittenRule } from '@/services/policy/text/rules';
 
 const keyOf = perObject((rule: WrittenRule) => JSON.stringify(contentOf(rule)));
 

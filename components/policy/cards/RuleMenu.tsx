@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { openNewRule } from '@/components/policy/links';
+import { DELETE_LOOK, TEXT_LOOK } from '@/components/policy/looks';
+import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
+import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
+import { useServer } from '@/hooks/servers/useServer';
+import { t } from '@/localization';
+import { swapRuleWithNext } from '@/services/policy/edits/edits';
+import type { NameScope } from '@/services/policy/names/meanings';
+import type { PolicyDocument } from '@/services/policy/text/document';
+import { contentOf, ruleAt } from '@/services/policy/text/rules';
+import { showPolicy } from '@/stores/policy/policyViews';
+import type { RulePlace } from '@/types/policy';
+import { DeleteRuleDialog } from './DeleteRuleDialog';
+
+/** A rule with the text that it was chosen in, as a refetch could put another at its place. */
+export interface ChosenRule {
+  place: RulePlace;
+  text: string;
+}
+
+interface RuleMenuProps {
+  chosen: ChosenRule | null;
+  document: PolicyDocument;
+  scope: NameScope;
+  editor: PolicyDraftState;
+  onClose: () => void;
+  /** Says where the rule has gone, or that it is deleted. */
+  onMoved: (place: RulePlace | null) => void;
+}
+
+type Action = Omit<PickerOption, 'value'> & { run: () => void };
+
+/** A rule's rarer actions. */
+export function RuleMenu({
+  chosen,
+  document,
+  scope,
+  editor,
+  onClose,
+  onMoved,
+}: RuleMenuProps): ReactElement | null {
+  const { id } = useServer();
+  const [doomed, setDoomed] = useState<ChosenRule | null>(null);
+
+  if (doomed?.text === document.text) {
+    const remove = (edit: (text: string) => string): void => {
+      editor.remove(edit);
+      setDoomed(null);
+      onMoved(null);
+    };
+    return (
+      <DeleteRuleDialog
+        {...{ document, scope }}
+        place={doomed.place}
+        onDelete={remove}
+        onClose={() => setDoomed(null)}
+      />
+    );
+  }
+
+  const rule = chosen?.text === document.text && ruleAt(document, chosen.place);
+  if (!rule) return null;
+  const { section, index } = chosen.place;
+  const noun = t.policy.ruleNoun(section, index + 1);
+  const move = (to: number, look: Omit<Action, 'run'>): Action[] => {
+    const run = (): void => {
+      editor.edit((text) => swapRuleWithNext(text, { section, index: Math.min(index, to) }));
+      onMoved({ section, index: to });
+    };
+    return ruleAt(document, { section, index: to }) ? [{ ...look, run }] : [];
+  };
+  const actions: Action[] = [
+    ...move(index - 1, { icon: 'arrow-up', label: t.policy.moveUp(noun) }),
+    ...move(index + 1, { icon: 'arrow-down', label: t.policy.moveDown(noun) }),
+    {
+      icon: 'copy-outline',
+      label: t.policy.duplicate(noun),
+      run: () => openNewRule(id, contentOf(rule), section),
+    },
+    {
+      ...TEXT_LOOK,
+      label: t.problems.showInText,
+      run: () => showPolicy(id, { editor: 'text', spot: { offset: rule.node.offset } }),
+    },
+    { ...DELETE_LOOK, label: t.policy.delete(noun), run: () => setDoomed(chosen) },
+  ];
+  return (
+    <PickerSheet
+      title={t.policy.ruleName[section](index + 1)}
+      options={actions.map(({ run: _run, ...option }) => ({ ...option, value: option.label }))}
+      onPick={(picked) => actions.find(({ label }) => label === picked)?.run()}
+      onClose={onClose}
+    />
+  );
+}

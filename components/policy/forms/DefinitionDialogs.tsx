@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { DeleteDialog } from '@/components/policy/DeleteDialog';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import type { DraftFormControls } from '@/hooks/policy/useDraftForm';
+import { useFormSetting } from '@/hooks/policy/useFormSource';
+import { useAction } from '@/hooks/ui/useAction';
+import { t } from '@/localization';
+import { deleteDefinition, renameDefinition } from '@/services/policy/edits/definitions';
+import { nodesToWithdraw } from '@/services/policy/edits/withdrawals';
+import { nodesWithTag } from '@/services/policy/names/meanings';
+import type { Mention } from '@/services/policy/names/mentions';
+import { bareName, nameObjection, writtenName } from '@/services/policy/names/naming';
+import { holderName, onePerHolder, usesOf } from '@/services/policy/names/references';
+import { cardKey } from '@/services/policy/outline/outline';
+import type { Definition } from '@/types/policy';
+import { NameField } from './NameField';
+
+interface DefinitionDialogProps {
+  definition: Definition;
+  form: DraftFormControls;
+  onClose: () => void;
+}
+
+export function RenameDefinitionDialog({ definition, form, onClose }: DefinitionDialogProps): ReactElement {
+  const { document, scope } = useFormSetting();
+  const action = useAction();
+  const { section, name } = definition;
+  const [typed, setTyped] = useState(bareName(definition));
+  const renamed = { section, name: writtenName(section, typed) };
+  const isUnchanged = renamed.name === name;
+  const objection = isUnchanged ? null : nameObjection(renamed, scope);
+  const carriers = nodesWithTag(scope.nodes, name).length;
+
+  const rename = async (): Promise<void> => {
+    form.submit({
+      edit: (text) => renameDefinition(text, definition, renamed.name, scope.dialect),
+      cardKey: cardKey.definition(renamed),
+    });
+    onClose();
+  };
+  return (
+    <Dialog
+      title={t.policyForm.renameTitle(name)}
+      body={t.policyForm.renamedIn(onePerHolder(usesOf(document, definition, scope.dialect)).length)}
+      action={action}
+      onClose={onClose}
+      confirm={{
+        label: t.action.rename,
+        disabled: isUnchanged || objection !== null,
+        onPress: () => void action.run(rename),
+      }}
+    >
+      {carriers > 0 && (
+        <Notice tone="warning" title={t.policyForm.carried(carriers)} body={t.policyForm.carriedHint(name)} />
+      )}
+      <NameField {...{ section, typed, objection }} onChange={setTyped} />
+    </Dialog>
+  );
+}
+
+export function DeleteDefinitionDialog({ definition, form, onClose }: DefinitionDialogProps): ReactElement {
+  const { document, scope } = useFormSetting();
+  const mentions = usesOf(document, definition, scope.dialect);
+  const withdrawn = nodesToWithdraw(mentions);
+  const goesWhole = ({ entry }: Mention): boolean => entry !== undefined && withdrawn.has(entry.node);
+  const uses = onePerHolder(mentions);
+  const thinned = uses.filter((use) => !goesWhole(use)).map(holderName);
+  const lost = uses.filter(goesWhole).map(holderName);
+  const carriers = nodesWithTag(scope.nodes, definition.name).length;
+  return (
+    <DeleteDialog
+      what={definition.name}
+      onDelete={() => form.remove((text) => deleteDefinition(text, definition, scope.dialect))}
+      onClose={onClose}
+    >
+      {uses.length === 0 && <Text>{t.policyForm.notUsed}</Text>}
+      {lost.length > 0 && (
+        <Notice tone="warning" title={t.policyForm.alsoDeleted(lost)} body={t.policyForm.alsoDeletedHint} />
+      )}
+      {thinned.length > 0 && <Text>{t.policyForm.takenOutOf(thinned)}</Text>}
+      {carriers > 0 && <Text>{t.policyForm.stillCarried(carriers)}</Text>}
+    </DeleteDialog>
+  );
+}

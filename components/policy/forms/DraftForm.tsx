@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { LeaveDialog } from '@/components/ui/Dialog';
+import { ErrorLine } from '@/components/ui/Field';
+import { Footer, ScrollBody } from '@/components/ui/Screen';
+import type { DraftFormControls } from '@/hooks/policy/useDraftForm';
+import { useFormSetting } from '@/hooks/policy/useFormSource';
+import { useAction } from '@/hooks/ui/useAction';
+import { t } from '@/localization';
+
+interface DraftFormProps {
+  form: DraftFormControls & { value: unknown };
+  children: ReactNode;
+}
+
+export function DraftForm({ form, children }: DraftFormProps): ReactElement {
+  const { isEditable } = useFormSetting();
+  const { run, error } = useAction();
+  const [isApplied, setApplied] = useState(false);
+  // An objection is about the value that was tried, so the next change puts it away.
+  const [tried, setTried] = useState<string>();
+  const done = async (): Promise<void> => {
+    setTried(JSON.stringify(form.value));
+    form.submit();
+    setApplied(true);
+  };
+
+  return (
+    <>
+      <ScrollBody isForm>{children}</ScrollBody>
+      {isEditable && (
+        <Footer>
+          {error !== null && tried === JSON.stringify(form.value) && (
+            <View style={styles.wide}>
+              <ErrorLine>{error}</ErrorLine>
+            </View>
+          )}
+          <Button
+            grows
+            kind="main"
+            label={t.action.done}
+            disabled={isApplied}
+            onPress={() => void run(done)}
+          />
+        </Footer>
+      )}
+      <LeaveDialog guard={form.guard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ wide: { width: '100%' } });
