@@ -113,7 +113,7 @@ test('a rejected or missing key is replaced in place, keeping the cache and the 
   open,
 }) => {
   const server = await open(26, seed, 'Policy');
-  await app.press('Delete rule 1');
+  await app.pick('More for rule 1', 'Delete rule 1');
   await app.confirm('Delete');
   const oldKey = server.apiKey;
   server.fake.apiKey = 'the-new-key';
@@ -189,7 +189,7 @@ test('a draft follows a server that has moved, and never reaches another one', a
     await serve(26, seed),
     await serve(28, { users: [{ name: 'zed' }], policy: POLICY }),
   ];
-  await app.press('Delete rule 1');
+  await app.pick('More for rule 1', 'Delete rule 1');
   await app.confirm('Delete');
   await app.back();
   const repoint = async (server, label) => {

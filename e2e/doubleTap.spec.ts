@@ -118,8 +118,8 @@ for (const gap of [30, 250, 450]) {
       await press('Edit group:dev');
       await press('Remove ana@');
       await press('Done');
-      await press('Move rule 1 down');
-      await press('Delete rule 1');
+      await pick('More for rule 1', 'Move rule 1 down');
+      await pick('More for rule 1', 'Delete rule 1');
       await confirm('Delete');
       await press('Save');
       fake.changePolicy(`// theirs\n${policy}`);
@@ -131,11 +131,11 @@ for (const gap of [30, 250, 450]) {
         'group:web': ['bo@'],
       });
       expect(stored().acls.map(({ dst }) => dst[0])).toEqual(['*:1', '*:3']);
-      await press('Move rule 1 down');
+      await pick('More for rule 1', 'Move rule 1 down');
       await press('Save');
       await confirm('Upload', 'PUT policy');
       expect(stored().acls.map(({ dst }) => dst[0])).toEqual(['*:3', '*:1']);
-      await press('Move rule 1 down');
+      await pick('More for rule 1', 'Move rule 1 down');
       await press('Discard');
       await confirm('Discard');
       await app.lacks('Unsaved draft');

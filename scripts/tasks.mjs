@@ -105,7 +105,7 @@ const TASKS = {
       `npx jest --selectProjects node --maxWorkers ${availableParallelism() * 2} --testPathPattern "tests/(contract|real)"`,
       { DEVICES_BIN },
     );
-    inBrowser('browser', 'acceptance');
+    inBrowser('browser', '--grep "acceptance|newcomer"');
   },
 
   async 'test:access'([folder]) {

@@ -55,7 +55,12 @@ export function InputLine({
         keyboardAppearance={palette.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
         {...input}
-        style={[styles.input, mono && !!input.value && styles.mono, { color: palette.strong }]}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          mono && !!input.value && styles.mono,
+          { color: palette.strong },
+        ]}
       />
       {trailing}
     </View>
@@ -81,5 +86,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  multiline: { paddingTop: space.gap, paddingBottom: space.gap, textAlignVertical: 'top' },
   mono: { fontFamily: font.mono, fontSize: 14 },
 });
