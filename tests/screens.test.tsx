@@ -48,7 +48,7 @@ async function press(name, role = 'button') {
 
 test.each([
   ['/', 'Demo tailnet'],
-  ['/add', 'Connect to Headscale'],
+  ['/add', /The key stays in this device/],
   ['/settings', /not affiliated with or endorsed by/],
   ['/nowhere', 'Nothing here'],
   ['/server/unknown/overview', 'Nothing here'],
@@ -60,11 +60,11 @@ test.each([
   ['/server/ID/users', 'Ana Silva'],
   ['/server/ID/add-user', 'group:family'],
   ['/server/ID/user/2', 'Tags they own'],
-  ['/server/ID/user/2/connect', 'A device for kenji'],
+  ['/server/ID/user/2/connect', /Send kenji the instructions/],
   ['/server/ID/user/2/rename', 'Named in 3 places'],
   ['/server/ID/user/2/remove', "Move or delete this user's nodes first"],
   ['/server/ID/change?change=none', 'Nothing here'],
-  ['/server/ID/policy', 'Other sections: edit in text view'],
+  ['/server/ID/policy', 'Admins reach everything.'],
   ['/server/ID/rule?index=1', 'tag:server'],
   ['/server/ID/definition?section=groups&name=group:dev', 'kenji@'],
   ['/server/ID/definition?section=hosts&name=nas', /An IP address/],
@@ -82,7 +82,7 @@ test('a crash shows a way on', async () => {
 
 test('the key field is masked, and never feeds the keyboard’s dictionary', async () => {
   open('/add');
-  await find('Connect to Headscale');
+  await find(/The key stays in this device/);
   expect(screen.getByLabelText('API key').props).toMatchObject({
     secureTextEntry: true,
     autoCorrect: false,

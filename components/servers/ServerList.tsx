@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
-import { Pinned } from '@/components/ui/Screen';
+import { Pinned, ScrollBody } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SERVER_SEARCH_THRESHOLD } from '@/constants/limits';
 import { useNow } from '@/hooks/ui/useNow';
@@ -14,28 +14,45 @@ import { ServerCard } from './ServerCard';
 
 const PULL = { refresh: checkEveryServer, isRefreshing: false };
 
-export function ServerList({ servers }: { servers: Server[] }): ReactElement {
-  const [typed, setTyped] = useState('');
-  const [doomed, setDoomed] = useState<Server | null>(null);
-  const now = useNow(null);
-  const hasSearch = servers.length >= SERVER_SEARCH_THRESHOLD;
-  const query = hasSearch ? typed : '';
-  const shown = search(servers, query, ({ label, baseUrl }) => foldText(`${label} ${baseUrl}`));
+interface CardsProps {
+  servers: Server[];
+  cardOf: (server: Server) => ReactElement;
+}
+
+function SearchedCards({ servers, cardOf }: CardsProps): ReactElement {
+  const [query, setQuery] = useState('');
   return (
     <>
-      {hasSearch && (
-        <Pinned>
-          <SearchField initial={typed} onSearch={setTyped} hint={t.servers.searchHint} />
-        </Pinned>
-      )}
+      <Pinned>
+        <SearchField onSearch={setQuery} hint={t.servers.searchHint} />
+      </Pinned>
       <List
-        items={shown}
+        items={search(servers, query, ({ label, baseUrl }) => foldText(`${label} ${baseUrl}`))}
         view={query}
         pull={PULL}
         empty={<NoMatches />}
         keyExtractor={({ id }) => id}
+        renderItem={cardOf}
+      />
+    </>
+  );
+}
+
+/** A recycling list draws itself several times to find its rows' sizes, which the app's start would wait for. */
+function FewCards({ servers, cardOf }: CardsProps): ReactElement {
+  return <ScrollBody pull={PULL}>{servers.map(cardOf)}</ScrollBody>;
+}
+
+export function ServerList({ servers }: { servers: Server[] }): ReactElement {
+  const [doomed, setDoomed] = useState<Server | null>(null);
+  const now = useNow(null);
+  const Cards = servers.length >= SERVER_SEARCH_THRESHOLD ? SearchedCards : FewCards;
+  return (
+    <>
+      <Cards
+        servers={servers}
         // Keyed, so that a recycled row does not come back swiped open for another server.
-        renderItem={(server) => <ServerCard key={server.id} server={server} now={now} onDelete={setDoomed} />}
+        cardOf={(server) => <ServerCard key={server.id} server={server} now={now} onDelete={setDoomed} />}
       />
       {doomed && (
         <DeleteServerDialog

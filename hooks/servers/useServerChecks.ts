@@ -9,6 +9,7 @@ import { sessionOf } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
 import type { Server } from '@/types/server';
 import { useOnReturn } from '@/hooks/device/useOnReturn';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 
 const CHECKS_AT_ONCE = 4;
 /** A check that takes longer gives up its place and goes on by itself, so a hanging server delays no other. */
@@ -43,7 +44,8 @@ export const checkEveryServer = (): void => check(() => true);
 
 /** Keeps the saved servers' statuses current while their list is in front. */
 export function useServerChecks(): void {
-  const isInFront = useIsFocused();
+  const isDrawn = useAfterFirstPaint();
+  const isInFront = useIsFocused() && isDrawn;
   useEffect(() => {
     if (!isInFront) return;
     check(isDue);
