@@ -62,7 +62,7 @@ test('adding offers a spelling, says what is inherited, shows a refusal and join
 
 test('groups change with the conflict check, and never touch the draft', async ({ app, open }) => {
   const server = await open(25, seedFor(25), 'Policy');
-  await app.press('Delete rule 1');
+  await app.pick('More for rule 1', 'Delete rule 1');
   await app.confirm('Delete');
   await app.openUser('bo');
   await app.press('Add to group');

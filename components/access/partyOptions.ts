@@ -1,6 +1,5 @@
-import type { IconName } from '@/components/ui/Icon';
+import { ALIAS_LOOKS, type Look } from '@/components/policy/looks';
 import type { PickerOption } from '@/components/ui/PickerSheet';
-import type { Tone } from '@/constants/colors';
 import type { TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { AccessModel } from '@/services/access/model/model';
@@ -11,14 +10,14 @@ import { THE_INTERNET } from '@/services/access/words/parties';
 import { listUsers } from '@/services/users/listing';
 import type { Party, Service } from '@/types/access';
 
-export const PARTY_LOOKS: Record<Party['kind'], { icon: IconName; tone: Tone }> = {
-  user: { icon: 'person-outline', tone: 'accent' },
-  group: { icon: 'people-outline', tone: 'accent' },
-  tag: { icon: 'pricetag-outline', tone: 'tag' },
-  node: { icon: 'hardware-chip-outline', tone: 'good' },
-  host: { icon: 'server-outline', tone: 'quiet' },
+export const PARTY_LOOKS: Record<Party['kind'], Look> = {
+  user: ALIAS_LOOKS.user,
+  group: ALIAS_LOOKS.group,
+  tag: ALIAS_LOOKS.tag,
+  node: ALIAS_LOOKS.address,
+  host: ALIAS_LOOKS.word,
   address: { icon: 'git-network-outline', tone: 'quiet' },
-  internet: { icon: 'globe-outline', tone: 'warning' },
+  internet: ALIAS_LOOKS.any,
 };
 
 /** The value of the option that leaves a part of the question open. */

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
+import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notices } from '@/components/ui/Notices';
-import { useAbilities } from '@/hooks/servers/useServer';
+import { useSituation } from '@/hooks/changes/useSituation';
+import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useNodeChoice } from '@/hooks/users/useNodeChoice';
 import { t } from '@/localization';
+import { cutOffCautions } from '@/services/nodes/cautions';
 import type { TailnetNode } from '@/types/tailnet';
 import { NodeChecklist } from './NodeChecklist';
 
 interface ExpireAllDialogProps {
   owner: string;
   nodes: TailnetNode[];
-  now: number;
+  view: TailnetView;
   onConfirm: (nodes: TailnetNode[]) => void;
   onClose: () => void;
 }
@@ -18,13 +20,16 @@ interface ExpireAllDialogProps {
 export function ExpireAllDialog({
   owner,
   nodes,
-  now,
+  view,
   onConfirm,
   onClose,
 }: ExpireAllDialogProps): ReactElement {
-  const { restartUndoesRevoking } = useAbilities();
+  const { release } = useServer();
+  const { situation } = useSituation(view);
   const choice = useNodeChoice(({ tags }) => tags.length === 0);
   const chosen = nodes.filter(choice.isChosen);
+  const cautions = situation && cutOffCautions('expire', chosen, situation, release);
+  const aboutTagged = nodes.some(({ tags }) => tags.length > 0) ? [t.users.expireTagged] : [];
   return (
     <Dialog
       title={t.users.expireAllTitle(chosen.length, owner)}
@@ -37,12 +42,10 @@ export function ExpireAllDialog({
         onPress: () => onConfirm(chosen),
       }}
     >
-      <NodeChecklist nodes={nodes} now={now} {...choice} />
-      <Notices
-        items={[
-          nodes.some(({ tags }) => tags.length > 0) && { tone: 'warning', title: t.users.expireTagged },
-          restartUndoesRevoking && { tone: 'warning', title: t.nodes.expiryNotKept },
-        ]}
+      <NodeChecklist nodes={nodes} now={view.now} {...choice} />
+      <NodeCautions
+        openKeys={cautions?.openKeys ?? []}
+        lines={[...aboutTagged, ...(cautions?.lines ?? [])]}
       />
     </Dialog>
   );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
 import { changeInProgress } from '@/components/changes/ChangeProgress';
+import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { useRemoval } from '@/hooks/users/useRemoval';
 import { t } from '@/localization';
 import { nameOf } from '@/services/directory';
+import { cutOffCautions } from '@/services/nodes/cautions';
 import { isOidc } from '@/services/users/names';
 import type { RemoveUser } from '@/types/change';
 import type { TailnetUser } from '@/types/tailnet';
@@ -26,7 +28,7 @@ function submitLabel({ nodes: { length }, deleteUser }: RemoveUser, moves: boole
 }
 
 export function RemoveUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
-  const { id: serverId } = useServer();
+  const { id: serverId, release } = useServer();
   const { userDeleteErasesAllPreAuthKeys } = useAbilities();
   const removal = useRemoval(user, view);
   const { change, moves, policy, heldBack } = removal;
@@ -99,7 +101,11 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
           action={{ ...run, error: null }}
           onClose={() => setConfirming(null)}
           confirm={{ label: t.action.delete, kind: 'danger', onPress: () => start(confirming) }}
-        />
+        >
+          {removal.situation && (
+            <NodeCautions {...cutOffCautions('delete', removal.chosen, removal.situation, release)} />
+          )}
+        </Dialog>
       )}
     </ChangeForm>
   );

@@ -149,7 +149,7 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
         <ExpireAllDialog
           owner={directory.labelOf(user)}
           nodes={live}
-          now={now}
+          view={view}
           onConfirm={expire}
           onClose={() => setConfirming(false)}
         />

@@ -38,6 +38,26 @@ async function approveRoutes({ send, minor }, devices) {
   }
 }
 
+const readRoutes = async ({ send, minor }) => (minor < 26 ? (await send('GET', '/routes')).routes : []);
+
+/** Reconnecting can hand a subnet to its other router. Up to 0.25 the devices may not hear of that, so then both count. */
+async function servedRoutes(server, views) {
+  const [{ nodes }, routes] = [await server.send('GET', '/node'), await readRoutes(server)];
+  const peers = Object.values(views).flatMap((view) => view.peers);
+  const served = nodes.flatMap(({ id, ipAddresses, subnetRoutes = [] }) => {
+    const primary = routes
+      .filter(({ node, isPrimary }) => node.id === id && isPrimary)
+      .map(({ prefix }) => prefix);
+    const told = peers
+      .filter(({ addresses }) => server.minor < 26 && contains(addresses[0], ipAddresses[0]))
+      .flatMap((peer) => peer.routes);
+    return [...subnetRoutes, ...primary, ...told]
+      .filter((prefix) => !/\/(0|32|128)$/.test(prefix))
+      .map((prefix) => `${id} ${prefix}`);
+  });
+  return [...new Set(served)].sort();
+}
+
 /** Every attempt worth making: between nodes, to addresses behind routers and exit nodes, and from behind a router. */
 function attemptsAmong(nodes, devices) {
   const routersOf = (address) => {
@@ -108,7 +128,6 @@ async function record(program, seed, policyCount, questionCount) {
   const devices = realDevices(server);
   const { minor, send } = server;
   const upload = (policy) => succeeds(server.changePolicy(JSON.stringify(policy)));
-  const readRoutes = async () => (minor < 26 ? (await send('GET', '/routes')).routes : []);
   try {
     const writer = policyWriter(minor, choose);
     await upload({ ...writer.definitions(['ben']), acls: [{ action: 'accept', src: ['*'], dst: ['*:*'] }] });
@@ -118,7 +137,7 @@ async function record(program, seed, policyCount, questionCount) {
     await approveRoutes(server, tailnet.devices);
 
     const { nodes } = await send('GET', '/node');
-    const routes = (await readRoutes()).map((route) => ({ ...route, node: { id: route.node.id } }));
+    const routes = (await readRoutes(server)).map((route) => ({ ...route, node: { id: route.node.id } }));
     const all = attemptsAmong(nodes, tailnet.devices);
     const chosen = new Set(choose.shuffled(all).slice(0, questionCount));
     const attempts = all
@@ -127,17 +146,7 @@ async function record(program, seed, policyCount, questionCount) {
     const read = async (views) => ({
       allowed: attempts.map((attempt) => Number(isAllowed(views, attempt))).join(''),
       delivered: attempts.map((attempt) => Number(isDelivered(views, attempt))).join(''),
-      // Reconnecting can hand a subnet to its other router.
-      served: [
-        ...(await readRoutes()).flatMap(({ node, prefix, isPrimary }) =>
-          isPrimary ? `${node.id} ${prefix}` : [],
-        ),
-        ...(await send('GET', '/node')).nodes.flatMap(({ id, subnetRoutes = [] }) =>
-          subnetRoutes.map((prefix) => `${id} ${prefix}`),
-        ),
-      ]
-        .filter((route) => !route.endsWith('/0'))
-        .sort(),
+      served: await servedRoutes(server, views),
     });
 
     const cases = [];

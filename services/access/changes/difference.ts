@@ -58,10 +58,13 @@ function beyond(candidate: Permit, cuts: Permit[], { points }: AccessModel): Sur
   if (!rest) return [];
   // "All ports but these, on all devices but those" says less than "everything that is new to them".
   const limit = portCount(rest.flow.traffic) > HIGHEST_PORT ? 1 : MOST_PIECES;
-  const pieces = piecesOf(rest, limit, points.speakers);
+  const taken = sizeOf(candidate.to) - sizeOf(rest.flow.to);
+  const hasManyExceptions = taken > MOST_PIECES && taken < sizeOf(rest.flow.to);
+  const pieces = hasManyExceptions ? null : piecesOf(rest, limit, points.speakers);
   if (pieces) return pieces.map((piece) => ({ ...piece, isPartial: false }));
   const from = sourcesLeft(rest.flow, rest.cuts, points.speakers);
-  const partial = possiblePart({ ...rest.flow, from, isPartial: true }, points.speakers);
+  const { to } = hasManyExceptions ? candidate : rest.flow;
+  const partial = possiblePart({ ...rest.flow, from, to, isPartial: true }, points.speakers);
   return partial ? [partial] : [];
 }
 
@@ -70,9 +73,14 @@ const isLoop = ({ from, to }: Permit, { points }: AccessModel): boolean =>
   sizeOf(from) === 1 && covers(from, to) && points.usersIn(from).length === 0;
 
 function without(candidates: Permit[], model: AccessModel, others: AccessModel[]): Surplus[] {
+  const to = union(candidates.map((candidate) => candidate.to));
+  const rivals = others.map(({ permits, owners }) => ({
+    owners,
+    permits: permits.filter((permit) => overlaps(permit.to, to)),
+  }));
   return batchesOf(candidates, ({ from }) => keyOf(from)).flatMap((sameSources) => {
     const [{ from }] = sameSources;
-    const cuts = others.flatMap(({ permits, owners }) =>
+    const cuts = rivals.flatMap(({ permits, owners }) =>
       permits
         .filter((permit) => overlaps(permit.from, from))
         .flatMap((permit) => spelledOut(permit, from, owners)),

@@ -86,7 +86,8 @@ function oneWay(kind: Effect['kind'], model: AccessModel, other: AccessModel): O
 }
 
 function effectsBetween(start: Situation, outcome: Situation): Effects {
-  const [before, after] = comparableModels(start, outcome);
+  const modelOf = comparableModels(start, outcome);
+  const [before, after] = [modelOf(start), modelOf(outcome)];
   const unread = doubtsIn([...before.unsure, ...after.unsure].filter(({ rule }) => rule.place === null));
   if (unread.length > 0) return { effects: [], doubts: unread, isUnknown: true };
 

@@ -13,12 +13,13 @@ import { stagesOf } from './stages';
 export function accessLeakIn(steps: ForeseenStep[], situation: Situation): string | null {
   const stages = stagesOf(steps, situation);
   if (stages.length < 2) return null;
-  const [start, ...models] = comparableModels(situation, ...stages.map((stage) => stage.situation));
-  const chosen = models.filter((_, at) => at === models.length - 1 || stages[at]?.step.isMeantToGive);
-  for (const [at, { step }] of stages.entries()) {
-    const model = models[at];
-    if (!model || chosen.includes(model)) continue;
-    const [leak] = surplusOf(model, start, ...chosen);
+  const modelOf = comparableModels(situation, ...stages.map((stage) => stage.situation));
+  const start = modelOf(situation);
+  const chosen = stages.filter((stage) => stage === stages.at(-1) || stage.step.isMeantToGive);
+  for (const { step, situation: midway } of stages.filter((stage) => !chosen.includes(stage))) {
+    const model = modelOf(midway);
+    if (surplusOf(model, start).length === 0) continue;
+    const [leak] = surplusOf(model, start, ...chosen.map((stage) => modelOf(stage.situation)));
     if (!leak) continue;
     const name = namerFor(model, situation.tailnet);
     return t.access.stepLeaks(step.label, name.sources(leak.from, []), name.targets(leak.to, [leak.target]));

@@ -2,12 +2,12 @@ import { recentResults } from '@/services/memo';
 import { flowsOverlap, type Flow } from '@/services/access/sets/flows';
 import type { Situation } from '@/services/users/impact';
 import type { StoredPolicy } from '@/types/policy';
-import type { Tailnet } from '@/types/tailnet';
+import type { Tailnet, TailnetUser } from '@/types/tailnet';
 import { findOwners, type Ground } from './owners';
 import { compilePermits, spelledOut, type Permit, type Resolved } from './permits';
-import { numberPoints } from './points';
+import { numberPoints, type Points } from './points';
 import { findRouters } from './routers';
-import { prefixesIn, readPolicy } from './rules';
+import { prefixesIn, readPolicy, type AccessPolicy } from './rules';
 import { resolveSides } from './sides';
 
 /** The part of a situation that a model is worked out from. */
@@ -34,24 +34,42 @@ function build(ground: Ground): AccessModel {
   };
 }
 
-/** Models that number their points alike, and so can be compared. No later situation may add a node. */
-export function comparableModels<S extends [Setting, ...Setting[]]>(
-  ...situations: S
-): { [K in keyof S]: AccessModel } {
-  const grounds = situations.map(({ tailnet: { nodes, users }, policy, abilities }) => ({
-    nodes,
-    users,
-    abilities,
-    policy: readPolicy(policy, abilities),
-  }));
-  const { nodes, users } = situations[0].tailnet;
-  const everyone = new Map(users.map((user) => [user.id, user]));
-  for (const ground of grounds) {
-    for (const user of ground.users) if (!everyone.has(user.id)) everyone.set(user.id, user);
-  }
-  const prefixes = grounds.flatMap(({ policy }) => prefixesIn(policy));
-  const points = numberPoints(nodes, [...everyone.values()], prefixes);
-  return grounds.map((ground) => build({ ...ground, points })) as { [K in keyof S]: AccessModel };
+// Enough for the server's policy and a draft, or for the stages of a rename.
+const knownPolicies = recentResults<AccessPolicy>(3);
+const knownModels = recentResults<AccessModel>(4);
+let numbered: (Setting['tailnet'] & { points: Points; prefixes: Set<string> }) | undefined;
+
+/** Keeps the last numbering for as long as it serves, since a model is of use only with its own. */
+function pointsFor({ nodes, users }: Setting['tailnet'], newUsers: TailnetUser[], wanted: string[]): Points {
+  const last = numbered?.nodes === nodes && numbered.users === users ? numbered : undefined;
+  const isEnough =
+    wanted.every((prefix) => last?.prefixes.has(prefix)) &&
+    newUsers.every(({ id }) => last?.points.hasUser(id));
+  if (last && isEnough) return last.points;
+  const prefixes = new Set([...(last?.prefixes ?? []), ...wanted]);
+  numbered = { nodes, users, prefixes, points: numberPoints(nodes, [...users, ...newUsers], [...prefixes]) };
+  return numbered.points;
+}
+
+/**
+ * Makes a function that gives any of these settings a model, all with their points numbered alike so
+ * that they can be compared. No later setting may have a node that the first lacks.
+ */
+export function comparableModels(first: Setting, ...later: Setting[]): (setting: Setting) => AccessModel {
+  const policyOf = ({ policy, abilities }: Setting): AccessPolicy =>
+    knownPolicies([policy.text, policy.unreadable, abilities], () => readPolicy(policy, abilities));
+  // A change adds its user at the end.
+  const newUsers = later.at(-1)?.tailnet.users.slice(first.tailnet.users.length) ?? [];
+  const points = pointsFor(first.tailnet, newUsers, [first, ...later].map(policyOf).flatMap(prefixesIn));
+  return (setting) => {
+    const {
+      tailnet: { nodes, users },
+      abilities,
+    } = setting;
+    return knownModels([...inputsOf(setting), points], () =>
+      build({ nodes, users, abilities, points, policy: policyOf(setting) }),
+    );
+  };
 }
 
 /** The situation with another policy text, such as a draft. */
@@ -69,11 +87,7 @@ export const inputsOf = ({ tailnet, policy, abilities }: Setting): unknown[] => 
   abilities,
 ];
 
-// The server's policy and the draft.
-const remembered = recentResults<AccessModel>(2);
-
-export const accessModelOf = (situation: Setting): AccessModel =>
-  remembered(inputsOf(situation), () => comparableModels(situation)[0]);
+export const accessModelOf = (setting: Setting): AccessModel => comparableModels(setting)(setting);
 
 /** Those of the permits that allow any of a flow, spelled out. */
 export const permitsTouching = (flow: Flow, permits: Permit[], { owners }: AccessModel): Permit[] =>

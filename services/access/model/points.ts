@@ -44,6 +44,7 @@ const PRIVATE_RANGES = [
 export interface Points {
   ofNode: (id: string) => number;
   ofUser: (id: string) => number;
+  hasUser: (id: string) => boolean;
   nodesIn: (set: PointSet) => TailnetNode[];
   usersIn: (set: PointSet) => TailnetUser[];
   nodesWithin: (range: Omit<AddressRange, 'written'>) => PointSet;
@@ -106,6 +107,7 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
   return {
     ofNode: (id) => nodePoints.get(id) as number,
     ofUser: (id) => userPoints.get(id) as number,
+    hasUser: (id) => userPoints.has(id),
     nodesIn: (set) => pointsIn(set).flatMap((point) => nodes[point] ?? []),
     usersIn: (set) =>
       pointsIn(set).flatMap((point) => (point < nodes.length ? [] : (users[point - nodes.length] ?? []))),

@@ -1,8 +1,10 @@
 import { getNodeValue, type Node } from 'jsonc-parser';
 import { t } from '@/localization';
 import { cached } from '@/services/memo';
+import { PREFIX_FORM } from '@/services/access/sets/addresses';
 import { joinSpans } from '@/services/access/sets/spans';
 import { ANY_LOGIN, ANY_TRAFFIC, appTraffic, type Traffic } from '@/services/access/sets/traffic';
+import { perObject } from '@/services/collections';
 import type { Abilities } from '@/services/headscale/releases';
 import { aliasAsRead } from '@/services/policy/names/aliases';
 import { splitPorts } from '@/services/policy/names/mentions';
@@ -28,6 +30,8 @@ export interface AccessRule {
   sources: string[];
   targets: Target[];
   via: string[];
+  /** The server changes its ways for this even if the rule allows nothing. */
+  namesSelf?: boolean;
 }
 
 export interface AccessPolicy extends Pick<PolicyModel, 'groups' | 'tagOwners' | 'hosts'> {
@@ -101,10 +105,12 @@ function readRules({ root }: PolicyDocument, { policy: dialect, access }: Abilit
       const fields = fieldsOf(node);
       const aliases = (under: string): string[] =>
         textsOf(fields.get(under)).map((alias) => aliasAsRead({ alias, section, under }, dialect));
+      const destinations = aliases('dst');
       return {
         place: { section, index },
         sources: aliases('src'),
-        targets: targetsIn[section](aliases('dst'), fields),
+        targets: targetsIn[section](destinations, fields),
+        namesSelf: destinations.includes(SELF),
         via: section === 'grants' ? aliases('via') : [],
       };
     }),
@@ -116,8 +122,7 @@ function readRules({ root }: PolicyDocument, { policy: dialect, access }: Abilit
   return usesSelf(rules) && access.selfClosesOpenPolicy ? rules : [...OPEN_RULES, ...rules];
 }
 
-export const usesSelf = (rules: AccessRule[]): boolean =>
-  rules.some(({ targets }) => targets.some(({ alias, doubt }) => alias === SELF && !doubt));
+export const usesSelf = (rules: AccessRule[]): boolean => rules.some(({ namesSelf }) => namesSelf);
 
 /** What cannot be read becomes one rule that may allow anything, so that every answer says why it is unknown. */
 export function readPolicy(
@@ -148,11 +153,11 @@ export function readPolicy(
 }
 
 /** Everything in a policy that may be an address or a subnet. */
-export function prefixesIn({ hosts, rules }: AccessPolicy): string[] {
+export const prefixesIn = perObject(({ hosts, rules }: AccessPolicy): string[] => {
   const names = new Set(hosts.values());
   for (const { sources, targets } of rules) {
     for (const alias of sources) names.add(alias);
     for (const { alias } of targets) names.add(alias);
   }
-  return [...names];
-}
+  return [...names].filter((name) => PREFIX_FORM.test(name));
+});

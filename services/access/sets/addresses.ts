@@ -1,4 +1,5 @@
 import { fromByteArray, IPv6 } from 'ipaddr.js';
+import { countBefore } from './spans';
 
 /** Bits, so that a flow can have either or both. */
 export const IPV4 = 1;
@@ -19,6 +20,7 @@ export interface AddressRange {
 
 const IPV6_START = 1n << 128n;
 const IPV4_FORM = /^(0|[1-9]\d*)\.(0|[1-9]\d*)\.(0|[1-9]\d*)\.(0|[1-9]\d*)$/;
+export const PREFIX_FORM = /^\[?([\da-f:.]+)\]?(?:\/(\d{1,3}))?$/i;
 
 export const familyOf = (address: string): Family => (address.includes(':') ? IPV6 : IPV4);
 
@@ -28,14 +30,19 @@ export function addressValue(address: string): bigint | null {
     return IPV6_START + IPv6.parse(address).parts.reduce((value, part) => (value << 16n) + BigInt(part), 0n);
   }
   // The library takes several times as long, which shows with thousands of nodes.
-  const octets = IPV4_FORM.exec(address)?.slice(1).map(Number);
-  if (!octets || octets.some((octet) => octet > 255)) return null;
-  return BigInt(octets.reduce((value, octet) => value * 256 + octet));
+  const octets = IPV4_FORM.exec(address);
+  let value = 0;
+  for (let at = 1; at <= 4; at += 1) {
+    const octet = Number(octets?.[at]);
+    if (!(octet <= 255)) return null;
+    value = value * 256 + octet;
+  }
+  return BigInt(value);
 }
 
 /** Null unless the text is an address or a subnet. */
 export function rangeOf(text: string): AddressRange | null {
-  const [, address, length] = /^\[?([\da-f:.]+)\]?(?:\/(\d{1,3}))?$/i.exec(text) ?? [];
+  const [, address, length] = PREFIX_FORM.exec(text) ?? [];
   const written = address === undefined ? null : addressValue(address);
   if (written === null) return null;
   const family = familyOf(text);
@@ -65,12 +72,5 @@ export function formatRange(first: bigint, end: bigint): string {
 export const byValue = (a: bigint, b: bigint): number => Number(a > b) - Number(a < b);
 
 /** How many of these values, which are in order, lie below `value`. */
-export function countBelow(values: bigint[], value: bigint): number {
-  let [low, high] = [0, values.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((values[middle] as bigint) < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const countBelow = (values: bigint[], value: bigint): number =>
+  countBefore(values, (each) => each < value);

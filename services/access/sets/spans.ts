@@ -15,6 +15,20 @@ export function joinSpans(spans: Span[]): Spans {
   return joined;
 }
 
+/** How many of the items, which are in order, come before the first for which `isBefore` fails. */
+export function countBefore<T>(items: T[], isBefore: (item: T) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isBefore(items[middle] as T)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+const firstReaching = (spans: Spans, value: number): number => countBefore(spans, (span) => span[1] < value);
+
 export function spansOverlap(a: Spans, b: Spans): boolean {
   for (const one of a) {
     for (const other of b) if (one[0] <= other[1] && other[0] <= one[1]) return true;
@@ -22,17 +36,22 @@ export function spansOverlap(a: Spans, b: Spans): boolean {
   return false;
 }
 
-export const spansCover = (whole: Spans, part: Spans): boolean =>
-  part.every((inner) => whole.some((outer) => outer[0] <= inner[0] && inner[1] <= outer[1]));
+export function spansCover(whole: Spans, part: Spans): boolean {
+  for (const inner of part) {
+    const outer = whole[firstReaching(whole, inner[0])];
+    if (!outer || outer[0] > inner[0] || outer[1] < inner[1]) return false;
+  }
+  return true;
+}
 
 export function spansWithout(spans: Spans, cuts: Spans): Spans {
   const left: Spans = [];
   for (const [first, last] of spans) {
     let next = first;
-    for (const [cutFirst, cutLast] of cuts) {
-      if (cutLast < next || cutFirst > last) continue;
-      if (cutFirst > next) left.push([next, cutFirst - 1]);
-      next = cutLast + 1;
+    let at = firstReaching(cuts, first);
+    for (let cut = cuts[at]; cut && cut[0] <= last; cut = cuts[++at]) {
+      if (cut[0] > next) left.push([next, cut[0] - 1]);
+      next = cut[1] + 1;
     }
     if (next <= last) left.push([next, last]);
   }

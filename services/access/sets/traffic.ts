@@ -72,12 +72,16 @@ export function loginsIn(traffic: Traffic): { logins: string[]; isAllBut: boolea
 }
 
 /** What a device lets in on these terms. It answers a ping from anyone whom any rule lets in. */
-export function packetTraffic(protocols: number[], ports: Span[]): Traffic {
+export function packetTraffic(protocols: number[], written: Span[]): Traffic {
+  const ports = joinSpans(written);
   const isWhole = spansCover(ports, ALL_PORTS);
   const usable = protocols.filter(
     (protocol) => isWhole || PORTED_PROTOCOLS.includes(protocol) || ICMP_PROTOCOLS.includes(protocol),
   );
-  return joinSpans([...usable.flatMap((protocol) => inLane(protocol, ports)), ...PING]);
+  return usable
+    .sort((a, b) => a - b)
+    .flatMap((protocol) => inLane(protocol, ports))
+    .concat(PING);
 }
 
 const IMPLIED = joinSpans([...ICMP_PROTOCOLS.flatMap(wholeLane), ...PING]);
