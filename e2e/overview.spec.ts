@@ -41,7 +41,7 @@ test('the card, the Overview and Routes follow a failover, and a mute lasts unti
   await app.openServer();
   await app.press('Routes 1 subnet, 0 exit nodes');
   await expect(app.rows('router')).toHaveText([/^eastWas offline/, 'westWas serving']);
-  await expect(app.toggle(`${SUBNET} on west`)).toBeDisabled();
+  await expect(app.button(`Withdraw ${SUBNET} on west`)).toBeDisabled();
 });
 
 test('a second router is approved in place, after a question, and the first is withdrawn without one', async ({
@@ -50,12 +50,12 @@ test('a second router is approved in place, after a question, and the first is w
 }) => {
   const server = await open(26, { ...seed, nodes: [router('east'), router('west', [])] });
   await app.press('Routes 1 subnet, 0 exit nodes');
-  await app.toggle(`${SUBNET} on west`).click();
+  await app.press(`Approve ${SUBNET} on west`);
   await expect(app.dialog).toContainText('east already routes this subnet');
   expect(server.writes()).toEqual([]);
   await app.button('Approve', app.dialog).dblclick();
   await expect(app.rows('router')).toHaveText(['eastServing', 'westStandby']);
-  await app.toggle(`${SUBNET} on east`).click();
+  await app.press(`Withdraw ${SUBNET} on east`);
   await expect(app.rows('router')).toHaveText(['eastPending', 'westServing']);
   expect(server.writes()).toHaveLength(2);
 });

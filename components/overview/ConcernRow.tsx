@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { IconTile } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { radius, space, TILE_SIZE } from '@/constants/layout';
+import { LightRow } from '@/components/ui/LightRow';
+import { space, TILE_SIZE } from '@/constants/layout';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { canMute, type Concern } from '@/services/overview/concerns';
@@ -35,15 +33,14 @@ export function ConcernRow({ concern, context, isMuted = false }: ConcernRowProp
   return (
     <>
       <View style={styles.line}>
-        <Touchable testID="concern-row" onPress={() => openConcern(id, concern)} style={styles.main}>
-          <IconTile name={icon} tone={isMuted ? 'quiet' : tone} />
-          <View style={styles.texts}>
-            <Text variant="label">{title}</Text>
-            <Text variant="caption" tone="faint">
-              {detail}
-            </Text>
-          </View>
-        </Touchable>
+        <LightRow
+          icon={icon}
+          tone={isMuted ? 'quiet' : tone}
+          label={title}
+          detail={detail}
+          trailing={null}
+          onPress={() => openConcern(id, concern)}
+        />
         {canMute(concern) && (
           <IconButton
             icon={isMuted ? 'notifications-outline' : 'notifications-off-outline'}
@@ -60,15 +57,5 @@ export function ConcernRow({ concern, context, isMuted = false }: ConcernRowProp
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm + 2,
-    paddingRight: space.xs,
-    borderRadius: radius.tile,
-  },
-  texts: { flex: 1, gap: 2 },
   remedy: { paddingLeft: TILE_SIZE + space.md },
 });

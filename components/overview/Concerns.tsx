@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
+import { LightRow } from '@/components/ui/LightRow';
 import type { Attention } from '@/hooks/overview/useAttention';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -24,11 +24,14 @@ export function Concerns({ attention }: { attention: Attention }): ReactElement 
     if (!title)
       return concerns.map((concern) => <ConcernRow key={concern.id} concern={concern} context={context} />);
     return [
-      <Row
+      <LightRow
         key={kind}
         {...CONCERN_LOOKS[kind]}
         label={title}
-        detail={t.listed(concerns.map((concern) => subjectOf(concern, context)))}
+        detail={t.attention.firstOf(
+          concerns.slice(0, MOST_OF_A_KIND).map((concern) => subjectOf(concern, context)),
+          concerns.length,
+        )}
         onPress={() => openConcerns(id, kind)}
       />,
     ];
@@ -37,7 +40,7 @@ export function Concerns({ attention }: { attention: Attention }): ReactElement 
     <Section>
       {CONCERN_KINDS.flatMap(rowsOf)}
       {muted.length > 0 && (
-        <Row
+        <LightRow
           icon="notifications-off-outline"
           tone="quiet"
           label={t.attention.muted}

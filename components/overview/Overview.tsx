@@ -5,6 +5,7 @@ import { LocalNetworkNotice } from '@/components/servers/CheckResult';
 import { KeyExpiryRow } from '@/components/servers/KeyExpiry';
 import { Labelled, Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
+import { LightRow } from '@/components/ui/LightRow';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
@@ -14,7 +15,7 @@ import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { countTailnet, type NodeFilter } from '@/services/nodes/status';
-import type { RouteEntry } from '@/services/routes/table';
+import { routeTableOf } from '@/services/routes/table';
 import { formatRecent } from '@/services/time';
 import { useSession } from '@/stores/servers/sessions';
 import { Concerns } from './Concerns';
@@ -22,10 +23,11 @@ import { openServerDetails, openUsers } from './links';
 import { News } from './News';
 import { Verdict } from './Verdict';
 
-function Counts({ view, routes }: { view: TailnetView; routes: RouteEntry[] }): ReactElement {
+function Counts({ view }: { view: TailnetView }): ReactElement {
   const { tailnet, now, isStale } = view;
   const { id } = useServer();
   const counts = countTailnet(tailnet, now);
+  const routes = routeTableOf(tailnet, now);
   const subnets = routes.filter(({ isExit }) => !isExit).length;
   const exitNodes = routes.find(({ isExit }) => isExit)?.routers.length ?? 0;
   const show = (filter: NodeFilter) => (): void => openNodes(id, { filter });
@@ -51,20 +53,20 @@ function Counts({ view, routes }: { view: TailnetView; routes: RouteEntry[] }): 
         />
       </Labelled>
       <Section title={t.overview.tailnet}>
-        <Row
+        <LightRow
           icon="git-network-outline"
           label={t.routes.title}
           detail={t.routes.summary(subnets, exitNodes)}
           onPress={() => openRoutes(id)}
         />
-        <Row
+        <LightRow
           icon="checkmark-circle-outline"
           tone={counts.pendingRoutes > 0 ? 'warning' : 'accent'}
           label={t.overview.pendingRoutes}
           value={t.figure(counts.pendingRoutes)}
           onPress={show('pending')}
         />
-        <Row
+        <LightRow
           icon="people-outline"
           label={t.overview.users}
           value={t.figure(counts.users)}
@@ -112,7 +114,7 @@ export function Overview({ view }: { view: TailnetView }): ReactElement {
       <Verdict attention={attention} view={view} />
       <Concerns attention={attention} />
       {isDrawn && <News view={view} />}
-      <Counts view={view} routes={attention.routes} />
+      <Counts view={view} />
       {isDrawn && <ServerFacts view={view} />}
     </ScrollBody>
   );

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { openNode } from '@/components/links';
-import { SwitchFace } from '@/components/ui/SwitchFace';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/layout';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useServer } from '@/hooks/servers/useServer';
-import { usePalette } from '@/hooks/ui/usePalette';
+import { useIsSteady } from '@/hooks/ui/useIsSteady';
+import { usePaints, usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
-import { routeKey, type Router } from '@/services/routes/table';
+import { routeName } from '@/services/nodes/routes';
+import type { Router } from '@/services/routes/table';
 import { timeAgo } from '@/services/time';
 import { ROUTER_TONES } from './looks';
 import { SwitchOutcome } from './SwitchOutcome';
@@ -25,13 +26,16 @@ function absenceOf({ node: { lastSeen }, status }: Router, now: number): string 
   return lastSeen === null ? t.nodes.neverSeen : t.routes.seen(timeAgo(lastSeen, now));
 }
 
-/** Its name opens the node, and its switch approves or withdraws the route. */
+/** Its name opens the node, and its button approves or withdraws the route. */
 export function RouterRow({ router, view }: { router: Router; view: RoutesView }): ReactElement {
   const { node, route, state } = router;
   const { id } = useServer();
   const { accent } = usePalette();
   const routeSwitch = useRouteSwitch(router, view);
   const { isBusy, blockedBy } = routeSwitch.run;
+  const paints = usePaints();
+  const act = route.approved ? t.routes.withdraw : t.routes.approve;
+  const isSteady = useIsSteady(act, false);
   const absence = absenceOf(router, view.now);
   const stateText = t.routes.router[state];
   return (
@@ -47,18 +51,20 @@ export function RouterRow({ router, view }: { router: Router; view: RoutesView }
           </Text>
         </Touchable>
         <Touchable
-          role="switch"
-          aria-label={t.routes.on(route.isExit ? t.nodes.exitNode : routeKey(route), node.givenName)}
-          aria-checked={route.approved}
+          aria-label={t.routes.on(`${act} ${routeName(route.prefixes)}`, node.givenName)}
+          aria-busy={isBusy}
           disabled={isBusy || blockedBy !== null}
-          dimsWhenDisabled={false}
           onPress={routeSwitch.flip}
-          style={styles.switch}
+          style={[styles.target, !isSteady && styles.waiting]}
         >
           {isBusy ? (
             <ActivityIndicator color={accent} aria-hidden />
           ) : (
-            <SwitchFace isOn={route.approved} disabled={blockedBy !== null} />
+            <View style={[styles.act, route.approved ? paints.card : paints.tint.accent]}>
+              <Text variant="pill" tone={route.approved ? 'quiet' : 'accent'}>
+                {act}
+              </Text>
+            </View>
           )}
         </Touchable>
       </View>
@@ -76,5 +82,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm + 2,
     borderRadius: radius.tile,
   },
-  switch: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  target: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
+  waiting: { pointerEvents: 'none' },
+  act: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.tile,
+  },
 });

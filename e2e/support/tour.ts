@@ -40,7 +40,7 @@ export async function tourDemo(app, visit) {
   await visit('overview');
   await app.press(/^Routes \d/);
   await visit('routes');
-  await app.toggle('10.10.0.0/16 on office-router-b').click();
+  await app.press('Withdraw 10.10.0.0/16 on office-router-b');
   await visit('withdraw-route');
   await app.confirm('Cancel');
   await app.back();

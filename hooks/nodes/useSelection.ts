@@ -12,27 +12,25 @@ export interface Selection {
   end: () => void;
 }
 
-/** An id alone can pass to another device while it is selected. */
-const keyOf = ({ id, machineKey }: Device): string => `${id} ${machineKey}`;
-
 /** The nodes that the admin has ticked. They stay ticked through a search or another filter. */
 export function useSelection(): Selection {
-  const [keys, setKeys] = useState<Set<string> | null>(null);
+  // Machine keys by id, as an id alone can pass to another device while it is selected.
+  const [keys, setKeys] = useState<Map<string, string> | null>(null);
   // Always the same function, so that a tick redraws one row.
   const toggle = useCallback(
     (node: Device) =>
       setKeys((current) => {
-        const next = new Set(current);
-        if (!next.delete(keyOf(node))) next.add(keyOf(node));
+        const next = new Map(current);
+        if (!next.delete(node.id)) next.set(node.id, node.machineKey);
         return next;
       }),
     [],
   );
   return {
     isOn: keys !== null,
-    has: (node) => keys?.has(keyOf(node)) ?? false,
+    has: (node) => keys?.get(node.id) === node.machineKey,
     toggle,
-    set: (nodes) => setKeys(new Set(nodes.map(keyOf))),
+    set: (nodes) => setKeys(new Map(nodes.map(({ id, machineKey }) => [id, machineKey]))),
     end: () => setKeys(null),
   };
 }

@@ -6,7 +6,6 @@ import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { concernsIn, type Concern } from '@/services/overview/concerns';
 import type { WordingContext } from '@/services/overview/wording';
-import { routeTableOf, type RouteEntry } from '@/services/routes/table';
 import { journal } from '@/stores/changes/journal';
 import { revocations } from '@/stores/nodes/revocations';
 import { endMutesExcept, mutes } from '@/stores/overview/notes';
@@ -21,7 +20,6 @@ export interface Attention {
   /** False while something is still being read or checked, and so too early to say that all is well. */
   isComplete: boolean;
   isFresh: boolean;
-  routes: RouteEntry[];
   context: WordingContext;
 }
 
@@ -45,10 +43,8 @@ export function useAttention(view: TailnetView): Attention {
     for (const records of [journal, revocations, policyDoubts, mutes]) void records.load(id);
   }, [id]);
 
-  const routes = routeTableOf(tailnet, now);
   const concerns = concernsIn({
     tailnet,
-    routes,
     now,
     revocations: revoked?.data ?? [],
     doubt,
@@ -78,7 +74,6 @@ export function useAttention(view: TailnetView): Attention {
     muted: concerns.filter((concern) => mutedIds.has(concern.id)),
     isComplete,
     isFresh,
-    routes,
     context: { now, hostNameOf: check.hostNameOf, keyAddedAt },
   };
 }

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnReturn } from '@/hooks/device/useOnReturn';
 import { useVersions } from '@/hooks/policy/useHistory';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
@@ -20,7 +20,6 @@ export function useNews(view: TailnetView): NewsReport | null {
   const { nodes, users, fetchedAt } = view.tailnet;
   const { id } = useServer();
   const isFresh = useIsFresh(view);
-  const isInFront = useIsFocused();
   const versions = useVersions();
   const writes = ownWrites.useReading(id)?.data;
   // Undefined until it has been read.
@@ -30,19 +29,23 @@ export function useNews(view: TailnetView): NewsReport | null {
   // A moment in another app is not the end of a visit.
   useOnReturn(() => isStale(fetchedAt, Date.now()) && void beginVisit(id).then(setBefore));
 
-  const isLooking = isInFront && isFresh && before !== undefined;
+  const seen = useMemo(() => sightingsIn({ nodes, users }), [nodes, users]);
+  const news = useMemo(() => before && newsSince(before, seen, writes ?? []), [before, seen, writes]);
+  const isLooking = isFresh && before !== undefined;
   const policySeenAt = versions[0]?.seenAt ?? before?.policySeenAt ?? null;
-  useEffect(() => {
-    if (isLooking) void noteLook(id, { at: Date.now(), ...sightingsIn({ nodes, users }), policySeenAt });
-  }, [id, isLooking, nodes, users, policySeenAt]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isLooking) void noteLook(id, { at: Date.now(), ...seen, policySeenAt });
+    }, [id, isLooking, seen, policySeenAt]),
+  );
 
   // A copy from before the last look would tell the news backwards.
-  if (!before || (!isFresh && fetchedAt < before.at)) return null;
+  if (!before || !news || (!isFresh && fetchedAt < before.at)) return null;
   const theirs = versions.find(
     ({ origin, seenAt }) => origin === 'elsewhere' && seenAt > (before.policySeenAt ?? before.at),
   );
   return {
-    ...newsSince(before, sightingsIn({ nodes, users }), writes ?? []),
+    ...news,
     since: before.at,
     policyChange: theirs?.headline ?? null,
   };

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useAbilities, useServer } from '@/hooks/servers/useServer';
 import { NO_HOST_NAMES } from '@/services/routes/hostNames';
 import { checkPolicy, usePolicyChecks, type PolicyCheck } from '@/stores/overview/policyChecks';
@@ -14,12 +14,13 @@ const NO_POLICY: PolicyCheck = { text: '', findings: [], hostNameOf: NO_HOST_NAM
 export function usePolicyCheck(text: string, { nodes, users }: Tailnet): PolicyCheck {
   const { id } = useServer();
   const abilities = useAbilities();
-  const isInFront = useIsFocused();
   const check = usePolicyChecks((checks) => checks[id]);
-  useEffect(() => {
-    if (!isInFront || text === '') return;
-    const timer = setTimeout(() => checkPolicy(id, text, abilities, { nodes, users }), CHECK_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [id, isInFront, text, abilities, nodes, users]);
+  useFocusEffect(
+    useCallback(() => {
+      if (text === '') return;
+      const timer = setTimeout(() => checkPolicy(id, text, abilities, { nodes, users }), CHECK_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, [id, text, abilities, nodes, users]),
+  );
   return text !== '' && check ? check : NO_POLICY;
 }

@@ -55,6 +55,7 @@ export const overview = {
     unfinishedHint: 'Nothing resumes by itself.',
     journalHint: 'No change of several steps can start until it is discarded.',
     apiKey: (warning: string) => `API ${warning.replace('Key', 'key')}`,
+    firstOf: (names: string[], count: number) => listed([...names, `${figure(count - names.length)} more`]),
     /** For the kinds of which there can be several. */
     several: {
       routeDown: (count: number) => `${figure(count)} routes are down`,

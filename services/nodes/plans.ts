@@ -62,7 +62,7 @@ export const expireSteps = (nodes: NodeTarget[], context: PlanContext, newOwnerI
 
 export const deleteSteps = (nodes: NodeTarget[], context: PlanContext): Step[] => [
   ...handOverSteps('delete', nodes, context),
-  ...nodes.map((target) => ({
+  ...nodes.map((target): Step => ({
     id: `delete-${target.id}`,
     label: t.steps.deleteNode(target.name),
     isDone: nodeAt(target, context.tailnet) === undefined,

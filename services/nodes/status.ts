@@ -23,6 +23,15 @@ const UNSEEN_FOR_MS = 30 * DAY_MS;
 export const isExpiring = ({ expiry }: TailnetNode, now: number): boolean =>
   expiry !== null && expiry >= now && expiry - now <= EXPIRING_WITHIN_MS;
 
+/** Stays the same while time passes, until one of these nodes expires or comes close to it. */
+export function expiryStageOf(nodes: TailnetNode[], now: number): number {
+  let stage = 0;
+  for (const { expiry } of nodes) {
+    if (expiry !== null) stage += Number(expiry < now) + Number(expiry - now <= EXPIRING_WITHIN_MS);
+  }
+  return stage;
+}
+
 /** A node that has never connected counts from when it was created. */
 const isUnseen = ({ online, lastSeen, createdAt }: TailnetNode, now: number): boolean =>
   !online && now - (lastSeen ?? createdAt ?? now) >= UNSEEN_FOR_MS;

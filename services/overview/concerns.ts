@@ -1,10 +1,11 @@
 import { changeKey } from '@/services/changes/kinds';
+import { groupBy } from '@/services/collections';
 import { needsWarning, type KeyExpiry } from '@/services/connection/keyExpiry';
 import { digestOf } from '@/services/digest';
 import { comebacksIn, revocationKey, type Comeback } from '@/services/nodes/revocations';
 import { pendingRouteCount } from '@/services/nodes/routes';
 import { isExpiring, statusOf } from '@/services/nodes/status';
-import { isInEffect, type RouteEntry, type RouteState } from '@/services/routes/table';
+import { isInEffect, routeTableOf, type RouteEntry, type RouteState } from '@/services/routes/table';
 import { sortedBy } from '@/services/sorting';
 import type { Change, PolicyDoubt, Revocation } from '@/types/change';
 import type { Finding } from '@/types/findings';
@@ -68,7 +69,7 @@ const isServerDown = (node: TailnetNode, now: number): boolean =>
   // An ephemeral node is meant to come and go.
   node.tags.length > 0 && statusOf(node, now) !== 'online' && !node.preAuthKey?.isEphemeral;
 
-function networkConcerns({ tailnet, routes, now }: Evidence): Concern[] {
+function findNetworkConcerns(tailnet: Tailnet, routes: RouteEntry[], now: number): Concern[] {
   const concerns: Concern[] = [];
   const namedRouters = new Set<TailnetNode>();
   for (const entry of sortedBy(routes, ({ isExit }) => Number(isExit))) {
@@ -90,12 +91,21 @@ function networkConcerns({ tailnet, routes, now }: Evidence): Concern[] {
   return concerns;
 }
 
+// A table lasts exactly as long as these do, so the Overview opens on what its card has worked out.
+const foundWith = new WeakMap<RouteEntry[], Concern[]>();
+
+function networkConcerns(tailnet: Tailnet, now: number): Concern[] {
+  const routes = routeTableOf(tailnet, now);
+  const concerns = foundWith.get(routes) ?? findNetworkConcerns(tailnet, routes, now);
+  foundWith.set(routes, concerns);
+  return concerns;
+}
+
 export const messagesOf = (findings: Finding[]): string => findings.map(({ message }) => message).join();
 
 /** Everything that this device knows of a server. */
 export interface Evidence {
   tailnet: Tailnet;
-  routes: RouteEntry[];
   /** By the server's clock. */
   now: number;
   revocations: Revocation[];
@@ -111,7 +121,7 @@ export interface Evidence {
 /** Worst first. */
 export function concernsIn(evidence: Evidence): Concern[] {
   const { tailnet, revocations, doubt, policyFailure, findings, unfinished, keyExpiry } = evidence;
-  const concerns = networkConcerns(evidence);
+  const concerns = [...networkConcerns(tailnet, evidence.now)];
   for (const comeback of comebacksIn(revocations, tailnet))
     concerns.push(concern({ kind: 'comeback', comeback }, revocationKey(comeback.revocation)));
   if (doubt) concerns.push(concern({ kind: 'policyDoubt', doubt }));
@@ -123,5 +133,6 @@ export function concernsIn(evidence: Evidence): Concern[] {
   if (evidence.isJournalUnreadable) concerns.push(concern({ kind: 'journalUnreadable' }));
   if (keyExpiry && needsWarning(keyExpiry))
     concerns.push(concern({ kind: 'apiKey', expiry: keyExpiry }, keyExpiry.at, keyExpiry.phase));
-  return CONCERN_KINDS.flatMap((kind) => concerns.filter((each) => each.kind === kind));
+  const byKind = groupBy(concerns, ({ kind }) => kind);
+  return CONCERN_KINDS.flatMap((kind) => byKind.get(kind) ?? []);
 }

@@ -22,6 +22,20 @@ test('sleeping laptops, lapsed phones, passing runners and a site’s one router
   expect(attentionFor(await read())).toEqual([]);
 });
 
+test('the same nodes are judged anew as time passes', async () => {
+  const tailnet = await serverWith([
+    { name: 'gate', online: true, expiry: inDays(10), ...routing('10.0.0.0/24') },
+  ]).read();
+  const titlesAfter = (days) =>
+    attentionFor({ ...tailnet, serverTime: Date.parse(inDays(days)) }).map(({ title }) => title);
+  expect([0, 5, 8, 11].map(titlesAfter)).toEqual([
+    [],
+    ['gate expires in 5 days'],
+    ['gate expires in 2 days'],
+    ['10.0.0.0/24 is down'],
+  ]);
+});
+
 test('everything that needs attention is named once, worst first', async () => {
   const tailnet = await serverWith([
     { name: 'stolen', online: true },

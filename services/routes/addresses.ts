@@ -1,9 +1,10 @@
 import { IPv4, IPv6 } from 'ipaddr.js';
+import { cached } from '@/services/memo';
 
 function bytesOf(address: string): number[] | null {
   if (address.includes(':')) return IPv6.isValid(address) ? IPv6.parse(address).toByteArray() : null;
   // The library also reads "10" and "0x7f.1" as addresses.
-  return IPv4.isValidFourPartDecimal(address) ? IPv4.parse(address).toByteArray() : null;
+  return IPv4.isValidFourPartDecimal(address) ? address.split('.').map(Number) : null;
 }
 
 /**
@@ -19,6 +20,9 @@ export function bitsOf(text: string): string | null {
   const family = bytes.length === 4 ? '4' : '6';
   return fixed > bits.length ? null : family + bits.slice(0, fixed);
 }
+
+/** `bitsOf` for the subnets that nodes advertise, which are few, and are asked about at each keystroke. */
+export const subnetBits = cached(bitsOf);
 
 export const liesInside = (bits: string | null, subnetBits: string | null): boolean =>
   bits !== null && subnetBits !== null && bits.startsWith(subnetBits);

@@ -1,7 +1,7 @@
 import { t } from '@/localization';
 import { targetOf } from '@/services/changes/targets';
 import type { SwitchRoute } from '@/types/change';
-import { bitsOf, liesInside } from './addresses';
+import { liesInside, subnetBits } from './addresses';
 import type { HostNames } from './hostNames';
 import { isInEffect, isLive, routeKey, type RouteEntry, type Router } from './table';
 
@@ -23,12 +23,12 @@ export const entryName = ({ key, isExit }: RouteEntry, hostNameOf: HostNames): s
 /** Another node's subnets, from which approving this one can take traffic. */
 function approvalCautions({ node, route }: Router, table: RouteEntry[], hostNameOf: HostNames): string[] {
   if (route.isExit) return [];
-  const own = bitsOf(routeKey(route));
+  const own = subnetBits(routeKey(route));
   return table.flatMap((entry) => {
     const others = entry.routers.filter((other) => isInEffect(other) && other.node.id !== node.id);
     if (others.length === 0) return [];
     const routers = others.map((other) => other.node.givenName);
-    const theirs = bitsOf(entry.key);
+    const theirs = subnetBits(entry.key);
     if (entry.key === routeKey(route)) return [words.shared(routers, node.givenName)];
     if (liesInside(own, theirs)) return [words.inside(entryName(entry, hostNameOf), routers, node.givenName)];
     return liesInside(theirs, own) ? [words.around(entryName(entry, hostNameOf), routers)] : [];

@@ -1,5 +1,5 @@
 import { parsePolicy } from '@/services/policy/text/document';
-import { bitsOf } from './addresses';
+import { bitsOf, subnetBits } from './addresses';
 
 /** The name under which the policy's hosts list a subnet. */
 export type HostNames = (subnet: string) => string | undefined;
@@ -12,5 +12,5 @@ export function hostNamesIn(policyText: string): HostNames {
     const bits = bitsOf(address);
     if (bits !== null && !names.has(bits)) names.set(bits, name);
   }
-  return names.size === 0 ? NO_HOST_NAMES : (subnet) => names.get(bitsOf(subnet) ?? '');
+  return names.size === 0 ? NO_HOST_NAMES : (subnet) => names.get(subnetBits(subnet) ?? '');
 }

@@ -1,6 +1,7 @@
+import { perObject } from '@/services/collections';
 import { sortedBy } from '@/services/sorting';
 import { foldText, search } from '@/services/typedText';
-import { bitsOf } from './addresses';
+import { subnetBits } from './addresses';
 import { addressesIn, addressesInside } from './search';
 import type { RouteEntry, RouteState } from './table';
 
@@ -16,8 +17,9 @@ const PASSES: Record<RouteFilter, (entry: RouteEntry) => boolean> = {
 };
 
 /** IPv4, then IPv6, with a subnet before those inside it. The exit nodes come last. */
-export const inAddressOrder = (table: RouteEntry[]): RouteEntry[] =>
-  sortedBy(table, ({ key }) => bitsOf(key) ?? key);
+export const inAddressOrder = perObject((table: RouteEntry[]): RouteEntry[] =>
+  sortedBy(table, ({ key }) => subnetBits(key) ?? key),
+);
 
 /** Finds an entry by its subnet, its name, its routers or any address inside it. */
 export function listRoutes(

@@ -1,5 +1,5 @@
 import { cleanTyped, foldText } from '@/services/typedText';
-import { bitsOf, liesInside } from './addresses';
+import { bitsOf, liesInside, subnetBits } from './addresses';
 
 interface TypedAddress {
   /** As the search reads it. */
@@ -24,7 +24,7 @@ export function addressesIn(query: string): TypedAddress[] {
 /** The words whose address lies in one of the subnets. Added to an item's text, they make a search find it. */
 export function addressesInside(addresses: TypedAddress[], subnets: string[]): string[] {
   if (addresses.length === 0) return [];
-  const ranges = subnets.map(bitsOf);
+  const ranges = subnets.map(subnetBits);
   return addresses
     .filter(({ bits }) => ranges.some((range) => liesInside(bits, range)))
     .map(({ word }) => word);

@@ -1,6 +1,6 @@
-import { groupBy } from '@/services/collections';
+import { groupBy, perObject } from '@/services/collections';
 import { routesOf, type NodeRoute } from '@/services/nodes/routes';
-import { statusOf } from '@/services/nodes/status';
+import { expiryStageOf, statusOf } from '@/services/nodes/status';
 import type { NodeStatus, Tailnet, TailnetNode } from '@/types/tailnet';
 
 /** `checking` lasts from a write until the read that says who serves the route now. */
@@ -61,11 +61,7 @@ const beingChecked = (entry: RouteEntry): RouteEntry => ({
   routers: entry.routers.map((router) => (isLive(router) ? { ...router, state: 'checking' } : router)),
 });
 
-/** In no order, so that what only counts them parses no address. Routers are in the order of the nodes. */
-export function routeTableOf(
-  { nodes, isProvisional }: Pick<Tailnet, 'nodes' | 'isProvisional'>,
-  now: number,
-): RouteEntry[] {
+function buildTable({ nodes, isProvisional }: Tailnet, now: number): RouteEntry[] {
   const all = nodes.filter(hasRoutes).flatMap((node) => {
     const status = statusOf(node, now);
     return routesOf(node).map((route) => ({ node, route, status, state: routerState(node, route, status) }));
@@ -76,4 +72,18 @@ export function routeTableOf(
     const entry = { key, isExit, routers, state: routeState(routers, isExit) };
     return isProvisional && entry.state === 'stalled' ? beingChecked(entry) : entry;
   });
+}
+
+const tablesOf = perObject((_nodes: TailnetNode[]) => new Map<string, RouteEntry[]>());
+
+/**
+ * In no order, so that what only counts them parses no address. It is the same array until the nodes
+ * change, or one of them expires or comes close to it.
+ */
+export function routeTableOf(tailnet: Tailnet, now: number): RouteEntry[] {
+  const tables = tablesOf(tailnet.nodes);
+  const key = `${expiryStageOf(tailnet.nodes, now)} ${tailnet.isProvisional}`;
+  const table = tables.get(key) ?? buildTable(tailnet, now);
+  tables.set(key, table);
+  return table;
 }

@@ -10,7 +10,6 @@ export function attentionFor(tailnet, { policy = '', ...evidence } = {}) {
   return concernsIn({
     tailnet,
     now,
-    routes: routeTableOf(tailnet, now),
     revocations: [],
     doubt: null,
     policyFailure: null,
