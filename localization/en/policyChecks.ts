@@ -110,6 +110,8 @@ export const policyChecks = {
       calendar: 'checkPeriod must be a length of time, such as "12h" or "1d".',
       capped: 'checkPeriod must be "always", or a time of up to 168 hours, such as "12h" or "30m".',
     },
+    strandsNodes: (message: string) =>
+      `${message} The nodes that this rule reaches would get no more updates.`,
     periodWithoutCheck: 'checkPeriod goes only with the action "check".',
     noLogins: 'An SSH rule needs a login name in "users".',
     badLogin: (name: string) => `"${name}" is not a login name that this release knows.`,

@@ -44,11 +44,7 @@ export function aliasPlaces(between: Between): Record<AliasPlace, PlaceGrammar> 
   const all: AliasKind[] = ['any', ...named, 'word', 'address'];
   const devices = when(between(27), 'member', 'tagged');
   const targets = [...devices, ...when(between(27), 'self')];
-  const sources = place(all, [
-    ...devices,
-    ...when(between(0, 25), 'internet'),
-    ...when(between(29), 'danger-all'),
-  ]);
+  const sources = place(all, [...devices, ...when(between(29), 'danger-all')]);
   const destinations = place(all, [...targets, 'internet']);
   const sshTargets = place(
     ['user', 'tag', ...when(between(26, 27), 'any'), ...when(between(27, 28), 'word')],

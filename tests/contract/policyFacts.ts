@@ -2,7 +2,8 @@ import { spelled } from '../support/headscale';
 import { succeeds } from '../support/rawApi';
 import { accept, startPair, withLaptop } from './releaseFacts';
 
-// As releaseFacts.ts, for how a release reads its policy.
+// As releaseFacts.ts, for how a release reads its policy. The entries that only decide what is refused
+// are held by the recordings in tests/verdicts/.
 
 /** Whether the server takes a policy, made by `build` from a speller of user names. */
 const takes = (build) => async (start) => {

@@ -1,4 +1,7 @@
+import { mergePolicies } from '@/services/policy/merging/merge';
 import { policyDoubts } from '@/stores/policy/commit';
+import { editDraft, moveDraft } from '@/stores/policy/drafts';
+import { saveOfDraft, undoOf } from '@/stores/policy/saves';
 import { accept } from '../contract/releaseFacts';
 import { contract, testIf } from '../contract/suite';
 import { succeeds } from '../support/rawApi';
@@ -13,6 +16,23 @@ contract('saving the policy', (start, minor) => {
     await expectAccess(AT_FIRST);
     expect(await app.savePolicy(policyOf(minor).replace('db:5432', 'db:443'))).toMatchObject(DONE);
     await expectLasting({ laptop: [443], phone: [443], desktop: [22] }, 'ana', [443]);
+  });
+
+  test('gives devices both sides of a merge, and only the other side’s once that is undone', async () => {
+    const base = policyOf(minor);
+    const { app, raw, expectAccess } = await liveOffice(start, base);
+    const [mine, theirs] = [base.replace('db:5432', 'db:443'), base.replace('db:22', 'db:5432')];
+    editDraft(app.id, () => mine);
+    await raw.putPolicy(theirs);
+    const { conflict } = await app.run(saveOfDraft(app.id));
+
+    moveDraft(app.id, conflict, mergePolicies({ base, mine, theirs: conflict.text }));
+    const merged = saveOfDraft(app.id);
+    expect(await app.run(merged)).toMatchObject(DONE);
+    await expectAccess({ laptop: [443], phone: [443], desktop: [5432] });
+
+    expect(await app.run(undoOf(app.id, merged))).toMatchObject(DONE);
+    await expectAccess({ ...AT_FIRST, desktop: [5432] });
   });
 
   testIf(minor <= 26)('leaves devices able to join after a refusal', async () => {

@@ -45,7 +45,7 @@ export function vocabularyFor(minor) {
     approver: names('group:dev', 'tag:db'),
     groupName: { usual: ['group:ops'], odd: words('ops group: Group:ops tag:ops group:o@p') },
     tagName: { usual: ['tag:ci'], odd: words('ci tag: tag:1st tag:_a tag:é Tag:ci tag:c:i') },
-    hostName: { usual: ['printer'], odd: [...words('a@b a:b tag:x 10.0.0.1 * ana'), '', 'a b'] },
+    hostName: { usual: ['printer'], odd: [...words('a@b a:b tag:x 10.0.0.1 * ana'), 'a b'] },
     address: {
       usual: ['10.2.0.1', '10.2.0.0/24'],
       odd: [

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
 import { EmptyState, Loading } from '@/components/ui/Hero';
-import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
-import { Pinned } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useHistory } from '@/hooks/policy/useHistory';
 import { usePolicy } from '@/hooks/policy/usePolicy';
@@ -13,7 +13,7 @@ import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import { histories, useHistoryFailures } from '@/stores/policy/history';
 import { openVersion } from './links';
-import { VersionCard } from './VersionCard';
+import { VersionRow } from './VersionRow';
 
 function UnreadableHistory({ serverId }: { serverId: string }): ReactElement {
   const [isAsking, setAsking] = useState(false);
@@ -46,32 +46,26 @@ export function HistoryList(): ReactElement {
   const failure = useHistoryFailures((failures) => failures[id]);
   if (!reading) return <Loading />;
   if (reading.state === 'unreadable') return <UnreadableHistory serverId={id} />;
+  if (!reading.data)
+    return <EmptyState icon="time-outline" title={t.history.empty} hint={t.history.emptyHint} />;
 
-  const history = reading.data;
-  const current = history?.text === policy?.text ? history?.versions[0] : undefined;
+  const { text, versions } = reading.data;
   return (
-    <List
-      items={history?.versions ?? []}
-      keyExtractor={(version) => String(version.id)}
-      renderItem={(version) => (
-        <VersionCard
-          version={version}
-          isCurrent={version === current}
-          onPress={() => openVersion(id, version.id)}
-        />
-      )}
-      ListHeaderComponent={
-        <Pinned>
-          {failure ? (
-            <Notice tone="warning" title={t.history.notStored} body={failure} />
-          ) : (
-            <Text variant="caption" tone="quiet">
-              {t.history.about}
-            </Text>
-          )}
-        </Pinned>
-      }
-      empty={<EmptyState icon="time-outline" title={t.history.empty} hint={t.history.emptyHint} />}
-    />
+    <ScrollBody>
+      {!!failure && <Notice tone="warning" title={t.history.notStored} body={failure} />}
+      <Section>
+        {versions.map((version, index) => (
+          <VersionRow
+            key={version.id}
+            version={version}
+            isCurrent={index === 0 && text === policy?.text}
+            onPress={() => openVersion(id, version.id)}
+          />
+        ))}
+      </Section>
+      <Text variant="caption" tone="faint" centered>
+        {t.history.about}
+      </Text>
+    </ScrollBody>
   );
 }

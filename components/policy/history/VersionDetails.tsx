@@ -16,7 +16,7 @@ import { parsePolicy } from '@/services/policy/text/document';
 import { restorable } from '@/stores/policy/saves';
 import type { PolicyHistory, PolicyVersion } from '@/types/history';
 import { RestoreVersion } from './RestoreVersion';
-import { VersionCard } from './VersionCard';
+import { VersionRow } from './VersionRow';
 
 const VIEWS = ['changed', 'restoring'] as const;
 
@@ -62,7 +62,7 @@ function Version({ history, version }: { history: PolicyHistory; version: Policy
   return (
     <>
       <ScrollBody>
-        <VersionCard version={version} isCurrent={index === 0 && policy?.text === text} />
+        <VersionRow version={version} isCurrent={index === 0 && policy?.text === text} />
         <Choices
           label={t.history.viewLabel}
           options={VIEWS}

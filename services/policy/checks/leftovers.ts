@@ -3,12 +3,15 @@ import { needlessRules } from '@/services/access/ruleUse';
 import { opensEverything } from '@/services/policy/review/summary';
 import { ruleNameOf } from '@/services/policy/review/wording';
 import { itemsOf } from '@/services/policy/text/tree';
-import { NAMED_SECTIONS, RULE_SECTIONS, type RulePlace, type RuleSection } from '@/types/policy';
+import { NAMED_SECTIONS, RULE_SECTIONS, type RuleSection } from '@/types/policy';
 import { advice, type Inspection, type Remark } from './inspection';
 import { keyNodeOf, type Entry } from './reading';
 import { namesAddresses, type NameUse } from './uses';
 
 // Parts of a policy that are in order, and do nothing.
+
+/** Each is set beside every other. */
+const MOST_COMPARED_RULES = 2000;
 
 export function checkIdleNames({ policy, uses, network, report }: Inspection): void {
   const used = new Set(uses.map(({ alias }) => alias));
@@ -28,9 +31,9 @@ export function checkIdleRules(inspection: Inspection): void {
   const model = accessModel();
   if (!model) return;
   const faulted = new Set(findings.flatMap(({ rule }) => (rule ? ruleNameOf(rule) : [])));
-  const widerRules = new Map(
-    needlessRules(model).map(({ rule, coveredBy }) => [ruleNameOf(rule), coveredBy]),
-  );
+  const needless =
+    policy.acls.length + policy.grants.length <= MOST_COMPARED_RULES ? needlessRules(model) : [];
+  const widerRules = new Map(needless.map(({ rule, coveredBy }) => [ruleNameOf(rule), coveredBy]));
   const allowAll = [...policy.acls, ...policy.grants].find(opensEverything);
 
   const isVacant = (use: NameUse): boolean =>

@@ -1,3 +1,5 @@
+import { commonEnds } from '@/services/policy/review/runs';
+
 /** Longer names are found only as they are, and shorter ones are all one slip apart. */
 const SLIP_LENGTHS = { least: 3, most: 64 };
 
@@ -12,6 +14,14 @@ const stemOf = (name: string): string =>
 function withALetterLess(stem: string): string[] {
   if (stem.length < SLIP_LENGTHS.least || stem.length > SLIP_LENGTHS.most) return [];
   return Array.from(stem, (_, at) => stem.slice(0, at) + stem.slice(at + 1));
+}
+
+const digitsOf = (stem: string): string => stem.replace(/\D/g, '');
+
+/** The two differ in one spot, and not in their number: dev1 and dev2 are different people. */
+function isSlip(typed: string, meant: string): boolean {
+  const { head, tail } = commonEnds(typed, meant);
+  return typed.length - head - tail <= 2 && digitsOf(typed) === digitsOf(meant);
 }
 
 function indexBy(names: string[], keysOf: (stem: string) => string[]): Map<string, string> {
@@ -41,6 +51,6 @@ export function guesserFor(names: string[]): Guesser {
       shortened.get(stem),
       ...slips.map((slip) => whole?.get(slip)),
       ...slips.map((slip) => shortened?.get(slip)),
-    ].find((name) => name !== undefined && name !== typed);
+    ].find((name) => name !== undefined && name !== typed && isSlip(stem, stemOf(name)));
   };
 }

@@ -1,6 +1,7 @@
+import { t } from '@/localization';
 import { perObject } from '@/services/collections';
 import type { TailnetNode } from '@/types/tailnet';
-import type { Inspection } from './inspection';
+import type { Inspection, Remark } from './inspection';
 import type { Entry } from './reading';
 import { namesAddresses, type NameUse } from './uses';
 
@@ -19,6 +20,12 @@ export function reachesFirstNode(entry: Entry, { namesIn, nodesCalled, network }
   const firstId = network && lowestIdOf(network.nodes);
   return namesIn(entry, 'dst').some(({ alias }) => nodesCalled(alias)?.some(({ id }) => id === firstId));
 }
+
+/** Up to 0.25 a fault in an SSH rule that gets past the upload fails every update to the rule's destinations. */
+export const asSshFault = (remark: Remark, { dialect }: Inspection): Remark =>
+  dialect.strictNames || remark.isRefused
+    ? remark
+    : { ...remark, message: t.policyProblem.strandsNodes(remark.message) };
 
 /** Makes a function that says whether the release judges a name when the policy is uploaded. */
 export function judgedUses(inspection: Inspection): (use: NameUse) => boolean {

@@ -1,8 +1,9 @@
 import { t } from '@/localization';
+import type { AliasKind } from '@/services/policy/names/aliases';
 import { NAMED_SECTIONS, type Definition } from '@/types/policy';
 import type { Inspection, Remark } from './inspection';
 import { guesserFor } from './likelyName';
-import { judgedUses } from './lookups';
+import { asSshFault, judgedUses } from './lookups';
 import { userChecks } from './users';
 import type { NameUse } from './uses';
 
@@ -43,19 +44,27 @@ export function checkNames(inspection: Inspection, isSettled: (use: NameUse) => 
     };
   }
 
-  /** A bare word that is no host was most often meant as a user, a group or a tag. */
+  /** A bare word that is no host has most often lost its `@` or its prefix. */
+  function meantBy({ alias, place }: NameUse): string | undefined {
+    const user = users.guess(alias);
+    const candidates: [AliasKind, string | false | undefined][] = [
+      ['user', user === `${alias}@` && user],
+      ['group', policy.groups.get(`group:${alias}`)?.key],
+      ['tag', policy.tagOwners.get(`tag:${alias}`)?.key],
+      ['word', guessers.get('hosts')?.(alias)],
+      ['user', user],
+    ];
+    return (
+      candidates.find(([kind, name]) => name && dialect.places[place].kinds.includes(kind))?.[1] || undefined
+    );
+  }
+
   function judgeWord(use: NameUse): Remark | null {
     const { alias, place } = use;
     const { kinds } = dialect.places[place];
     const asUser = dialect.strictNames ? undefined : users.judge(use);
     if (asUser === null) return null;
-    const user = users.guess(alias);
-    const likely =
-      (kinds.includes('word') && guessers.get('hosts')?.(alias)) ||
-      (kinds.includes('user') && user) ||
-      (kinds.includes('group') && guessers.get('groups')?.(alias)) ||
-      (kinds.includes('tag') && guessers.get('tagOwners')?.(alias)) ||
-      undefined;
+    const likely = meantBy(use);
     if (asUser) return { ...asUser, likely };
 
     const isRefused = isJudged(use);
@@ -74,11 +83,6 @@ export function checkNames(inspection: Inspection, isSettled: (use: NameUse) => 
   function judge(use: NameUse): Remark | null {
     const { alias, kind, place } = use;
     const { kinds } = dialect.places[place];
-    if (alias === '')
-      return {
-        message: t.policyProblem.emptyName,
-        isRefused: dialect.strictNames && isJudged(use) && !(place === 'ssh.dst' && kinds.includes('word')),
-      };
     if (kind === 'autogroup') return judgeAutogroup(use);
     // Where only users are listed, releases up to 0.25 read a host's name as a user's.
     const isHost = policy.hosts.has(alias) && (dialect.strictNames || kinds.includes('word'));
@@ -95,6 +99,13 @@ export function checkNames(inspection: Inspection, isSettled: (use: NameUse) => 
 
   for (const use of uses) {
     const remark = isSettled(use) ? null : judge(use);
-    if (remark) report(use.node, { ...remark, suffix: use.ports });
+    if (!remark) continue;
+    const worded = {
+      ...remark,
+      suffix: use.ports,
+      message: use.alias === '' ? t.policyProblem.emptyName : remark.message,
+    };
+    const failsLater = use.place === 'ssh.src' && ['group', 'tag', 'autogroup'].includes(use.kind);
+    report(use.node, failsLater ? asSshFault(worded, inspection) : worded);
   }
 }

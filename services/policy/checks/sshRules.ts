@@ -3,7 +3,7 @@ import { itemsOf, textOf } from '@/services/policy/text/tree';
 import { takesCheckPeriod } from './checkPeriods';
 import { advice, refusal, type Inspection } from './inspection';
 import { guesserFor } from './likelyName';
-import { hasSources, reachesFirstNode } from './lookups';
+import { asSshFault, hasSources, reachesFirstNode } from './lookups';
 import type { Entry } from './reading';
 import { isPeople, isText } from './rules';
 
@@ -27,7 +27,10 @@ const checkAction: RuleCheck = (entry, inspection) => {
     ? node !== undefined || dialect.skipsWhenIdle !== 'sshAction' || hasSources(entry, inspection)
     : reachesFirstNode(entry, inspection);
   const likely = node && guessAction(textOf(node));
-  report(node ?? entry.node, { message: t.policyProblem.badSshAction, isRefused, likely });
+  report(
+    node ?? entry.node,
+    asSshFault({ message: t.policyProblem.badSshAction, isRefused, likely }, inspection),
+  );
 };
 
 const checkPeriod: RuleCheck = (entry, inspection) => {
@@ -37,9 +40,9 @@ const checkPeriod: RuleCheck = (entry, inspection) => {
   const message = t.policyProblem.badCheckPeriod[dialect.checkPeriods];
   const isReadable = takesCheckPeriod(textOf(node), dialect);
   if (dialect.checkPeriods === 'required') {
-    if (isCheck && !isReadable)
-      report(node ?? entry.node, { message, isRefused: reachesFirstNode(entry, inspection) });
-    return;
+    if (!isCheck || isReadable) return;
+    const isRefused = reachesFirstNode(entry, inspection);
+    return report(node ?? entry.node, asSshFault({ message, isRefused }, inspection));
   }
   const isCapped = dialect.checkPeriods === 'capped';
   if (!node || (isCapped && node.type === 'null')) return;

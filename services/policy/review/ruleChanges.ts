@@ -41,8 +41,6 @@ const meaningOf = perObject(
   },
 );
 
-const wordingOf = (rule: NumberedRule): string => meaningOf(rule) + rule.comment;
-
 /** Every pairing that is worth weighing, best first. */
 function candidatePairs(olds: Stray[], news: Stray[], section: RuleSection): RulePair[] {
   const describe = (stray: Stray): Stray & { traits: Traits; clues: string[] } => {
@@ -81,6 +79,12 @@ function originsOf(
   };
   const unpaired = (strays: Stray[]): Stray[] => strays.filter(({ rule }) => !paired.has(rule));
 
+  // Equal rules are told apart by their comments.
+  const equals = groupBy([...before, ...after], meaningOf);
+  const wordingOf = (rule: NumberedRule): string => {
+    const meaning = meaningOf(rule);
+    return (equals.get(meaning)?.length ?? 0) > 2 ? meaning + rule.comment : meaning;
+  };
   const runs = changedRuns(before.map(wordingOf), after.map(wordingOf));
   const straysOf = (rules: NumberedRule[], run: number, start: number, count: number): Stray[] =>
     rules.slice(start, start + count).map((rule, placeInRun) => ({ rule, run, placeInRun }));

@@ -55,7 +55,10 @@ interface Side {
 const rulesOf = ({ document, policy }: Side, section: RuleSection): NumberedRule[] =>
   policy[section].map(({ index, fields }) => ({
     index,
-    comment: document ? ruleTitle(document, { section, index }) : '',
+    // Reading every rule's comment would take most of the time.
+    get comment() {
+      return document ? ruleTitle(document, { section, index }) : '';
+    },
     action: textOf(fields.get('action')),
     proto: textOf(fields.get('proto')),
     checkPeriod: textOf(fields.get('checkperiod')),

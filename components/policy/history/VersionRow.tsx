@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCardStyle } from '@/components/ui/Card';
 import { Icon, IconTile, type IconName } from '@/components/ui/Icon';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -18,15 +17,14 @@ const LOOKS: Record<VersionOrigin, { name: IconName; tone: Tone }> = {
   unknown: { name: 'flag-outline', tone: 'quiet' },
 };
 
-interface VersionCardProps {
+interface VersionRowProps {
   version: PolicyVersion;
   isCurrent: boolean;
   onPress?: () => void;
 }
 
-export function VersionCard({ version, isCurrent, onPress }: VersionCardProps): ReactElement {
+export function VersionRow({ version, isCurrent, onPress }: VersionRowProps): ReactElement {
   const { headline, origin, updatedAt, seenAt } = version;
-  const style = [useCardStyle(), styles.card];
   const content = (
     <>
       <IconTile {...LOOKS[origin]} />
@@ -46,9 +44,9 @@ export function VersionCard({ version, isCurrent, onPress }: VersionCardProps): 
       </View>
     </>
   );
-  if (!onPress) return <View style={style}>{content}</View>;
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable testID="version-row" onPress={onPress} style={style}>
+    <Touchable testID="version-row" onPress={onPress} style={styles.row}>
       {content}
       <Icon name="chevron-forward" tone="faint" size={16} />
     </Touchable>
@@ -56,12 +54,6 @@ export function VersionCard({ version, isCurrent, onPress }: VersionCardProps): 
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.gap,
-    paddingVertical: space.md,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   texts: { flex: 1, gap: 2 },
 });
