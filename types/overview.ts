@@ -18,3 +18,23 @@ export interface OwnWrite {
   userIds: string[];
   userNames: string[];
 }
+
+export type Host = [name: string, address: string];
+
+export interface FindingsSummary {
+  refusals: number;
+  advice: number;
+  /** The gravest one's message. */
+  first: string;
+  /** Of every message. */
+  digest: string;
+}
+
+/** What the Overview needs of the saved policy, so that it can open without reading it. */
+export interface PolicyCheck {
+  /** Stands for everything that the outcome depends on. */
+  basis: string;
+  textDigest: string;
+  findings: FindingsSummary | null;
+  hosts: Host[];
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Cautions } from '@/components/ui/Cautions';
+import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { usePaints } from '@/hooks/ui/usePalette';
@@ -10,6 +10,7 @@ import { t } from '@/localization';
 import type { CutOffCautions } from '@/services/nodes/cautions';
 import type { Revoking } from '@/services/nodes/joinKeys';
 import { copyText } from '@/stores/device/feedback';
+import { asWarnings } from './warnings';
 
 const words = t.nodes.joinKey;
 const MOST_KEYS = 3;
@@ -57,7 +58,7 @@ export function NodeCautions({ lines, openKeys }: CutOffCautions): ReactElement 
   const otherIds = openKeys.slice(MOST_KEYS).map(({ id }) => id);
   return (
     <>
-      <Cautions lines={lines} />
+      <Notices items={asWarnings(lines)} />
       {openKeys.slice(0, MOST_KEYS).map((key) => (
         <OpenKey key={key.id} {...key} />
       ))}

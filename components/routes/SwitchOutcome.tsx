@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
-import { Cautions } from '@/components/ui/Cautions';
+import { asWarnings } from '@/components/nodes/warnings';
 import { Dialog } from '@/components/ui/Dialog';
 import { ErrorLine } from '@/components/ui/Field';
+import { Notices } from '@/components/ui/Notices';
 import type { RouteSwitch } from '@/hooks/nodes/useRouteSwitch';
 import { t } from '@/localization';
 import { altersAccess } from '@/services/access/changes/effects';
@@ -29,11 +30,11 @@ export function SwitchOutcome({ routeSwitch, situation }: SwitchOutcomeProps): R
       onClose={cancel}
       confirm={
         change.approved
-          ? { label: t.routes.approve, onPress: confirm }
+          ? { label: t.routes.approve, disabled: !situation, onPress: confirm }
           : { label: t.routes.withdraw, kind: 'danger', onPress: confirm }
       }
     >
-      <Cautions lines={cautions} />
+      <Notices items={asWarnings(cautions)} />
       {situation && showsEffects && <AccessEffects change={change} situation={situation} />}
     </Dialog>
   );

@@ -37,7 +37,7 @@ export function useRouteSwitch(
       const change = switchOf(router);
       const cautions = switchCautions(router, table, hostNamesIn(situation?.policy.text ?? ''));
       const needsPreview = (): boolean =>
-        change.approved && !isPreviewed && situation !== null && altersAccess(change, situation);
+        change.approved && (situation === null || (!isPreviewed && altersAccess(change, situation)));
       if (cautions.length === 0 && !needsPreview()) return run.start(change);
       run.reset();
       setQuestion({ change, cautions });

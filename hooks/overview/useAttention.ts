@@ -6,9 +6,11 @@ import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { concernsIn, type Concern } from '@/services/overview/concerns';
 import type { WordingContext } from '@/services/overview/wording';
+import { hostNamesOf } from '@/services/routes/hostNames';
 import { journal } from '@/stores/changes/journal';
 import { revocations } from '@/stores/nodes/revocations';
 import { endMutesExcept, mutes } from '@/stores/overview/notes';
+import { policyChecks } from '@/stores/overview/policyChecks';
 import { policyDoubts } from '@/stores/policy/commit';
 import { useIsFresh } from './useIsFresh';
 import { usePolicyCheck } from './usePolicyCheck';
@@ -40,7 +42,7 @@ export function useAttention(view: TailnetView): Attention {
   const muting = mutes.useReading(id);
 
   useEffect(() => {
-    for (const records of [journal, revocations, policyDoubts, mutes]) void records.load(id);
+    for (const records of [journal, revocations, policyDoubts, policyChecks, mutes]) void records.load(id);
   }, [id]);
 
   const concerns = concernsIn({
@@ -56,7 +58,7 @@ export function useAttention(view: TailnetView): Attention {
     keyExpiry: isDemo ? null : keyExpiry,
   });
   const isPolicyAwaited = isFresh && !policy && error === null;
-  const isComplete = muting !== undefined && !isPolicyAwaited && check.text === text;
+  const isComplete = muting !== undefined && !isPolicyAwaited && check.isCurrent;
 
   const isCertain = isComplete && isFresh && !tailnet.isProvisional;
   useEffect(() => {
@@ -74,6 +76,6 @@ export function useAttention(view: TailnetView): Attention {
     muted: concerns.filter((concern) => mutedIds.has(concern.id)),
     isComplete,
     isFresh,
-    context: { now, hostNameOf: check.hostNameOf, keyAddedAt },
+    context: { now, hostNameOf: hostNamesOf(check.hosts), keyAddedAt },
   };
 }

@@ -1,26 +1,35 @@
+import Constants from 'expo-constants';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
-import { NO_HOST_NAMES } from '@/services/routes/hostNames';
-import { checkPolicy, usePolicyChecks, type PolicyCheck } from '@/stores/overview/policyChecks';
+import { useServer } from '@/hooks/servers/useServer';
+import { digestOf } from '@/services/digest';
+import { keepPolicyChecked, policyChecks } from '@/stores/overview/policyChecks';
+import type { PolicyCheck } from '@/types/overview';
 import type { Tailnet } from '@/types/tailnet';
 
 /** An admin who is only passing through has left by then, and pays nothing for the check. */
 const CHECK_AFTER_MS = 600;
 
-const NO_POLICY: PolicyCheck = { text: '', findings: [], hostNameOf: NO_HOST_NAMES };
+interface LastCheck extends Pick<PolicyCheck, 'findings' | 'hosts'> {
+  /** It is of this text, and not of an earlier one. */
+  isCurrent: boolean;
+}
 
-/** The last check of the saved policy, which is of another text until this one has had its turn. */
-export function usePolicyCheck(text: string, { nodes, users }: Tailnet): PolicyCheck {
-  const { id } = useServer();
-  const abilities = useAbilities();
-  const check = usePolicyChecks((checks) => checks[id]);
+const NO_POLICY: LastCheck = { findings: null, hosts: [], isCurrent: true };
+const NOT_YET: LastCheck = { ...NO_POLICY, isCurrent: false };
+
+/** The last check of the saved policy, which is repeated once its outcome could be different. */
+export function usePolicyCheck(text: string, { nodes, users }: Tailnet): LastCheck {
+  const { id, release } = useServer();
+  const check = policyChecks.useReading(id)?.data;
   useFocusEffect(
     useCallback(() => {
       if (text === '') return;
-      const timer = setTimeout(() => checkPolicy(id, text, abilities, { nodes, users }), CHECK_AFTER_MS);
+      const question = { text, release, nodes, users, appVersion: Constants.expoConfig?.version };
+      const timer = setTimeout(() => void keepPolicyChecked(id, question), CHECK_AFTER_MS);
       return () => clearTimeout(timer);
-    }, [id, text, abilities, nodes, users]),
+    }, [id, text, release, nodes, users]),
   );
-  return text !== '' && check ? check : NO_POLICY;
+  if (text === '') return NO_POLICY;
+  return check ? { ...check, isCurrent: check.textDigest === digestOf(text) } : NOT_YET;
 }

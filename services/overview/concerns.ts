@@ -8,7 +8,7 @@ import { isExpiring, statusOf } from '@/services/nodes/status';
 import { isInEffect, routeTableOf, type RouteEntry, type RouteState } from '@/services/routes/table';
 import { sortedBy } from '@/services/sorting';
 import type { Change, PolicyDoubt, Revocation } from '@/types/change';
-import type { Finding } from '@/types/findings';
+import type { FindingsSummary } from '@/types/overview';
 import type { Tailnet, TailnetNode } from '@/types/tailnet';
 
 type RouteConcern = { kind: 'routeDown' | 'lastRouter'; entry: RouteEntry };
@@ -20,7 +20,7 @@ type Subject =
   | { kind: 'policyDoubt'; doubt: PolicyDoubt }
   | { kind: 'comeback'; comeback: Comeback }
   | { kind: 'policyUnreadable'; reason: string }
-  | { kind: 'policyFindings'; findings: Finding[] }
+  | { kind: 'policyFindings'; findings: FindingsSummary }
   | { kind: 'unfinished'; change: Change }
   | { kind: 'journalUnreadable' }
   | { kind: 'apiKey'; expiry: KeyExpiry };
@@ -101,8 +101,6 @@ function networkConcerns(tailnet: Tailnet, now: number): Concern[] {
   return concerns;
 }
 
-export const messagesOf = (findings: Finding[]): string => findings.map(({ message }) => message).join();
-
 /** Everything that this device knows of a server. */
 export interface Evidence {
   tailnet: Tailnet;
@@ -112,7 +110,7 @@ export interface Evidence {
   doubt: PolicyDoubt | null;
   /** Why the policy cannot be read. */
   policyFailure: string | null;
-  findings: Finding[];
+  findings: FindingsSummary | null;
   unfinished: Change[];
   isJournalUnreadable: boolean;
   keyExpiry: KeyExpiry | null;
@@ -127,8 +125,7 @@ export function concernsIn(evidence: Evidence): Concern[] {
   if (doubt) concerns.push(concern({ kind: 'policyDoubt', doubt }));
   if (policyFailure !== null)
     concerns.push(concern({ kind: 'policyUnreadable', reason: policyFailure }, digestOf(policyFailure)));
-  if (findings.length > 0)
-    concerns.push(concern({ kind: 'policyFindings', findings }, digestOf(messagesOf(findings))));
+  if (findings) concerns.push(concern({ kind: 'policyFindings', findings }, findings.digest));
   for (const change of unfinished) concerns.push(concern({ kind: 'unfinished', change }, changeKey(change)));
   if (evidence.isJournalUnreadable) concerns.push(concern({ kind: 'journalUnreadable' }));
   if (keyExpiry && needsWarning(keyExpiry))

@@ -55,7 +55,7 @@ test('everything that needs attention is named once, worst first', async () => {
   const listed = attentionFor(tailnet, {
     policy: '{"hosts": {"cabin": "10.1.0.0/24"}}',
     revocations: [{ node: targetOf(stolen), nodeKey: stolen.nodeKey, prefixes: null }],
-    findings: [{ severity: 'advice', message: 'Nobody is called anna@.' }],
+    findings: { refusals: 0, advice: 1, first: 'Nobody is called anna@.', digest: '' },
     unfinished: [{ kind: 'delete', nodes: tailnet.nodes.map(targetOf) }],
     keyExpiry: { at: 0, isAssumed: true, daysLeft: 3, phase: 'near' },
   });

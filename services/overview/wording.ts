@@ -7,7 +7,7 @@ import { statusOf } from '@/services/nodes/status';
 import type { HostNames } from '@/services/routes/hostNames';
 import { isInEffect, isLive, type RouteEntry, type Router } from '@/services/routes/table';
 import { formatDate, timeAgo, timeUntil } from '@/services/time';
-import type { Finding } from '@/types/findings';
+import type { FindingsSummary } from '@/types/overview';
 import type { TailnetNode } from '@/types/tailnet';
 import type { Concern } from './concerns';
 
@@ -66,13 +66,10 @@ function pendingWords(node: TailnetNode): ConcernWords {
   };
 }
 
-function findingWords(findings: Finding[]): ConcernWords {
-  const refusals = findings.filter(({ severity }) => severity === 'refusal').length;
-  return {
-    title: words.policyHas(t.problems.count(refusals, findings.length - refusals)),
-    detail: findings[0]?.message ?? '',
-  };
-}
+const findingWords = ({ refusals, advice, first }: FindingsSummary): ConcernWords => ({
+  title: words.policyHas(t.problems.count(refusals, advice)),
+  detail: first,
+});
 
 function keyWords(expiry: KeyExpiry, keyAddedAt: number): ConcernWords {
   const basis = expiry.isAssumed

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Look, OwnWrite } from '@/types/overview';
+import type { Look, OwnWrite, PolicyCheck } from '@/types/overview';
 import { moment, perServer, text, texts } from './catalog';
 
 /** The ids of the concerns that the admin has muted. */
@@ -16,4 +16,14 @@ export const lastLookRecord = perServer<Look>(
 export const ownWritesRecord = perServer<OwnWrite[]>(
   'own-writes',
   v.array(v.object({ at: v.number(), nodeIds: texts, userIds: texts, userNames: texts })),
+);
+
+export const policyCheckRecord = perServer<PolicyCheck>(
+  'cache/checked-policy',
+  v.object({
+    basis: text,
+    textDigest: text,
+    findings: v.nullable(v.object({ refusals: v.number(), advice: v.number(), first: text, digest: text })),
+    hosts: v.array(v.tuple([text, text])),
+  }),
 );

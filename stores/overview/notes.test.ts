@@ -1,8 +1,10 @@
 import { newsSince, sightingsIn } from '@/services/overview/news';
+import { serverById } from '@/stores/servers/servers';
 import { additionOf, removalOf, renameOf } from '@/tests/support/changes';
 import { storage } from '@/tests/support/device';
 import { office } from '@/tests/support/office';
 import { beginVisit, endMutesExcept, mutes, noteLook, ownWrites, setMuted } from './notes';
+import { keepPolicyChecked, policyChecks } from './policyChecks';
 
 test('the news is what others did, and not this device, even by a write whose answer was lost', async () => {
   const { app, fake, server } = await office(26);
@@ -41,4 +43,19 @@ test('a mute is stored until its concern has gone', async () => {
   expect(stored()).toEqual(['b']);
   await endMutesExcept(app.id, []);
   expect(stored()).toBeUndefined();
+});
+
+test('the policy is checked again when a user goes, and not when a device wakes', async () => {
+  const { app, fake, server } = await office(28);
+  async function check() {
+    const { tailnet, policy } = await app.refresh();
+    await keepPolicyChecked(app.id, { ...tailnet, text: policy.text, release: serverById(app.id).release });
+    return policyChecks.get(app.id);
+  }
+  const first = await check();
+  expect(first).toMatchObject({ findings: null, hosts: [['db', '100.64.0.4']] });
+  fake.state.nodes[0].online = true;
+  expect(await check()).toBe(first);
+  await server.client.renameUser(app.user('bo'), 'robert');
+  expect((await check()).findings).toMatchObject({ refusals: 0, first: expect.stringContaining('bo@') });
 });

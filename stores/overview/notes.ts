@@ -12,7 +12,7 @@ export const ownWrites = reminders(ownWritesRecord);
 const lastLooks = reminders(lastLookRecord);
 
 /** The demo starts afresh each time, so nothing about it outlasts the app. */
-async function note<T>(records: Reminders<T>, serverId: string, data: T | null): Promise<void> {
+export async function note<T>(records: Reminders<T>, serverId: string, data: T | null): Promise<void> {
   if (serverById(serverId)?.isDemo) records.set(serverId, data);
   else await records.keep(serverId, data);
 }

@@ -1,29 +1,28 @@
-import { create } from 'zustand';
-import type { Abilities } from '@/services/headscale/releases';
-import { messagesOf } from '@/services/overview/concerns';
-import { findingsOf } from '@/services/policy/checks/findings';
-import { hostNamesIn, type HostNames } from '@/services/routes/hostNames';
-import type { Finding } from '@/types/findings';
+import { digestOf } from '@/services/digest';
+import { abilitiesOf } from '@/services/headscale/releases';
+import { basisOf, checkPolicy } from '@/services/overview/policyCheck';
+import { policyCheckRecord } from '@/services/storage/overviewRecords';
+import { reminders } from '@/stores/servers/serverRecords';
+import type { Release } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
+import { note } from './notes';
 
-export interface PolicyCheck {
+/** The last check of each server's saved policy. It is stored, because on a large tailnet it takes a second. */
+export const policyChecks = reminders(policyCheckRecord);
+
+interface Question extends Pick<Tailnet, 'nodes' | 'users'> {
   text: string;
-  findings: Finding[];
-  hostNameOf: HostNames;
+  release: Release;
+  /** A later version of the app may find more. */
+  appVersion: string | undefined;
 }
 
-/** The last check of each server's saved policy, so that the Overview opens on what its card found. */
-export const usePolicyChecks = create<Record<string, PolicyCheck | undefined>>(() => ({}));
-
-export function checkPolicy(
+export async function keepPolicyChecked(
   serverId: string,
-  text: string,
-  abilities: Abilities,
-  tailnet: Pick<Tailnet, 'nodes' | 'users'>,
-): void {
-  const last = usePolicyChecks.getState()[serverId];
-  const findings = findingsOf(text, abilities, tailnet);
-  // A check that finds the same again redraws nothing.
-  if (last?.text === text && messagesOf(last.findings) === messagesOf(findings)) return;
-  usePolicyChecks.setState({ [serverId]: { text, findings, hostNameOf: hostNamesIn(text) } });
+  { text, release, appVersion, ...network }: Question,
+): Promise<void> {
+  await policyChecks.load(serverId);
+  const basis = [appVersion, release.version, digestOf(text), basisOf(network)].join(' ');
+  if (policyChecks.get(serverId)?.basis === basis) return;
+  await note(policyChecks, serverId, { ...checkPolicy(text, abilitiesOf(release), network), basis });
 }

@@ -13,7 +13,7 @@ export function attentionFor(tailnet, { policy = '', ...evidence } = {}) {
     revocations: [],
     doubt: null,
     policyFailure: null,
-    findings: [],
+    findings: null,
     unfinished: [],
     isJournalUnreadable: false,
     keyExpiry: null,

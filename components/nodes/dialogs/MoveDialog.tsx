@@ -1,7 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { MoveEffects } from '@/components/nodes/MoveEffects';
-import { Cautions } from '@/components/ui/Cautions';
+import { AccessEffects } from '@/components/access/AccessEffects';
+import { moveNotices } from '@/components/nodes/MoveEffects';
+import { asWarnings } from '@/components/nodes/warnings';
 import { Dialog } from '@/components/ui/Dialog';
+import { Notices } from '@/components/ui/Notices';
 import { OwnerPicker } from '@/components/users/OwnerPicker';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { t } from '@/localization';
@@ -26,6 +28,9 @@ function Confirmation({
   const change: MoveNodes = { kind: 'move', nodes: nodes.map(targetOf), moveTo: owner, expireMoved };
   const names = t.change.nodes(nodes.map(({ givenName }) => givenName));
   const owners = [...new Set(nodes.map(directory.ownerLabel))];
+  const notices = situation
+    ? moveNotices({ nodes, owner, situation, expireMoved, onExpireMoved: setExpireMoved })
+    : [];
   return (
     <Dialog
       title={t.nodes.moveTitle(names, directory.labelOf(owner))}
@@ -34,16 +39,8 @@ function Confirmation({
       onClose={onClose}
       confirm={{ label: t.nodes.moveConfirm, disabled: !situation, onPress: () => onConfirm(change) }}
     >
-      <Cautions lines={selectionCautions(nodes, now)} />
-      {situation && (
-        <MoveEffects
-          nodes={nodes}
-          owner={owner}
-          situation={situation}
-          expireMoved={expireMoved}
-          onExpireMoved={setExpireMoved}
-        />
-      )}
+      <Notices items={[...asWarnings(selectionCautions(nodes, now)), ...notices]} />
+      {situation && <AccessEffects change={{ ...change, expireMoved: false }} situation={situation} />}
       <NodeRoll nodes={nodes} view={view} />
     </Dialog>
   );
