@@ -6,16 +6,18 @@ export const commentsIn = (text: string): string[] =>
     .filter((token) => token.startsWith('/'))
     .map((comment) => comment.trimEnd());
 
-const ZERO_WIDTH = /[\uFEFF\u200B]/;
-const ODD_SPACE = /[\uFEFF\u200B\u00A0\u2002-\u200A\u202F\u3000]/;
-const ODD_SPACE_IN_CODE = new RegExp(`${STRING_OR_COMMENT}|(${ODD_SPACE.source})`, 'g');
+const ODD_SPACE = /[\u00A0\u2002-\u200A\u202F\u3000]/;
+/** A byte-order mark, a zero-width space, a chat's code fence, a terminal's colour code. */
+const WRAPPING = /[\uFEFF\u200B]|```\w*|\x1B\[[\d;]*m/;
+const DEBRIS = new RegExp(`${ODD_SPACE.source}|${WRAPPING.source}`);
+const DEBRIS_IN_CODE = new RegExp(`${STRING_OR_COMMENT}|(${DEBRIS.source})`, 'g');
 
-export const hasOddSpaces = (text: string): boolean => ODD_SPACE.test(text);
+export const hasPasteDebris = (text: string): boolean => DEBRIS.test(text);
 
-/** Mends the invisible characters that come with pasted text: a byte-order mark, no-break spaces. */
-export function oddSpaceMends(text: string): { from: number; to: number; insert: string }[] {
-  return [...text.matchAll(ODD_SPACE_IN_CODE)].flatMap(({ 1: odd, index }) =>
-    odd ? { from: index, to: index + 1, insert: ZERO_WIDTH.test(odd) ? '' : ' ' } : [],
+/** Mends what comes along with pasted text, outside its strings and comments. */
+export function pasteMends(text: string): { from: number; to: number; insert: string }[] {
+  return [...text.matchAll(DEBRIS_IN_CODE)].flatMap(({ 1: debris, index }) =>
+    debris ? { from: index, to: index + debris.length, insert: ODD_SPACE.test(debris) ? ' ' : '' } : [],
   );
 }
 

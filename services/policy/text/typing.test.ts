@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { oddSpaceMends, readyForUpload } from './cleanText';
+import { pasteMends, readyForUpload } from './cleanText';
 import { applyTyping, rangeOf } from './typing';
 
 const at = (line, column) => ({ line, column });
@@ -31,10 +31,15 @@ test('a line break that is put back is the one that was there', () => {
 });
 
 test('pasted text is mended outside strings and comments only', () => {
-  expect(oddSpaceMends('\uFEFF{\u00A0"a\u00A0b": 1 // c\u00A0\n}')).toEqual([
+  expect(pasteMends('\uFEFF{\u00A0"a\u00A0b": 1 // c\u00A0\n}')).toEqual([
     { from: 0, to: 1, insert: '' },
     { from: 2, to: 3, insert: ' ' },
   ]);
+});
+
+test('a code fence and colour codes are taken off a pasted policy', () => {
+  const cuts = pasteMends('```json\n\x1B[1m{"```": 1}\n```').map(({ from, to, insert }) => [from, to, insert]);
+  expect(cuts).toEqual([[0, 7, ''], [8, 12, ''], [23, 26, '']]);
 });
 
 test('a problem marks its string, or else one character', () => {

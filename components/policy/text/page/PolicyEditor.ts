@@ -121,8 +121,10 @@ export class PolicyEditor {
 
   /** Goes to the first match from the cursor on. */
   find(text: string): void {
-    if (text === this.query.search) return;
-    this.query = new SearchQuery({ search: text, literal: true });
+    // As a pattern, which is several times faster than CodeMirror's search for plain text.
+    const pattern = text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+    if (pattern === this.query.search) return;
+    this.query = new SearchQuery({ search: pattern, regexp: true });
     const anchor = this.view.state.selection.main.from;
     this.view.dispatch({ effects: setSearchQuery.of(this.query), selection: { anchor } });
     this.run({ name: 'next' });

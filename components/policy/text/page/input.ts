@@ -1,18 +1,18 @@
 import { selectAll } from '@codemirror/commands';
 import { EditorState, type Extension } from '@codemirror/state';
 import { EditorView } from '@codemirror/view';
-import { hasOddSpaces, oddSpaceMends } from '@/services/policy/text/cleanText';
+import { hasPasteDebris, pasteMends } from '@/services/policy/text/cleanText';
 
 // On Android CodeMirror would take input through EditContext, which skips the events handled here.
 Object.assign(EditorView, { EDIT_CONTEXT: false });
 
-const mendOddSpaces = EditorState.transactionFilter.of((transaction) => {
+const mendPastes = EditorState.transactionFilter.of((transaction) => {
   let bringsOne = false;
   transaction.changes.iterChanges((_fromA, _toA, _fromB, _toB, inserted) => {
-    bringsOne ||= hasOddSpaces(inserted.toString());
+    bringsOne ||= hasPasteDebris(inserted.toString());
   });
   if (!bringsOne) return transaction;
-  return [transaction, { changes: oddSpaceMends(transaction.newDoc.toString()), sequential: true }];
+  return [transaction, { changes: pasteMends(transaction.newDoc.toString()), sequential: true }];
 });
 
 const CURLY_QUOTE = /^[“”„]$/;
@@ -53,4 +53,4 @@ const insertWholeTexts = EditorView.domEventHandlers({
   },
 });
 
-export const tidyInput: Extension = [mendOddSpaces, straightenTypedQuotes, keepSelectAll, insertWholeTexts];
+export const tidyInput: Extension = [mendPastes, straightenTypedQuotes, keepSelectAll, insertWholeTexts];
