@@ -13,8 +13,8 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
-import { HIGHEST_PORT, portCount, worthNaming } from '@/services/access/sets/traffic';
-import { groupBy } from '@/services/collections';
+import { HIGHEST_PORT, portCount, worthNaming, type Traffic } from '@/services/access/sets/traffic';
+import { perObject } from '@/services/collections';
 
 /** Access that one model has and others lack. */
 export interface Surplus extends Permit {
@@ -24,7 +24,10 @@ export interface Surplus extends Permit {
 
 const MOST_PIECES = 6;
 
-const spellingOf = ({ rule, target, families }: Permit): string => `${rule.sources} ${target} ${families}`;
+const keyOfTraffic = perObject<Traffic, string>(String);
+
+const spellingOf = ({ rule, target, families, traffic }: Permit): string =>
+  `${rule.sources} ${target} ${rule.via} ${families} ${keyOfTraffic(traffic)}`;
 
 /** The devices of every user who has one in `model` that is not theirs in `other`. */
 function regrouped(model: AccessModel, other: AccessModel): PointSet {
@@ -38,17 +41,15 @@ function regrouped(model: AccessModel, other: AccessModel): PointSet {
 /** Sets each permit against the one that is written alike in the other model, which settles nearly all of them. */
 function unmatched(permits: Permit[], others: Permit[], model: AccessModel, other: AccessModel): Permit[] {
   const { speakers } = model.points;
-  const alike = groupBy(others, spellingOf);
+  const alike = new Map(others.map((permit) => [spellingOf(permit), permit]));
   const moved = permits.some(({ target }) => target === SELF) ? regrouped(model, other) : NO_POINTS;
   return permits.flatMap((whole) => {
-    const twins = alike.get(spellingOf(whole)) ?? [];
-    const isCovered = twins.some((twin) => flowCovers(twin, whole));
-    if (isCovered && whole.target !== SELF) return [];
+    const twin = alike.get(spellingOf(whole));
+    const isOwn = whole.target === SELF;
+    if (twin && !isOwn && flowCovers(twin, whole)) return [];
     const permit = { ...whole, traffic: worthNaming(whole.traffic) };
-    const twin = twins.find(({ traffic }) => String(traffic) === String(whole.traffic));
-    if (twin && whole.target !== SELF) return split(permit, twin, speakers);
-    const near =
-      twin && twin.rule.via.length === 0 ? union([minus(permit.from, twin.from), moved]) : permit.from;
+    if (twin && !isOwn) return split(permit, twin, speakers);
+    const near = twin ? union([minus(permit.from, twin.from), moved]) : permit.from;
     return spelledOut(permit, near, model.owners).flatMap((flow) => possiblePart(flow, speakers) ?? []);
   });
 }

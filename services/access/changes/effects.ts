@@ -9,7 +9,15 @@ import {
 } from '@/services/access/model/model';
 import { SELF, type AccessRule } from '@/services/access/model/rules';
 import { flowCovers, widestFirst, type Flow } from '@/services/access/sets/flows';
-import { covers, keyOf, union, type PointSet } from '@/services/access/sets/pointSets';
+import {
+  covers,
+  isEmpty,
+  keyOf,
+  minus,
+  overlaps,
+  union,
+  type PointSet,
+} from '@/services/access/sets/pointSets';
 import { joinSpans } from '@/services/access/sets/spans';
 import type { Situation } from '@/services/users/impact';
 import type { Change } from '@/types/change';
@@ -39,7 +47,7 @@ export interface Effect {
 }
 
 export interface Effects {
-  /** The gains and then the losses, each with the widest first. */
+  /** The gains and then the losses, each with the widest first, after any user who comes or goes. */
   effects: Effect[];
   /** Why there may be more to it, or less. */
   doubts: string[];
@@ -76,9 +84,15 @@ function toLines(surplus: Surplus[]): EffectLine[] {
 }
 
 function oneWay(kind: Effect['kind'], model: AccessModel, other: AccessModel): Omit<Effects, 'isUnknown'> {
-  const surplus = surplusOf(model, other);
+  // The user who is being added or deleted. Nobody misses the devices that a deleted user never added.
+  const subject = minus(model.people, other.people);
+  const surplus = surplusOf(model, other)
+    .map((flow) => (kind === 'loss' ? { ...flow, to: minus(flow.to, subject) } : flow))
+    .filter(({ to }) => !isEmpty(to));
   const isNumberedAsSaved = kind === 'loss' || model.policy.rules.length === other.policy.rules.length;
-  const bySources = batchesOf(toLines(surplus), ({ from }) => keyOf(from));
+  const bySources = batchesOf(toLines(surplus), ({ from }) => keyOf(from)).sort(
+    ([a], [b]) => Number(overlaps(b.from, subject)) - Number(overlaps(a.from, subject)),
+  );
   return {
     effects: bySources.map((lines) => ({ kind, from: lines[0].from, lines, model, isNumberedAsSaved })),
     doubts: doubtsAbout(surplus, model, other),

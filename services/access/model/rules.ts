@@ -110,7 +110,7 @@ function readRules({ root }: PolicyDocument, { policy: dialect, access }: Abilit
         place: { section, index },
         sources: aliases('src'),
         targets: targetsIn[section](destinations, fields),
-        namesSelf: destinations.includes(SELF),
+        namesSelf: destinations.some((destination) => destination.startsWith(SELF)),
         via: section === 'grants' ? aliases('via') : [],
       };
     }),

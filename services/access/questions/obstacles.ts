@@ -1,7 +1,7 @@
 import { permitsTouching, type AccessModel } from '@/services/access/model/model';
 import type { Permit } from '@/services/access/model/permits';
 import { BOTH_FAMILIES } from '@/services/access/sets/addresses';
-import { flowsOverlap, sourcesLeft, type Flow } from '@/services/access/sets/flows';
+import { flowsOverlap, reversed, sourcesLeft, type Flow } from '@/services/access/sets/flows';
 import {
   intersect,
   isEmpty,
@@ -29,26 +29,32 @@ function nodeObstacles({ asked }: Answer, { points }: AccessModel, { now, isStal
   return [...(nodes.length > 0 ? [expired] : []), ...(offline.isTotal && !isStale ? [offline] : [])];
 }
 
-/** A login gets no further than the packet filter. Gives the sources that it stops anywhere, and whether it stops all. */
+/** A login gets no further than the packet filter. Gives those at one end whom it stops anywhere, and whether it stops all. */
 export function sshPortFor(
   asked: Flow,
   logins: Permit[],
+  end: 'from' | 'to',
   model: AccessModel,
-): { refused: PointSet; isShut: boolean } {
+): { stopped: PointSet; isShut: boolean } {
   const traffic = trafficOf(SSH_PORT);
+  const facing = (flow: Flow): Flow => (end === 'from' ? flow : reversed(flow));
   const overPort = model.permits.filter((permit) => flowsOverlap(permit, { ...asked, traffic }));
   const results = permitsTouching(asked, logins, model).map(({ from, to }) => {
     const flow = withoutLoop(
       { ...asked, from: intersect(asked.from, from), to: intersect(asked.to, to), traffic },
       model,
     );
-    const open = permitsTouching(flow, overPort, model);
     // It is enough for a login that either address family gets through.
-    const cuts = open.map((permit) => ({ ...permit, families: BOTH_FAMILIES }));
-    return { open, refused: isEmpty(flow.to) ? NO_POINTS : sourcesLeft(flow, cuts, model.points.speakers) };
+    const open = permitsTouching(flow, overPort, model).map((permit) =>
+      facing({ ...permit, families: BOTH_FAMILIES }),
+    );
+    return {
+      open,
+      stopped: isEmpty(flow.to) ? NO_POINTS : sourcesLeft(facing(flow), open, model.points.speakers),
+    };
   });
   return {
-    refused: union(results.map(({ refused }) => refused)),
+    stopped: union(results.map(({ stopped }) => stopped)),
     isShut: results.every(({ open }) => open.length === 0),
   };
 }
@@ -56,8 +62,8 @@ export function sshPortFor(
 function loginObstacles({ asked, permits }: Answer, model: AccessModel): Obstacle[] {
   const logins = permits.filter(({ rule }) => rule.place?.section === 'ssh');
   if (logins.length === 0) return [];
-  const { refused, isShut } = sshPortFor(asked, logins, model);
-  return isEmpty(refused) ? [] : [{ kind: 'sshPortClosed', nodes: [], isTotal: isShut }];
+  const { stopped, isShut } = sshPortFor(asked, logins, 'from', model);
+  return isEmpty(stopped) ? [] : [{ kind: 'sshPortClosed', nodes: [], isTotal: isShut }];
 }
 
 export function obstaclesTo(answer: Answer, model: AccessModel, clock: Clock): Obstacle[] {

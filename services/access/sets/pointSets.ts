@@ -77,7 +77,8 @@ export function pointsIn({ words, used }: PointSet): number[] {
   return points;
 }
 
-export const firstOf = ({ words, used }: PointSet): number | undefined => pointsIn({ words, used: used.slice(0, 1) })[0];
+export const firstOf = ({ words, used }: PointSet): number | undefined =>
+  pointsIn({ words, used: used.slice(0, 1) })[0];
 
 export function sizeOf({ words, used }: PointSet): number {
   let size = 0;

@@ -45,15 +45,17 @@ export function describeEffectLine(line: EffectLine, { kind, model }: Effect, ta
   };
 }
 
-function loginNotes(line: ReachLine, model: AccessModel, tailnet: Tailnet): string[] {
+function loginNotes(line: ReachLine, end: 'from' | 'to', model: AccessModel, tailnet: Tailnet): string[] {
   if (line.rule.place?.section !== 'ssh') return [];
   const own = model.permits.filter(({ rule, target }) => rule === line.rule && line.targets.includes(target));
-  const { refused, isShut } = sshPortFor(line, own, model);
-  if (isEmpty(refused)) return [];
+  const { stopped, isShut } = sshPortFor(line, own, end, model);
+  if (isEmpty(stopped)) return [];
+  if (isShut) return [t.access.portClosed];
+  const name = namerFor(model, tailnet);
   return [
-    isShut
-      ? t.access.portClosed
-      : t.access.portPartlyClosed(namerFor(model, tailnet).sources(refused, line.rule.sources)),
+    t.access.portPartlyClosed[end](
+      end === 'from' ? name.sources(stopped, line.rule.sources) : name.targets(stopped, line.targets),
+    ),
   ];
 }
 
@@ -71,7 +73,7 @@ export function describeReachLine(
   const notes = [
     ...(from && !covers(line.from, from) ? [t.access.onlyFrom(sources())] : []),
     ...(to && (!covers(line.to, to) || line.targets.includes(SELF)) ? [t.access.onlyTo(targets())] : []),
-    ...loginNotes(line, model, tailnet),
+    ...loginNotes(line, from ? 'to' : 'from', model, tailnet),
   ];
   if (from && to) return { title: t.access.capital(traffic), detail: ruleName(line.rule), notes };
   return {
