@@ -29,7 +29,7 @@ test('a refusal is mended in a tap, the summary warns and shows its lines, and U
   await expect(app.dialog).toContainText('ana@ → cy@:2222was ana@ → cy@:22');
   await expect(app.dialog).toContainText('1 new warningRule 2: boo@ matches no user. Did you mean bo@?');
   await expect(app.dialog).toContainText('Who loses access');
-  await app.confirm('Show changed lines');
+  await app.confirm('Changed lines');
   await expect(app.byRole('group', 'Changed lines')).toContainText('// For boo@');
   await app.confirm('Upload');
   await app.sees('Policy saved');

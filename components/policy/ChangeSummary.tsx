@@ -68,5 +68,5 @@ export function ChangeSummary({ summary }: { summary: PolicySummary }): ReactEle
 const styles = StyleSheet.create({
   part: { flexDirection: 'row', gap: space.md },
   edge: { width: 3, borderRadius: radius.round },
-  lines: { flex: 1, gap: space.xs },
+  lines: { flex: 1, gap: space.sm },
 });

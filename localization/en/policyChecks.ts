@@ -159,7 +159,7 @@ export const policyChecks = {
     },
     meaning: {
       refusal: 'The server refuses a policy with a problem.',
-      advice: 'A warning is about something that the server takes in silence.',
+      advice: 'The server accepts these, but they may not be what you meant.',
     },
     noneHint: 'The policy is checked against this server’s release, users and nodes.',
     showInText: 'Show in text',

@@ -34,7 +34,7 @@ function Comparison({ before, after }: { before: string; after: string }): React
           <ChangeSummary summary={summary} />
         </Card>
       )}
-      <Labelled title={t.saving.changedLines}>
+      <Labelled title={t.saving.views.lines}>
         <LineDiff before={before} after={after} />
       </Labelled>
     </>

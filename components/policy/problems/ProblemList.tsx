@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SaveDraft } from '@/components/policy/DraftActions';
 import { EmptyState, Loading } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
-import { Footer, Pinned } from '@/components/ui/Screen';
+import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/layout';
 import { useFindings } from '@/hooks/policy/useFindings';
 import { usePolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft, usePolicyText } from '@/hooks/policy/usePolicyDraft';
 import { useServer } from '@/hooks/servers/useServer';
+import { useLastKnown } from '@/hooks/ui/useLastKnown';
 import { t } from '@/localization';
 import { isRefusal } from '@/services/policy/checks/refusals';
 import { parseForCards } from '@/services/policy/checks/validate';
@@ -26,6 +29,8 @@ export function ProblemList({ ofSaved }: { ofSaved: boolean }): ReactElement {
   const findings = useFindings(text);
 
   const isDraft = editor.hasDraft && isEditable;
+  // Save comes with the first mend, and stays for the sake of its Undo.
+  const hasHadDraft = useLastKnown(isDraft || undefined);
   if (!isDraft && !policy) {
     if (error === null) return <Loading />;
     return (
@@ -49,14 +54,14 @@ export function ProblemList({ ofSaved }: { ofSaved: boolean }): ReactElement {
         keyExtractor={(_, index) => String(index)}
         renderItem={(finding) => <FindingCard {...card} finding={finding} />}
         ListHeaderComponent={
-          <Pinned>
+          <View style={styles.header}>
             <Text variant="name" role="status">
               {t.problems.count(refusals, findings.length - refusals)}
             </Text>
             <Text variant="caption" tone="quiet">
               {`${t.problems.about[subject]} ${t.problems.meaning[refusals > 0 ? 'refusal' : 'advice']}`}
             </Text>
-          </Pinned>
+          </View>
         }
         empty={
           <EmptyState
@@ -67,7 +72,7 @@ export function ProblemList({ ofSaved }: { ofSaved: boolean }): ReactElement {
           />
         }
       />
-      {isEditable && (
+      {hasHadDraft && (
         <Footer>
           <SaveDraft editor={editor} />
         </Footer>
@@ -75,3 +80,7 @@ export function ProblemList({ ofSaved }: { ofSaved: boolean }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: space.xs, paddingHorizontal: space.edge, paddingBottom: space.gap },
+});

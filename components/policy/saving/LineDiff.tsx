@@ -11,9 +11,13 @@ import { lineDiff, type DiffLine } from '@/services/policy/review/lineDiff';
 const FIRST_LINES = 40;
 const MORE_LINES = 200;
 
+/** A phone has little room for indentation. */
+const POINTS_PER_SPACE = 2;
+const DEEPEST_INDENT = 16;
+
 const MARKS = { added: { sign: '+', tone: 'good' }, removed: { sign: '−', tone: 'danger' } } as const;
 
-function Line({ kind, parts: [before, changed, after] }: DiffLine): ReactElement {
+function Line({ kind, indent, parts: [before, changed, after] }: DiffLine): ReactElement {
   const paints = usePaints();
   const mark = kind === 'same' ? null : { ...MARKS[kind], name: t.saving.lineKinds[kind] };
   return (
@@ -21,7 +25,11 @@ function Line({ kind, parts: [before, changed, after] }: DiffLine): ReactElement
       <Text variant="mono" tone={mark?.tone} role={mark ? 'img' : undefined} aria-label={mark?.name}>
         {mark?.sign ?? ' '}
       </Text>
-      <Text variant="mono" tone={mark ? 'strong' : 'faint'} style={styles.text}>
+      <Text
+        variant="mono"
+        tone={mark ? 'strong' : 'faint'}
+        style={[styles.text, { marginLeft: Math.min(indent, DEEPEST_INDENT) * POINTS_PER_SPACE }]}
+      >
         {before}
         {mark && (
           <Text variant="mono" tone={mark.tone} style={before + after !== '' && styles.changed}>
@@ -40,7 +48,7 @@ export function LineDiff({ before, after }: { before: string; after: string }): 
   const [shown, setShown] = useState(FIRST_LINES);
   const hidden = lines.length - shown;
   return (
-    <Card padded={false} role="group" aria-label={t.saving.changedLines} style={styles.card}>
+    <Card padded={false} role="group" aria-label={t.saving.views.lines} style={styles.card}>
       {lines.slice(0, shown).map((line, index) => (
         <View key={index}>
           {(index === 0 || line.followsGap) && (

@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeSummary, SummaryPart } from '@/components/policy/ChangeSummary';
-import { LinkButton } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { Choices } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import type { PolicySave } from '@/hooks/policy/usePolicySave';
 import { useAbilities, useTailnet } from '@/hooks/servers/useServer';
@@ -12,11 +12,28 @@ import { isRefusal } from '@/services/policy/checks/refusals';
 import { summariseChange } from '@/services/policy/review/summary';
 import { ruleNameOf } from '@/services/policy/review/wording';
 import type { SavePolicy } from '@/types/change';
+import type { Finding } from '@/types/findings';
 import { LineDiff } from './LineDiff';
 import { RefusalDialog } from './RefusalDialog';
 import { TrafficNotice } from './TrafficNotice';
 
+const VIEWS = ['summary', 'lines'] as const;
 const WARNINGS_SHOWN = 3;
+
+function NewWarnings({ warnings }: { warnings: Finding[] }): ReactElement | null {
+  if (warnings.length === 0) return null;
+  return (
+    <SummaryPart
+      tone="warning"
+      title={t.saving.newWarnings(warnings.length)}
+      unlisted={warnings.length - WARNINGS_SHOWN}
+    >
+      {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message, rule }) => (
+        <Text key={offset}>{rule ? t.problems.within(ruleNameOf(rule), message) : message}</Text>
+      ))}
+    </SummaryPart>
+  );
+}
 
 interface ReviewDialogProps {
   change: SavePolicy;
@@ -31,7 +48,7 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
   const abilities = useAbilities();
   const dialect = abilities.policy;
   const tailnet = useTailnet()?.tailnet ?? null;
-  const [showsLines, setShowsLines] = useState(false);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('summary');
   const summary = useMemo(() => summariseChange(base.text, text, dialect), [base.text, text, dialect]);
 
   const findings = findingsAdded(base.text, text, abilities, tailnet);
@@ -40,7 +57,6 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
     return <RefusalDialog text={text} refusal={refusal} others={others.length} onClose={onClose} />;
 
   const policy = { ...base, mode: 'database', unreadable: null } as const;
-  const warnings = findings.filter((finding) => !isRefusal(finding));
   return (
     <Dialog
       title={isDraft ? t.saving.summaryTitle : t.saving.undoTitle}
@@ -49,25 +65,22 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
       confirm={{ label: t.saving.upload, onPress: onUpload }}
     >
       <TrafficNotice summary={summary} />
-      <ChangeSummary summary={summary} />
-      {warnings.length > 0 && (
-        <SummaryPart
-          tone="warning"
-          title={t.saving.newWarnings(warnings.length)}
-          unlisted={warnings.length - WARNINGS_SHOWN}
-        >
-          {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message, rule }) => (
-            <Text key={offset}>{rule ? t.problems.within(ruleNameOf(rule), message) : message}</Text>
-          ))}
-        </SummaryPart>
-      )}
-      {tailnet && <AccessEffects change={change} situation={{ tailnet, abilities, policy }} />}
-      <LinkButton
-        icon={showsLines ? 'chevron-up' : 'chevron-down'}
-        label={showsLines ? t.saving.hideLines : t.saving.showLines}
-        onPress={() => setShowsLines(!showsLines)}
+      <Choices
+        label={t.saving.viewLabel}
+        options={VIEWS}
+        labels={t.saving.views}
+        chosen={view}
+        onChoose={setView}
       />
-      {showsLines && <LineDiff before={base.text} after={text} />}
+      {view === 'lines' ? (
+        <LineDiff before={base.text} after={text} />
+      ) : (
+        <>
+          <ChangeSummary summary={summary} />
+          <NewWarnings warnings={findings.filter((finding) => !isRefusal(finding))} />
+          {tailnet && <AccessEffects change={change} situation={{ tailnet, abilities, policy }} />}
+        </>
+      )}
     </Dialog>
   );
 }

@@ -8,6 +8,7 @@ import { WORLD } from '@/tests/verdicts/vocabulary';
 import { findingsAdded, findingsOf } from './findings';
 import { guesserFor } from './likelyName';
 import { refusalsOf } from './refusals';
+import { parseForCards } from './validate';
 
 // Whether a release refuses a policy is held by tests/verdicts/. These are about what is said, and where.
 
@@ -102,6 +103,14 @@ test('tags that own each other are refused on 0.28, and a chain of them is not',
   const owning = (last) =>
     policy([open], { tagOwners: { 'tag:a': ['tag:b'], 'tag:b': ['tag:c'], 'tag:c': [last] } });
   expect(['tag:a', 'ana@'].map((last) => refusalsOf(owning(last), abilitiesFor(28)).length)).toEqual([3, 0]);
+});
+
+test.each([
+  ['{"acls": [], "_acls": "note", "nodeAttrs": 5}', undefined],
+  ['{"acls": [], "ACLs": []}', 'Duplicate key "ACLs".'],
+  ['{"ssh": [{"src": "*"}]}', 'src must be a list, in [ and ].'],
+])('the cards’ objection to %s is %s', (text, message) => {
+  expect(parseForCards(text).problem?.message).toBe(message);
 });
 
 test('a finding knows its rule or definition, and a likely name mends it and keeps the ports', () => {

@@ -1,6 +1,7 @@
 import { perObject } from '@/services/collections';
 import { policyShape } from '@/services/headscale/policyGrammar';
 import { parsePolicy, type ParsedPolicy, type PolicyDocument } from '@/services/policy/text/document';
+import { fieldId, membersOf } from '@/services/policy/text/tree';
 import type { PolicyModel, PolicyProblem } from '@/types/policy';
 import { checkShape, type ShapeRules } from './shape';
 
@@ -10,20 +11,22 @@ export const definesNothing = ({ groups, hosts, acls }: PolicyModel): boolean =>
 
 const CARD_SECTIONS = ['groups', 'tagOwners', 'hosts', 'acls', 'grants', 'ssh', 'autoApprovers'];
 const WIDEST_SHAPE = policyShape(() => true);
-const CARD_RULES: ShapeRules = {
+const CARD_RULES: Omit<ShapeRules, 'ignoresFieldSeparators'> = {
   shape: {
     fields: Object.fromEntries(
       Object.entries(WIDEST_SHAPE.fields).filter(([section]) => CARD_SECTIONS.includes(section)),
     ),
   },
-  ignoresFieldSeparators: true,
   refusesDuplicateKeys: true,
   refusesUnknownFields: false,
 };
 
 const judgeForCards = perObject((document: PolicyDocument): ParsedPolicy => {
+  // Beside `acls`, the cards take `_acls` for a note.
+  const ids = membersOf(document.root).map(({ key }) => fieldId(key));
+  const rules = { ...CARD_RULES, ignoresFieldSeparators: new Set(ids).size === ids.length };
   let problem: PolicyProblem | undefined;
-  checkShape(document.root, CARD_RULES, ({ offset }, { message, isRefused }) => {
+  checkShape(document.root, rules, ({ offset }, { message, isRefused }) => {
     if (isRefused) problem ??= { message, offset };
   });
   return problem ? { problem } : { document };

@@ -1,6 +1,7 @@
 import { changedRuns, commonEnds, linesOf } from './runs';
 
 const CONTEXT_LINES = 2;
+const MOST_COUNTERPARTS = 8;
 /** A whole policy can be on one line. */
 const SHOWN_LENGTH = { around: 160, changed: 1000 };
 
@@ -8,20 +9,20 @@ export interface DiffLine {
   kind: 'same' | 'added' | 'removed';
   /** In the text that has the line, from 1. */
   number: number;
+  /** In spaces. */
+  indent: number;
   /** Lines were left out above it. */
   followsGap: boolean;
   /** The line, cut where it starts and stops differing from its counterpart. */
   parts: [before: string, changed: string, after: string];
 }
 
-/** A phone has little room for indentation. */
-const asShown = (line: string): string =>
-  line.trimEnd().replace(/^\s+/, (indent) => indent.replace(/\t| {2}/g, ' '));
+const indentOf = (line: string): number => /^[ \t]*/.exec(line)?.[0].replaceAll('\t', '    ').length ?? 0;
 
 const startOf = (text: string, most: number): string =>
   text.length > most ? `${text.slice(0, most)}…` : text;
 const endOf = (text: string, most: number): string => (text.length > most ? `…${text.slice(-most)}` : text);
-const wordsOf = (line: string): string[] => asShown(line).match(/\w+|[^]/gu) ?? [];
+const wordsOf = (line: string): string[] => line.trim().match(/\w+|[^]/gu) ?? [];
 
 function partsOf(line: string, counterpart = ''): DiffLine['parts'] {
   const words = wordsOf(line);
@@ -34,6 +35,19 @@ function partsOf(line: string, counterpart = ''): DiffLine['parts'] {
   ];
 }
 
+/** Among a few lines, the one that shares most with this one, if that is over half of it. */
+function likeliestOf(others: string[], line: string): string | undefined {
+  if (others.length > MOST_COUNTERPARTS) return undefined;
+  const shares = others.map((other) => commonEnds(line, other)).map(({ head, tail }) => head + tail);
+  const most = Math.max(...shares);
+  return most * 2 > line.length ? others[shares.indexOf(most)] : undefined;
+}
+
+function mutualMatch(line: string, own: string[], others: string[]): string | undefined {
+  const match = likeliestOf(others, line);
+  return match !== undefined && likeliestOf(own, match) === line ? match : undefined;
+}
+
 /** The lines that differ, each run with a little of what surrounds it. */
 export function lineDiff(beforeText: string, afterText: string): DiffLine[] {
   const after = linesOf(afterText);
@@ -43,10 +57,12 @@ export function lineDiff(beforeText: string, afterText: string): DiffLine[] {
 
   const showContext = (from: number, to: number): void => {
     for (let at = Math.max(from, shown); at < to; at += 1) {
-      const text = startOf(asShown(after[at] ?? ''), SHOWN_LENGTH.around);
+      const line = after[at] ?? '';
+      const text = startOf(line.trim(), SHOWN_LENGTH.around);
       lines.push({
         kind: 'same',
         number: at + 1,
+        indent: indentOf(line),
         followsGap: at > shown && shown > 0,
         parts: [text, '', ''],
       });
@@ -55,8 +71,14 @@ export function lineDiff(beforeText: string, afterText: string): DiffLine[] {
   };
   const showChanged = (kind: DiffLine['kind'], start: number, own: string[], others: string[]): void =>
     own.forEach((line, at) => {
-      const counterpart = own.length === others.length ? others[at] : undefined;
-      lines.push({ kind, number: start + at + 1, followsGap: false, parts: partsOf(line, counterpart) });
+      const counterpart = own.length === others.length ? others[at] : mutualMatch(line, own, others);
+      lines.push({
+        kind,
+        number: start + at + 1,
+        indent: indentOf(line),
+        followsGap: false,
+        parts: partsOf(line, counterpart),
+      });
     });
 
   runs.forEach(({ oldStart, removed, newStart, added }, index) => {

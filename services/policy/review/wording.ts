@@ -50,7 +50,7 @@ function blockOf<T>(
 function ruleBlocks(section: RuleSection, { added, removed, changed, moved }: RuleChanges): SummaryBlock[] {
   const lineOf = (rule: NumberedRule, note = ''): SummaryLine => ({
     text: describeRule(rule, section),
-    notes: [note, rule.comment].filter(Boolean),
+    notes: [note, rule.comment && t.saving.titled(rule.comment)].filter(Boolean),
   });
   const editOf = ({ before, after }: RulePair): SummaryLine => {
     const was = describeRule(before, section);
