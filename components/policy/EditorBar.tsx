@@ -8,10 +8,14 @@ import { showPolicy, type PolicyView } from '@/stores/policy/policyViews';
 
 const EDITORS = ['visual', 'text'] as const;
 
-export function EditorSwitch({ editor }: Pick<PolicyView, 'editor'>): ReactElement {
+/** The children share its line, and are what gives way to large text. */
+export function EditorSwitch({
+  editor,
+  children,
+}: Pick<PolicyView, 'editor'> & { children?: ReactNode }): ReactElement {
   const { id } = useServer();
   return (
-    <View style={styles.start}>
+    <View style={styles.line}>
       <Segments
         label={t.policy.viewLabel}
         options={EDITORS}
@@ -20,6 +24,7 @@ export function EditorSwitch({ editor }: Pick<PolicyView, 'editor'>): ReactEleme
         chosen={editor}
         onChoose={(chosen) => showPolicy(id, { editor: chosen })}
       />
+      {children}
     </View>
   );
 }
@@ -44,5 +49,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   main: { flex: 1 },
-  start: { flexDirection: 'row' },
+  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
 });

@@ -109,11 +109,10 @@ const styles = StyleSheet.create({
   },
   tools: { flexDirection: 'row' },
   tool: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     paddingVertical: space.sm + 2,
   },
   fill: { flex: 1 },

@@ -71,7 +71,7 @@ export const policyForms = {
     approvalKinds: { route: 'Subnet route', exitNode: 'Exit node' },
     route: 'Route',
     routeHint: 'Smaller routes inside it are approved too',
-    chooseRoute: 'Choose an advertised route',
+    chooseRoute: 'Choose a route',
     needsRoute: 'Enter a network, such as 10.0.0.0/24.',
     hasApprovers: (route: string) => `${route} already has approvers. Edit its card instead.`,
     approvers: 'Approved for the nodes of',

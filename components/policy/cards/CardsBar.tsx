@@ -1,10 +1,14 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { EditorBar, EditorSwitch } from '@/components/policy/EditorBar';
 import { SECTION_LOOKS } from '@/components/policy/looks';
 import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { PickerSheet } from '@/components/ui/PickerSheet';
-import { Choice } from '@/components/ui/Pill';
 import { SearchField } from '@/components/ui/SearchField';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, space } from '@/constants/layout';
 import { t } from '@/localization';
 import type { Chapter } from '@/services/policy/outline/outline';
 import { cleanTyped } from '@/services/typedText';
@@ -35,9 +39,16 @@ export function CardsBar({ outline, isSearching, onSearch, onJump }: CardsBarPro
     value: section,
     label: t.policy.withCount(t.policy.sections[section], cards.length),
   }));
+  const jump = (
+    <Touchable onPress={() => setJumping(true)} style={styles.jump}>
+      <Text variant="label" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrinks}>
+        {t.policy.jump}
+      </Text>
+      <Icon name="chevron-down" size={16} />
+    </Touchable>
+  );
   return (
-    <EditorBar main={<EditorSwitch editor="visual" />}>
-      <Choice icon="chevron-down" label={t.policy.jump} isChosen={false} onPress={() => setJumping(true)} />
+    <EditorBar main={<EditorSwitch editor="visual">{jump}</EditorSwitch>}>
       <IconButton icon="search" label={t.policy.search} onPress={() => onSearch('')} />
       {isJumping && (
         <PickerSheet
@@ -50,3 +61,15 @@ export function CardsBar({ outline, isSearching, onSearch, onJump }: CardsBarPro
     </EditorBar>
   );
 }
+
+const styles = StyleSheet.create({
+  jump: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.tile,
+  },
+  shrinks: { flexShrink: 1 },
+});

@@ -22,7 +22,7 @@ const at = (index, section = 'acls') => ({ section, index });
 const holds = (check) =>
   fc.assert(fc.property(generatedPolicy(28), fc.nat(), check), {
     seed: 7,
-    numRuns: Number(process.env.RUNS ?? 200),
+    numRuns: 200,
   });
 
 /** The policy's meaning, read independently of the editor's own model. */
@@ -119,7 +119,7 @@ describe('on any policy', () => {
         expect(meaning(after)).toEqual(meaning(text));
         if (letters(comment)) expect(letters(ruleTitle(openPolicy(after), place))).toBe(letters(comment));
       }),
-      { seed: 7, numRuns: Number(process.env.RUNS ?? 200) },
+      { seed: 7, numRuns: 200 },
     );
   });
 

@@ -46,7 +46,7 @@ test('a grant’s ports are read as typed', () => {
 test.each([
   [25, 'acls.dst', '* group:dev autogroup:internet ana bo@x.test nas 100.64.0.2'],
   [26, 'acls.src', '* group:dev ana@ bo@x.test nas 100.64.0.2'],
-  [28, 'ssh.dst', 'autogroup:member autogroup:tagged autogroup:self ana@ bo@x.test nas'],
+  [28, 'ssh.dst', 'autogroup:member autogroup:tagged autogroup:self nas ana@ bo@x.test'],
   [28, 'groups', 'ana@ bo@x.test'],
 ])('on 0.%i the picker of %s offers %s', (minor, place, offered) => {
   expect(suggestAliases(place, scopeOn(minor)).map(({ value }) => value)).toEqual(offered.split(' '));

@@ -16,7 +16,7 @@ test('no repeated run of signs overflows the stack', () => {
     fc.property(run, run, (start, repeated) => {
       expect(() => parsePolicy(start + `[${repeated}`.repeat(12_000))).not.toThrow();
     }),
-    { seed: 3, numRuns: Number(process.env.RUNS ?? 60) },
+    { seed: 3, numRuns: 60 },
   );
 });
 

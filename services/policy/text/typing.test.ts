@@ -38,8 +38,16 @@ test('pasted text is mended outside strings and comments only', () => {
 });
 
 test('a code fence and colour codes are taken off a pasted policy', () => {
-  const cuts = pasteMends('```json\n\x1B[1m{"```": 1}\n```').map(({ from, to, insert }) => [from, to, insert]);
-  expect(cuts).toEqual([[0, 7, ''], [8, 12, ''], [23, 26, '']]);
+  const cuts = pasteMends('```json\n\x1B[1m{"```": 1}\n```').map(({ from, to, insert }) => [
+    from,
+    to,
+    insert,
+  ]);
+  expect(cuts).toEqual([
+    [0, 7, ''],
+    [8, 12, ''],
+    [23, 26, ''],
+  ]);
 });
 
 test('a problem marks its string, or else one character', () => {
