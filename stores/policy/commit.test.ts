@@ -114,6 +114,16 @@ describe('an open draft is carried along', () => {
     expect([acls.map(({ src }) => src.join(' ')), groups['group:dev']]).toEqual([sources, members]);
   });
 
+  test.each([
+    ['rename', (app) => renameOf(app.user('cy'), 'cyd'), ['bo@', 'cyd@']],
+    ['removal', (app) => removalOf(app.user('cy'), app.nodes('server')), ['bo@']],
+  ])('by the %s of a user whom only the draft names', async (_, changeFor, sources) => {
+    const { app } = await office(28);
+    editDraft(app.id, (draft) => withRuleFor(draft, 'bo@'));
+    expect((await app.run(changeFor(app))).outcome).toBe('done');
+    expect(JSON.parse(drafts.get(app.id).draftText).acls[0].src).toEqual(sources);
+  });
+
   test('unless it does not parse: it stays as typed, and meets a conflict', async () => {
     const { app } = await office(28);
     editDraft(app.id, (draft) => `${draft},`);

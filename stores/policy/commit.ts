@@ -14,7 +14,7 @@ import type { SavePolicy } from '@/types/change';
 import type { VersionOrigin } from '@/types/history';
 import type { PolicyBase, StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
-import { dropDraftIfSaved, rebaseDraft, type Carry } from './drafts';
+import { dropDraftIfSaved, rebaseDraft, repeating, type Carry } from './drafts';
 import { noteVersion } from './history';
 import { restorable } from './saves';
 
@@ -48,17 +48,6 @@ const isSameVersion = (a: PolicyBase, b: PolicyBase): boolean =>
 
 const isLater = (policy: StoredPolicy, than: { updatedAt: number | null }): boolean =>
   (policy.updatedAt ?? 0) > (than.updatedAt ?? 0);
-
-/** Makes the same edit to a draft, which so reaches the rules that only the draft has. */
-const repeating =
-  (edit: PolicyEdit): Carry =>
-  (draftText) => {
-    try {
-      return edit(draftText);
-    } catch {
-      return null;
-    }
-  };
 
 /** Brings the draft, the history and any doubt into line with a version of the policy, however that was learnt. */
 export async function followPolicy(serverId: string, policy: StoredPolicy): Promise<void> {

@@ -1,3 +1,4 @@
+import type { PolicyEdit } from '@/services/changes/steps';
 import { messageOf } from '@/services/headscale/errors';
 import { readyForUpload } from '@/services/policy/text/cleanText';
 import { showToast } from '@/stores/device/toast';
@@ -60,6 +61,17 @@ export function moveDraft(serverId: string, { text, updatedAt }: PolicyBase, dra
 
 /** Gives a draft's text what an upload changed, or null if that cannot be done. */
 export type Carry = (draftText: string) => string | null;
+
+/** Makes the same edit to a draft, which so reaches the rules that only the draft has. */
+export const repeating =
+  (edit: PolicyEdit): Carry =>
+  (draftText) => {
+    try {
+      return edit(draftText);
+    } catch {
+      return null;
+    }
+  };
 
 /**
  * Moves the draft onto a version that the app saved itself, which is no conflict. `replaced` is the

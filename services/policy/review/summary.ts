@@ -1,4 +1,5 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { recentResults } from '@/services/memo';
 import { keyAsRead, readPolicy, type Entry, type PolicyReading } from '@/services/policy/checks/reading';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { ruleTitle } from '@/services/policy/text/rules';
@@ -110,12 +111,7 @@ function otherChangedSections(before: Side, after: Side, dialect: PolicyDialect)
   return [...new Set([...olds.keys(), ...news.keys()])].filter((key) => olds.get(key) !== news.get(key));
 }
 
-/** What differs between two policies, as this release reads them. A text that does not parse counts as none. */
-export function summariseChange(
-  beforeText: string,
-  afterText: string,
-  dialect: PolicyDialect,
-): PolicySummary {
+function summarise(beforeText: string, afterText: string, dialect: PolicyDialect): PolicySummary {
   const sideOf = (text: string): Side => {
     const { document } = parsePolicy(text);
     return { document, policy: readPolicy(document?.root, dialect) };
@@ -131,3 +127,10 @@ export function summariseChange(
     trafficAfter: trafficUnder(after.document, dialect),
   };
 }
+
+// What a dialog has shown, the history asks for again.
+const remembered = recentResults<PolicySummary>(2);
+
+/** What differs between two policies, as this release reads them. A text that does not parse counts as none. */
+export const summariseChange = (before: string, after: string, dialect: PolicyDialect): PolicySummary =>
+  remembered([dialect, before, after], () => summarise(before, after, dialect));
