@@ -92,4 +92,6 @@ test('the next visit tells what others did, once', async ({ app, open }) => {
   await app.sees('All is well');
   await app.sees('Server version');
   await app.lacks('Since you last looked');
+  await app.leaveAndReturn(() => fake.changePolicy(policyFor(80)));
+  await app.sees('Someone else changed the policy');
 });

@@ -75,7 +75,8 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
 
   const header = (
     <Pinned>
-      <Card>
+      {/* A keyboard can scroll the list only from something in it that takes the focus. */}
+      <Card tabIndex={0}>
         <Text variant="heading" role="heading">
           {isFinished ? done : title}
         </Text>

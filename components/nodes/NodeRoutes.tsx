@@ -16,10 +16,13 @@ import { useIsFresh } from '@/hooks/overview/useIsFresh';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
+import { altersAccess } from '@/services/access/changes/effects';
 import { routeName } from '@/services/nodes/routes';
 import { switchOf } from '@/services/routes/cautions';
 import { inAddressOrder } from '@/services/routes/listing';
 import { routeKey, routeTableOf, type Router } from '@/services/routes/table';
+import type { Situation } from '@/services/users/impact';
+import type { SwitchRoute } from '@/types/change';
 import type { TailnetNode } from '@/types/tailnet';
 
 /** So many pending routes say who would gain access. Any others say so when they are switched on. */
@@ -56,11 +59,29 @@ function NodeRoute({ router, context, isFresh, isPreviewed }: NodeRouteProps): R
   );
 }
 
+/** Says beforehand who would gain access, so that the switch need not ask. */
+function ApprovalPreview({ change, situation }: { change: SwitchRoute; situation: Situation }): ReactElement {
+  const { warning } = usePalette();
+  const route = routeName(change.prefixes);
+  if (!altersAccess(change, situation)) {
+    return (
+      <Text variant="caption" tone="faint" style={styles.remark}>
+        {t.routes.givesNoAccess(route)}
+      </Text>
+    );
+  }
+  return (
+    <View style={[styles.preview, { borderLeftColor: warning }]}>
+      <Text variant="label">{t.routes.ifApproved(route)}</Text>
+      <AccessEffects change={change} situation={situation} />
+    </View>
+  );
+}
+
 export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetView }): ReactElement {
   const { id } = useServer();
   const { situation } = useSituation(view);
   const isFresh = useIsFresh(view);
-  const { warning } = usePalette();
   const isDrawn = useAfterFirstPaint();
   const table = routeTableOf(view.tailnet, view.now);
   const isOwn = (router: Router): boolean => router.node.id === node.id;
@@ -87,13 +108,13 @@ export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetVie
       {isDrawn &&
         situation &&
         previewed.map((router) => (
-          <View key={routeKey(router.route)} style={[styles.preview, { borderLeftColor: warning }]}>
-            <Text variant="label">{t.routes.ifApproved(routeName(router.route.prefixes))}</Text>
-            <AccessEffects change={switchOf(router)} situation={situation} />
-          </View>
+          <ApprovalPreview key={routeKey(router.route)} change={switchOf(router)} situation={situation} />
         ))}
     </>
   );
 }
 
-const styles = StyleSheet.create({ preview: { gap: space.xs, paddingLeft: space.md, borderLeftWidth: 2 } });
+const styles = StyleSheet.create({
+  remark: { paddingHorizontal: space.xs },
+  preview: { gap: space.xs, paddingLeft: space.md, borderLeftWidth: 2 },
+});

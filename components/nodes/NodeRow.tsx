@@ -75,13 +75,13 @@ export const NodeRow = memo(function NodeRow({
             {tags}
           </Text>
         )}
-        <Text variant="mono" tone="faint">
+        <Text variant="mono" tone="faint" style={styles.address}>
           {address}
         </Text>
       </View>
       <View style={styles.side}>
         <NodeBadge status={status} />
-        <Text variant="caption" tone="faint">
+        <Text variant="caption" tone="faint" style={styles.lastSeen}>
           {lastSeen}
         </Text>
       </View>
@@ -109,5 +109,7 @@ const styles = StyleSheet.create({
     rowGap: 2,
   },
   name: { width: '100%' },
+  address: { maxWidth: '100%' },
+  lastSeen: { textAlign: 'right' },
   side: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
 });

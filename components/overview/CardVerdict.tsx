@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { useAttention } from '@/hooks/overview/useAttention';
-import { useCardData } from '@/hooks/overview/useCardData';
+import { useCopyWhenDown } from '@/hooks/overview/useCopyWhenDown';
 import { OpenServerContext, useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { concernWords } from '@/services/overview/wording';
@@ -39,7 +39,7 @@ function WithData(): ReactElement | null {
 
 /** The Overview's status on a server's card, with the worst of what needs attention. */
 export function CardVerdict({ server }: { server: Server }): ReactElement {
-  useCardData(server);
+  useCopyWhenDown(server);
   return (
     <OpenServerContext value={server}>
       <WithData />

@@ -11,7 +11,7 @@ import { goBack } from '@/hooks/ui/useLeaveGuard';
 import { t } from '@/localization';
 import { canMute } from '@/services/overview/concerns';
 import { setMuted } from '@/stores/overview/notes';
-import { AsLastSeen } from './AsLastSeen';
+import { LastChecked } from './LastChecked';
 import { ConcernRow } from './ConcernRow';
 
 /** Every concern of the kind that `show` names, or every muted one. */
@@ -28,7 +28,7 @@ export function ConcernList({ show, view }: { show: string; view: TailnetView })
   };
   return (
     <>
-      <AsLastSeen view={view} />
+      <LastChecked view={view} />
       <List
         items={concerns}
         pull={pull}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { AsLastSeen } from '@/components/overview/AsLastSeen';
+import { LastChecked } from '@/components/overview/LastChecked';
 import { LinkButton } from '@/components/ui/Button';
 import { EmptyState, NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
@@ -48,7 +48,7 @@ export function RouteList({ only, view }: { only: string | undefined; view: Tail
           onChoose={setFilter}
         />
       </Pinned>
-      <AsLastSeen view={view} />
+      <LastChecked view={view} />
       <List
         items={single ? [single] : listRoutes(table, { filter, query }, nameOf)}
         view={`${filter} ${query}`}

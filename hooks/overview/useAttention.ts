@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
-import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDoubt } from '@/hooks/policy/usePolicyDoubt';
 import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
@@ -14,6 +13,7 @@ import { policyChecks } from '@/stores/overview/policyChecks';
 import { policyDoubts } from '@/stores/policy/commit';
 import { useIsFresh } from './useIsFresh';
 import { usePolicyCheck } from './usePolicyCheck';
+import { usePolicyInStep } from './usePolicyInStep';
 
 export interface Attention {
   /** Worst first. */
@@ -32,7 +32,7 @@ export function useAttention(view: TailnetView): Attention {
   const { id, isDemo, keyAddedAt } = server;
   const isFresh = useIsFresh(view);
   const keyExpiry = useKeyExpiry(server);
-  const { policy, error } = useKnownPolicy();
+  const { policy, error } = usePolicyInStep();
   const text = policy?.text ?? '';
   const check = usePolicyCheck(text, tailnet);
   const doubt = usePolicyDoubt();

@@ -83,7 +83,7 @@ export const changes = {
     several: (count: number) => counted(count, 'change'),
     stages: { running: 'Working', finished: 'Finished', stopped: 'Stopped' },
     noneUnfinished: 'This change has finished, or was left as it is.',
-    unfinishedHint: 'This is what the server holds now. Nothing resumes by itself.',
+    unfinishedHint: 'What is done stays done. Nothing resumes by itself.',
     halfRenamedHint:
       'The policy is set up for this rename, and some of the user’s access may be paused. Finish the rename or undo it.',
     didNotHold:

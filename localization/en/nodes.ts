@@ -69,7 +69,7 @@ export const nodes = {
     },
     joinKey: {
       summary: (id: string, owner: string | undefined, isReusable: boolean, isEphemeral: boolean) =>
-        `Key ${id}${owner ? ` of ${owner}` : ''}: ${isReusable ? 'reusable' : 'single use'}${isEphemeral ? ', ephemeral' : ''}.`,
+        `Key ${id}${owner ? `, made for ${owner}` : ''}: ${isReusable ? 'reusable' : 'single use'}${isEphemeral ? ', ephemeral' : ''}.`,
       validUntil: (date: string | null) => (date ? `It is valid until ${date}.` : 'It never expires.'),
       expired: 'It has expired.',
       open: (id: string) => `Pre-auth key ${id} can enrol another device`,

@@ -23,7 +23,7 @@ export const overview = {
     count: (count: number) => `${counted(count, 'thing')} ${count === 1 ? 'needs' : 'need'} attention`,
     pastCount: (count: number) => `${counted(count, 'thing')} needed attention`,
     checked: (time: string) => `Checked at ${time}`,
-    asOf: (when: string) => `As last seen ${when}`,
+    asOf: (when: string) => `Last checked ${when}`,
     mute: (title: string) => `Mute: ${title}`,
     unmute: (title: string) => `Unmute: ${title}`,
     muteAll: (count: number) => `Mute all ${figure(count)}`,

@@ -40,6 +40,7 @@ export const routes = {
     withdraw: 'Withdraw',
     approveTitle: (route: string, node: string) => `Approve ${route} on ${node}?`,
     withdrawTitle: (route: string, node: string) => `Withdraw ${route} on ${node}?`,
+    givesNoAccess: (route: string) => `Approving ${route} changes nobody’s access.`,
     ifApproved: (route: string) => `If you approve ${route}`,
     caution: {
       noRouterLeft: (lost: string[]) =>

@@ -25,7 +25,7 @@ export interface RouteEntry {
   state: RouteState;
 }
 
-export const EXIT_KEY = 'exit';
+const EXIT_KEY = 'exit';
 
 export const routeKey = ({ isExit, prefixes }: NodeRoute): string => (isExit ? EXIT_KEY : prefixes.join());
 

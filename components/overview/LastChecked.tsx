@@ -7,7 +7,7 @@ import { t } from '@/localization';
 import { timeAgo } from '@/services/time';
 
 /** Heads a list that is drawn from a copy. */
-export function AsLastSeen({ view }: { view: TailnetView }): ReactElement | null {
+export function LastChecked({ view }: { view: TailnetView }): ReactElement | null {
   if (useIsFresh(view)) return null;
   return (
     <Pinned>
