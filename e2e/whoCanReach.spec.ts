@@ -13,7 +13,7 @@ const office = (more?) => ({
 });
 
 async function type(app, row, text) {
-  await app.row(row).click();
+  await app.row(row).first().click();
   await app.field('Search', app.dialog).fill(text);
   await app.page.keyboard.press('Enter');
 }

@@ -160,6 +160,8 @@ export const access = {
       target: (names: string) => `Allows this only to ${names}.`,
       family: (family: string) => `Allows this only over ${family}.`,
       own: 'Allows this only between one user’s own devices.',
+      neighbours:
+        'This release skips sources of an SSH rule whose address follows another’s. A group as the source avoids that.',
       notInGroup: (group: string, who: string) => `Allows ${group}, and ${who} is not in it.`,
       source: (sources: string[], who: string) => `Allows ${listed(sources) || 'nobody'}, but not ${who}.`,
       tagged: (source: string, node: string) =>
@@ -229,8 +231,6 @@ export const access = {
       unknownPorts: 'A rule has a protocol or ports that the app cannot read.',
       app: 'A grant gives app capabilities, which the app does not interpret.',
       localpart: 'An SSH rule takes its logins from email addresses, which the app does not work out.',
-      neighbours:
-        'Where an SSH rule’s sources have neighbouring addresses, this release leaves some of them out. A group as the source avoids that.',
       autoApproval: (nodes: string[]) =>
         `The auto-approvers cover pending routes of ${listed(nodes)}, which the server may then approve.`,
       askedTags: (tags: string[]) =>

@@ -1,5 +1,6 @@
 import { parse, parseCIDR } from 'ipaddr.js';
 import { protocolNumber } from './protocols';
+import { ON_THE_INTERNET } from './scenarios';
 
 // Reads what the server told its devices the way Tailscale's client does. Nothing here uses the app's model.
 
@@ -8,7 +9,7 @@ const WITH_PORTS = [6, 17, 132];
 
 const memberships = new Map();
 
-export function contains(prefix, address) {
+function contains(prefix, address) {
   const key = `${prefix} ${address}`;
   if (!memberships.has(key))
     memberships.set(
@@ -17,6 +18,10 @@ export function contains(prefix, address) {
     );
   return memberships.get(key);
 }
+
+/** A client never sends a private address to an exit node. */
+export const carries = (route, address) =>
+  contains(route, address) && (!route.endsWith('/0') || ON_THE_INTERNET.includes(address));
 
 const holds = ({ addresses }, address) => addresses.some((prefix) => contains(prefix, address));
 
@@ -67,7 +72,7 @@ export function isDelivered(views, attempt) {
     view.peers.some((peer) => holds(peer, source)) &&
     views[sender].peers.some(
       ({ addresses, routes }) =>
-        addresses[0] === view.addresses[0] && routes.some((route) => contains(route, address)),
+        addresses[0] === view.addresses[0] && routes.some((route) => carries(route, address)),
     );
   return receivers.some((name) => admitsPacket(views[name], packet) && (!sender || isConnected(views[name])));
 }

@@ -15,6 +15,8 @@ export interface Ground extends Pick<Tailnet, 'nodes' | 'users'> {
 /** The people, and the groups and tags that a policy gives them. */
 export interface Owners extends People {
   membersOf: (group: string) => TailnetUser[];
+  /** A member of the group who is not exactly one user. */
+  strayIn: (group: string) => string | undefined;
   ownersOfTag: (tag: string) => TailnetUser[];
 }
 
@@ -46,5 +48,8 @@ export function findOwners(ground: Ground): Owners {
       policy.groups.has(owner) ? membersOf(owner) : (people.userNamed(owner, 'tagOwners') ?? []),
     ),
   );
-  return { ...people, membersOf, ownersOfTag };
+  const strayIn = cached((group: string) =>
+    policy.groups.get(group)?.find((member) => !people.userNamed(member, 'groups')),
+  );
+  return { ...people, membersOf, strayIn, ownersOfTag };
 }

@@ -1,7 +1,7 @@
 import { cached } from '@/services/memo';
 import { BOTH_FAMILIES, FAMILIES, IPV4, IPV6, type Family } from '@/services/access/sets/addresses';
 import type { Flow } from '@/services/access/sets/flows';
-import { intersect, NO_POINTS, union, type PointSet } from '@/services/access/sets/pointSets';
+import { intersect, NO_POINTS, overlaps, union, type PointSet } from '@/services/access/sets/pointSets';
 import type { Ground, Owners } from './owners';
 import { routing, type Router } from './routers';
 import { SELF, usesSelf, type AccessRule, type Target } from './rules';
@@ -29,14 +29,16 @@ export function groupBreakers({
   abilities,
   owners,
 }: Resolved): (alias: string) => string | undefined {
-  if (!abilities.policy.dropsBrokenGroups || !usesSelf(policy.rules)) return () => undefined;
-  return cached((alias) => policy.groups.get(alias)?.find((member) => !owners.userNamed(member, 'groups')));
+  return abilities.policy.dropsBrokenGroups && usesSelf(policy.rules) ? owners.strayIn : () => undefined;
 }
 
 const inFamily = ({ points, byFamily }: Side, family: Family): PointSet => byFamily?.[family] ?? points;
 
 function joinSides(sides: Side[]): Side {
-  const joined: Side = { points: union(sides.map(({ points }) => points)) };
+  const joined: Side = {
+    points: union(sides.map(({ points }) => points)),
+    exceptions: sides.flatMap(({ exceptions }) => exceptions ?? []),
+  };
   if (sides.some(({ byFamily }) => byFamily)) {
     const across = (family: Family): PointSet => union(sides.map((side) => inFamily(side, family)));
     joined.byFamily = { [IPV4]: across(IPV4), [IPV6]: across(IPV6) };
@@ -67,6 +69,9 @@ export function compilePermits(resolved: Resolved): Permit[] {
     if (alias !== SELF && (source.byFamily || destination.byFamily)) {
       for (const family of FAMILIES) add(inFamily(source, family), inFamily(destination, family), family);
     } else add(source.points, destination.points, BOTH_FAMILIES);
+    for (const { from, to, families } of source.exceptions ?? []) {
+      if (overlaps(to, destination.points)) add(from, intersect(to, destination.points), families);
+    }
 
     const mayBeNamed = destination.unsure?.points ?? destination.points;
     if (destination.unsure) add(source.points, mayBeNamed, BOTH_FAMILIES, destination.unsure.doubt);

@@ -11,6 +11,7 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
+import type { Flow } from '@/services/access/sets/flows';
 import type { TailnetNode } from '@/types/tailnet';
 import { asksForDefinedTag, hasForcedTag, type Ground, type Owners } from './owners';
 import { TAILNET_RANGES } from './points';
@@ -21,6 +22,8 @@ export interface Side {
   points: PointSet;
   /** Set where some of `points` are named by only one of their two addresses. */
   byFamily?: Record<Family, PointSet>;
+  /** As a source: those whom `byFamily` leaves out, and the few destinations where they count all the same. */
+  exceptions?: Omit<Flow, 'traffic'>[];
   /** What it may stand for besides, and why that is not known. */
   unsure?: { points: PointSet; doubt: string };
 }

@@ -12,17 +12,27 @@ import {
 } from '@/services/access/sets/pointSets';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 
-const sourcesOf = (permits: Permit[]): PointSet => union(permits.map(({ from }) => from));
+/** In steering, the server skips a whole group for one member whom it does not know. */
+function sourcesOf(permits: Permit[], { owners, sideOf }: AccessModel): PointSet {
+  const aliases = permits
+    .flatMap(({ rule }) => rule.sources)
+    .filter((alias) => owners.strayIn(alias) === undefined);
+  return union(aliases.map((alias) => sideOf(alias).points));
+}
 
 /**
  * A grant with `via` takes a whole route from every router but the oldest that has its tag. Its sources
  * go back to the active router if a rule without `via` covers the route too, though not through `*`.
  */
-function deniedRoute({ node }: Router, route: string, { points, permits, routers }: AccessModel): PointSet {
+function deniedRoute({ node }: Router, route: string, model: AccessModel): PointSet {
+  const { points, permits, routers } = model;
   const stretches = points.stretchesOf(route);
   const covering = permits.filter(({ target, named }) => target !== '*' && overlaps(named, stretches));
   const steering = covering.filter(({ rule, target }) => rule.via.length > 0 && target !== INTERNET);
-  const plain = sourcesOf(covering.filter(({ rule }) => rule.via.length === 0));
+  const plain = sourcesOf(
+    covering.filter(({ rule }) => rule.via.length === 0),
+    model,
+  );
 
   const older = routers.filter(
     (other) => other.routes.includes(route) && Number(other.node.id) < Number(node.id),
@@ -33,7 +43,7 @@ function deniedRoute({ node }: Router, route: string, { points, permits, routers
     ),
   );
   const served = node.servedRoutes.includes(route) ? union([sentHere, plain]) : minus(sentHere, plain);
-  return minus(sourcesOf(steering), served);
+  return minus(sourcesOf(steering, model), served);
 }
 
 /** The sources that grants with `via` keep from every one of these routers. */

@@ -64,6 +64,10 @@ export function nearMisses(inquiry: Inquiry): RuleNote[] {
     .sort((a, b) => width(a.named) - width(b.named));
   // Every rule for packets allows a ping, so that finds them all.
   const sameKind = question.service.kind === 'login' ? ANY_LOGIN : PING;
+  const isSkipped = (sources: string[]): boolean =>
+    sameKind === ANY_LOGIN &&
+    model.abilities.access.sshSkipsNeighbours &&
+    sources.some((alias) => overlaps(model.sideOf(alias).points, asked.from));
 
   add(forOthers, ({ rule }) => rule.sources.map(surpriseIn).find(Boolean));
   add(permitsNaming({ ...asked, families: BOTH_FAMILIES }, model), ({ families }) =>
@@ -74,6 +78,7 @@ export function nearMisses(inquiry: Inquiry): RuleNote[] {
   add(otherPorts, ({ traffic }) => words.port(describeTraffic(traffic)));
   add(forOthers, ({ target, rule: { sources } }) => {
     if (target === SELF) return words.own;
+    if (isSkipped(sources)) return words.neighbours;
     const [only, second] = sources;
     const isOneGroup = only !== undefined && second === undefined && model.policy.groups.has(only);
     return isOneGroup && answer.verdict === 'blocked'
