@@ -8,6 +8,7 @@ import { showToast, type ToastMessage } from '@/stores/device/toast';
 import { forgetRevocation, revocations } from '@/stores/nodes/revocations';
 import { noteOwnWrites } from '@/stores/overview/notes';
 import { policyDoubts } from '@/stores/policy/commit';
+import { followUserChange } from '@/stores/policy/userChanges';
 import { rereadTailnet } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { Change } from '@/types/change';
@@ -62,6 +63,7 @@ async function carryOut(server: Server, { change, options }: Run): Promise<Chang
   useRunningChanges.setState({ [server.id]: change });
   try {
     const result = await attempt(server, change, options);
+    if (result.outcome === 'done') followUserChange(server, change);
     if (change.kind === 'route' && change.approved && result.outcome !== 'refused')
       await forgetRevocation(server.id, change);
     if (change.kind !== 'rename' || result.outcome !== 'refused' || !result.isUnfinished) return result;

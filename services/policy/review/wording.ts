@@ -5,7 +5,7 @@ import { EXIT_NODE, LISTED_SECTIONS, type NameChange, type PolicySummary } from 
 
 const MOST_LISTED = 10;
 
-export interface SummaryLine {
+interface SummaryLine {
   /** As the policy writes it. */
   text: string;
   notes: string[];
