@@ -14,6 +14,12 @@ test('on a small screen a chosen filter, a dialog’s error and the action bar a
   page,
   open,
 }) => {
+  const toastCover = () =>
+    page.getByTestId('toast').evaluate(async (toast) => {
+      await new Promise((resolve) => setTimeout(resolve, 300));
+      const { x, y, width, height, bottom } = toast.getBoundingClientRect();
+      return { bottom, takesTaps: toast.contains(document.elementFromPoint(x + width / 2, y + height / 2)) };
+    });
   await page.setViewportSize({ width: 320, height: 480 });
   const { fake } = await open(27, seed);
   await app.press('Routes pending approval 1');
@@ -29,11 +35,10 @@ test('on a small screen a chosen filter, a dialog’s error and the action bar a
   await expect(app.dialog.getByText('database is locked')).toBeInViewport({ ratio: 0.99 });
 
   await app.confirm('Upload');
-  const cover = await page.getByTestId('toast').evaluate(async (toast) => {
-    await new Promise((resolve) => setTimeout(resolve, 300));
-    const { x, y, width, height, bottom } = toast.getBoundingClientRect();
-    return { bottom, takesTaps: toast.contains(document.elementFromPoint(x + width / 2, y + height / 2)) };
-  });
-  expect(cover.takesTaps).toBe(false);
-  expect(cover.bottom).toBeLessThan((await app.button('Save').boundingBox()).y);
+  expect((await toastCover()).bottom).toBeLessThan((await app.button('Save').boundingBox()).y);
+
+  await app.openNode('laptop');
+  await app.press('Copy Machine key');
+  await app.sees('Copied');
+  expect((await toastCover()).takesTaps).toBe(false);
 });

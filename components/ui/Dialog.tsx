@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,6 +77,8 @@ export function Dialog({
         >
           <ScrollView
             ref={scroller}
+            // In a browser, so that a keyboard can scroll text that holds no control.
+            tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
             // A result that the children show comes last.
