@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { moveNotices } from '@/components/nodes/MoveEffects';
+import { moveNotices } from '@/components/nodes/moveNotices';
 import { LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import type { NoticeItem } from '@/components/ui/Notices';

@@ -93,6 +93,19 @@ test('it names what blocks outside the policy', () => {
   expect(ask(office({ ssh }), CHEN, DB, 'root@').obstacles).toEqual([['sshPortClosed', true]]);
 });
 
+test('a group with an unknown member is skipped where real servers skip it', () => {
+  const groups = { 'group:dev': ['bruno@', 'gone@'] };
+  const acls = [allow('group:dev', 'lan:443')];
+  const uselessLogin = { ...allow('ana@', 'autogroup:self'), users: ['*'] };
+  expect(ask(office({ groups, acls, ssh: [uselessLogin] }, 27), BRUNO, 'host=lan', '443').verdict).toBe(
+    'blocked',
+  );
+  const grants = [{ src: ['bruno@'], dst: ['lan'], ip: ['22'], via: ['tag:db'] }];
+  expect(ask(office({ groups, acls, grants }, 29), BRUNO, 'host=lan', '443').obstacles).toEqual([
+    ['otherRouter', 'router', true],
+  ]);
+});
+
 test('what it does not model makes only the answers that it could change unknown', () => {
   const odd = office({ acls: [allow('autogroup:admin', 'tag:db:22'), allow('ana@', '*:*')] });
   const verdicts = [

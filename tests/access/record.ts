@@ -166,11 +166,11 @@ async function record(program, seed, policyCount, questionCount) {
 }
 
 async function main([folder, ...numbers]) {
-  const { HEADSCALE_BIN, DEVICES_BIN } = process.env;
+  const program = process.env.HEADSCALE_BIN;
   const [seed, policyCount = 22, questionCount = 500] = numbers.map(Number);
-  if (!HEADSCALE_BIN || !DEVICES_BIN || ![seed, policyCount, questionCount].every(Number.isInteger))
+  if (!program || !process.env.DEVICES_BIN || ![seed, policyCount, questionCount].every(Number.isInteger))
     throw new Error(`Usage: ${USAGE}`);
-  const recording = await record(HEADSCALE_BIN, seed, policyCount, questionCount);
+  const recording = await record(program, seed, policyCount, questionCount);
   const file = path.join(folder, `${recording.release}-seed-${seed}.json`);
   mkdirSync(folder, { recursive: true });
   writeFileSync(

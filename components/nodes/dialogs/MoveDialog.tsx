@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
-import { moveNotices } from '@/components/nodes/MoveEffects';
+import { moveNotices } from '@/components/nodes/moveNotices';
 import { asWarnings } from '@/components/nodes/warnings';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notices } from '@/components/ui/Notices';

@@ -1,6 +1,6 @@
 import type { AccessModel } from '@/services/access/model/model';
 import { carriedBy, carries, isVia, routerWith, type Router } from '@/services/access/model/routers';
-import { covers, intersect, isEmpty, minus, overlaps, type PointSet } from '@/services/access/sets/pointSets';
+import { covers, intersect, isEmpty, minus, overlaps } from '@/services/access/sets/pointSets';
 import { statusOf } from '@/services/nodes/status';
 import type { Clock, Obstacle } from '@/types/access';
 import type { TailnetNode } from '@/types/tailnet';

@@ -37,11 +37,10 @@ function deniedRoute({ node }: Router, route: string, model: AccessModel): Point
   const older = routers.filter(
     (other) => other.routes.includes(route) && Number(other.node.id) < Number(node.id),
   );
-  const sentHere = sourcesOf(
-    steering.filter(
-      ({ rule: { via } }) => isVia(node, via) && !older.some((other) => isVia(other.node, via)),
-    ),
+  const electing = steering.filter(
+    ({ rule: { via } }) => isVia(node, via) && !older.some((other) => isVia(other.node, via)),
   );
+  const sentHere = sourcesOf(electing, model);
   const served = node.servedRoutes.includes(route) ? union([sentHere, plain]) : minus(sentHere, plain);
   return minus(sourcesOf(steering, model), served);
 }

@@ -1,14 +1,11 @@
-import type { ReactElement } from 'react';
-import { AccessEffects } from '@/components/access/AccessEffects';
 import { Checkbox } from '@/components/ui/Field';
-import { Notices, type NoticeItem } from '@/components/ui/Notices';
+import type { NoticeItem } from '@/components/ui/Notices';
 import { t } from '@/localization';
-import { targetOf } from '@/services/changes/targets';
 import { moveEffect, tagsLostByMove } from '@/services/nodes/moves';
 import type { Situation } from '@/services/users/impact';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
 
-interface MoveEffectsProps {
+interface Move {
   nodes: TailnetNode[];
   owner: TailnetUser;
   situation: Situation;
@@ -19,7 +16,7 @@ interface MoveEffectsProps {
 }
 
 /** What a move does that the admin would not expect. */
-export function moveNotices(move: MoveEffectsProps): (NoticeItem | false)[] {
+export function moveNotices(move: Move): (NoticeItem | false)[] {
   const { nodes, owner, situation, deletesOwner, expireMoved, onExpireMoved } = move;
   const losses = nodes.flatMap((node) => {
     const tags = tagsLostByMove(node, owner, situation);
@@ -39,17 +36,4 @@ export function moveNotices(move: MoveEffectsProps): (NoticeItem | false)[] {
       ),
     },
   ];
-}
-
-export function MoveEffects(move: MoveEffectsProps): ReactElement {
-  const { nodes, owner, situation } = move;
-  return (
-    <>
-      <Notices items={moveNotices(move)} />
-      <AccessEffects
-        change={{ kind: 'move', nodes: nodes.map(targetOf), moveTo: owner, expireMoved: false }}
-        situation={situation}
-      />
-    </>
-  );
 }
