@@ -20,12 +20,9 @@ export function NodeMarks(marks: Marks): ReactElement | null {
   return (
     <View style={styles.marks}>
       {kinds.map((kind) => (
-        <View key={kind} style={styles.mark}>
-          <Icon {...LOOKS[kind]} size={13} />
-          <Text variant="pill" tone={LOOKS[kind].tone} style={styles.words}>
-            {marks[kind]}
-          </Text>
-        </View>
+        <Text key={kind} variant="pill" tone={LOOKS[kind].tone} style={styles.mark}>
+          <Icon {...LOOKS[kind]} size={12} /> {marks[kind]}
+        </Text>
       ))}
     </View>
   );
@@ -33,6 +30,5 @@ export function NodeMarks(marks: Marks): ReactElement | null {
 
 const styles = StyleSheet.create({
   marks: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
-  mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  words: { flexShrink: 1 },
+  mark: { maxWidth: '100%' },
 });

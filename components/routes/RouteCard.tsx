@@ -27,8 +27,8 @@ export function RouteCard({
   const { id } = useServer();
   const stateText = t.routes.state[state];
   return (
-    <View testID="route-card">
-      <View style={styles.head}>
+    <>
+      <View testID="route-card" style={styles.head}>
         {host === undefined ? (
           <Text variant="name" role="heading" selectable style={styles.title}>
             {isExit ? t.routes.exitNodes : key}
@@ -54,7 +54,7 @@ export function RouteCard({
         items={routers}
         renderItem={(router) => <RouterRow key={router.node.id} router={router} view={view} />}
       />
-    </View>
+    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { radius, space } from '@/constants/layout';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useServer } from '@/hooks/servers/useServer';
 import { useIsSteady } from '@/hooks/ui/useIsSteady';
-import { usePaints, usePalette } from '@/hooks/ui/usePalette';
+import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { routeName } from '@/services/nodes/routes';
 import type { Router } from '@/services/routes/table';
@@ -30,10 +30,10 @@ function absenceOf({ node: { lastSeen }, status }: Router, now: number): string 
 export function RouterRow({ router, view }: { router: Router; view: RoutesView }): ReactElement {
   const { node, route, state } = router;
   const { id } = useServer();
-  const { accent } = usePalette();
+  const { accent, wash } = usePalette();
   const routeSwitch = useRouteSwitch(router, view);
   const { isBusy, blockedBy } = routeSwitch.run;
-  const paints = usePaints();
+  const actTone = route.approved ? 'quiet' : 'accent';
   const act = route.approved ? t.routes.withdraw : t.routes.approve;
   const isSteady = useIsSteady(act, false);
   const absence = absenceOf(router, view.now);
@@ -60,11 +60,9 @@ export function RouterRow({ router, view }: { router: Router; view: RoutesView }
           {isBusy ? (
             <ActivityIndicator color={accent} aria-hidden />
           ) : (
-            <View style={[styles.act, route.approved ? paints.card : paints.tint.accent]}>
-              <Text variant="pill" tone={route.approved ? 'quiet' : 'accent'}>
-                {act}
-              </Text>
-            </View>
+            <Text variant="pill" tone={actTone} style={[styles.act, { backgroundColor: wash[actTone] }]}>
+              {act}
+            </Text>
           )}
         </Touchable>
       </View>
@@ -87,7 +85,7 @@ const styles = StyleSheet.create({
   act: {
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderWidth: 1,
+    overflow: 'hidden',
     borderRadius: radius.tile,
   },
 });
