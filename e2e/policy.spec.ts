@@ -182,7 +182,7 @@ test('a long read-only policy is searched and jumped through, and its names open
   await expect(app.button('Open group:dev')).toBeInViewport();
   await app.press('Open group:dev');
   await app.press('Rule 1 Developers deploy');
-  await app.sees('Ports for tag:web');
+  await app.sees('on 22');
   for (const name of ['Done', 'Add source', 'Delete']) await expect(app.button(name)).toBeHidden();
   await app.press('Show in text');
   await expect(page.locator('.cm-activeLine')).toContainText('"src": ["group:dev"]');

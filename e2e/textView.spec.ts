@@ -32,8 +32,9 @@ test('a long policy is searched, typed in and replaced, and its other lines keep
   await app.press('Close find');
 
   const typeAfterPort = async (typed) => {
-    await line('*:859').getByText(']}').click();
-    for (const key of ['End', 'ArrowLeft', 'ArrowLeft', 'ArrowLeft']) await page.keyboard.press(key);
+    // From the start of the next line, as End stops where a line wraps.
+    await line('*:860').click({ position: { x: 1, y: 5 } });
+    for (const _ of ']},\n') await page.keyboard.press('ArrowLeft');
     await page.keyboard.type(typed);
   };
   await typeAfterPort(', “group:gone:2”');
