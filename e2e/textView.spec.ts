@@ -34,7 +34,7 @@ test('a long policy is searched, typed in and replaced, and its other lines keep
   const typeAfterPort = async (typed) => {
     // From the start of the next line, as End stops where a line wraps.
     await line('*:860').click({ position: { x: 1, y: 5 } });
-    for (const _ of ']},\n') await page.keyboard.press('ArrowLeft');
+    for (let step = 0; step < ']},\n'.length; step += 1) await page.keyboard.press('ArrowLeft');
     await page.keyboard.type(typed);
   };
   await typeAfterPort(', “group:gone:2”');
