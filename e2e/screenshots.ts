@@ -1,9 +1,13 @@
 import { test } from './support/test';
-import { tourAwkward, tourDemo } from './support/tour';
+import { tourAwkward } from './support/awkwardTour';
+import { tourDemo } from './support/demoTour';
 
 // `npm run screenshots` writes every screen to build/screenshots, and the README's to docs/images.
 
-const IN_README = { 'dark-390': ['overview', 'user'], 'light-390': ['nodes', 'rename-user'] };
+const IN_README = {
+  'dark-390': ['overview', 'policy', 'routes', 'user'],
+  'light-390': ['check-access', 'policy-summary', 'nodes', 'rename-user'],
+};
 
 for (const colorScheme of ['light', 'dark']) {
   for (const [width, height, textScale = 1] of [
@@ -13,6 +17,7 @@ for (const colorScheme of ['light', 'dark']) {
     [375, 667, 1.6],
   ]) {
     test(`${colorScheme} at ${width} points, text at ${textScale}`, async ({ app, page, serve }) => {
+      test.slow();
       const set = `${colorScheme}-${width}`;
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height });

@@ -1,6 +1,7 @@
 import { source as axeSource } from 'axe-core';
 import { expect, test } from './support/test';
-import { tourAwkward, tourDemo } from './support/tour';
+import { tourAwkward } from './support/awkwardTour';
+import { tourDemo } from './support/demoTour';
 
 /** Runs in the page. Gives what a person with a thumb, or a screen reader, would trip over. */
 async function audit() {
@@ -43,6 +44,8 @@ for (const [colorScheme, width, tour] of [
       await page.addStyleTag({
         content: '[data-testid="toast"] { display: none }',
       });
+      // A phone has no pointer to hover with.
+      await page.mouse.move(0, 0);
       found.push(...(await page.evaluate(audit)).map((finding) => `${name}: ${finding}`));
     });
     expect(found).toEqual([]);
