@@ -2,7 +2,16 @@ import { batchesOf } from '@/services/access/batches';
 import { doubtsIn, permitsTouching, type AccessModel } from '@/services/access/model/model';
 import { spelledOut, type Permit } from '@/services/access/model/permits';
 import { SELF } from '@/services/access/model/rules';
-import { flowCovers, piecesOf, possiblePart, sourcesLeft, split, trim } from '@/services/access/sets/flows';
+import {
+  flowCovers,
+  joinTraffic,
+  piecesOf,
+  possiblePart,
+  sourcesLeft,
+  split,
+  trim,
+  type Flow,
+} from '@/services/access/sets/flows';
 import {
   covers,
   keyOf,
@@ -54,7 +63,7 @@ function unmatched(permits: Permit[], others: Permit[], model: AccessModel, othe
   });
 }
 
-function beyond(candidate: Permit, cuts: Permit[], { points }: AccessModel): Surplus[] {
+function beyond(candidate: Permit, cuts: Flow[], { points }: AccessModel): Surplus[] {
   const rest = trim(candidate, cuts, points.speakers);
   if (!rest) return [];
   // "All ports but these, on all devices but those" says less than "everything that is new to them".
@@ -81,11 +90,12 @@ function without(candidates: Permit[], model: AccessModel, others: AccessModel[]
   }));
   return batchesOf(candidates, ({ from }) => keyOf(from)).flatMap((sameSources) => {
     const [{ from }] = sameSources;
-    const cuts = rivals.flatMap(({ permits, owners }) =>
+    const theirs = rivals.flatMap(({ permits, owners }) =>
       permits
         .filter((permit) => overlaps(permit.from, from))
         .flatMap((permit) => spelledOut(permit, from, owners)),
     );
+    const cuts = joinTraffic(theirs);
     return sameSources
       .flatMap((candidate) => beyond(candidate, cuts, model))
       .filter((flow) => !isLoop(flow, model));

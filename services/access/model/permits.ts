@@ -35,6 +35,7 @@ export function groupBreakers({
 const inFamily = ({ points, byFamily }: Side, family: Family): PointSet => byFamily?.[family] ?? points;
 
 function joinSides(sides: Side[]): Side {
+  if (sides[0] && sides.length === 1) return sides[0];
   const joined: Side = {
     points: union(sides.map(({ points }) => points)),
     exceptions: sides.flatMap(({ exceptions }) => exceptions ?? []),
@@ -52,6 +53,7 @@ export function compilePermits(resolved: Resolved): Permit[] {
   const { policy, users, owners, routers, inside, sideOf } = resolved;
   const routed = routing(routers, inside, resolved);
   const senders = union([inside, ...routers.map(({ subnets }) => subnets)]);
+  const sendersIn = cached((sources: PointSet) => intersect(sources, senders));
   const breakerOf = groupBreakers(resolved);
   const self: Side = { points: usesSelf(policy.rules) ? owners.pointsOf(users) : inside };
   const packetSide = (alias: string): Side =>
@@ -62,7 +64,7 @@ export function compilePermits(resolved: Resolved): Permit[] {
   function addPermits(rule: AccessRule, source: Side, { alias, traffic, doubt }: Target): void {
     const destination = alias === SELF ? self : packetSide(alias);
     const add = (sources: PointSet, named: PointSet, families: number, why = doubt): void => {
-      const from = intersect(sources, alias === SELF ? self.points : senders);
+      const from = alias === SELF ? intersect(sources, self.points) : sendersIn(sources);
       const to = routed(alias, named, rule.via);
       permits.push({ from, to, traffic, families, rule, target: alias, named, doubt: why });
     };
@@ -78,8 +80,12 @@ export function compilePermits(resolved: Resolved): Permit[] {
     if (source.unsure) add(source.unsure.points, mayBeNamed, BOTH_FAMILIES, source.unsure.doubt);
   }
 
+  const joined = new Map<string, Side>();
   for (const rule of policy.rules) {
-    const source = joinSides(rule.sources.map(rule.place?.section === 'ssh' ? sshSource : packetSide));
+    const isSsh = rule.place?.section === 'ssh';
+    const spelling = JSON.stringify([isSsh, rule.sources]);
+    const source = joined.get(spelling) ?? joinSides(rule.sources.map(isSsh ? sshSource : packetSide));
+    joined.set(spelling, source);
     for (const target of rule.targets) addPermits(rule, source, target);
   }
   return permits;

@@ -12,6 +12,7 @@ import {
   type PointSet,
 } from '@/services/access/sets/pointSets';
 import { trafficOf } from '@/services/access/sets/traffic';
+import { perObject } from '@/services/collections';
 import type { Question, Verdict } from '@/types/access';
 import { endOf } from './parties';
 
@@ -73,15 +74,14 @@ export function answerTo(question: Question, model: AccessModel): Answer {
   return overIpv6 && overIpv6.verdict !== answer.verdict ? { ...answer, overIpv6 } : answer;
 }
 
+const withEveryRoute = perObject(({ permits, points }: AccessModel): Permit[] =>
+  permits.map((permit) => {
+    const isSteered = permit.rule.via.length > 0;
+    if (permit.to === permit.named || (isSteered && permit.target === '*')) return permit;
+    return { ...permit, to: isSteered ? intersect(permit.named, points.outside) : permit.named };
+  }),
+);
+
 /** The permits that would allow some of a flow if every route were there and approved. */
 export const permitsNaming = (asked: Flow, model: AccessModel): Permit[] =>
-  permitsTouching(
-    asked,
-    model.permits.map((permit) => {
-      if (permit.to === permit.named) return permit;
-      const isSteered = permit.rule.via.length > 0;
-      if (isSteered && permit.target === '*') return permit;
-      return { ...permit, to: isSteered ? intersect(permit.named, model.points.outside) : permit.named };
-    }),
-    model,
-  );
+  permitsTouching(asked, withEveryRoute(model), model);

@@ -1,3 +1,4 @@
+import { batchesOf } from '@/services/access/batches';
 import { FAMILIES, type Family } from './addresses';
 import { covers, intersect, minus, NO_POINTS, overlaps, sizeOf, union, type PointSet } from './pointSets';
 import { joinSpans, sharedSpans, spansCover, spansOverlap, spansWithout } from './spans';
@@ -37,6 +38,17 @@ export const widestFirst = <F extends Flow>(flows: F[]): F[] =>
     .map((flow) => ({ flow, width: widthOf(flow) }))
     .sort((a, b) => b.width - a.width)
     .map(({ flow }) => flow);
+
+/** Flows between the very same sets become one, since taking away ports one by one costs their number squared. */
+export const joinTraffic = (flows: Flow[]): Flow[] =>
+  batchesOf(flows, ({ from }) => from)
+    .flatMap((sameSources) => batchesOf(sameSources, ({ to }) => to))
+    .flatMap((sameEnds) => batchesOf(sameEnds, ({ families }) => families))
+    .map((alike) =>
+      alike.length === 1
+        ? alike[0]
+        : { ...alike[0], traffic: joinSpans(alike.flatMap(({ traffic }) => traffic)) },
+    );
 
 /** The part of a flow that packets can take, since both ends need an address of one family. */
 export function possiblePart<F extends Flow>(flow: F, speakers: Speakers): F | null {

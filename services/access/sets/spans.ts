@@ -30,10 +30,8 @@ export function countBefore<T>(items: T[], isBefore: (item: T) => boolean): numb
 const firstReaching = (spans: Spans, value: number): number => countBefore(spans, (span) => span[1] < value);
 
 export function spansOverlap(a: Spans, b: Spans): boolean {
-  for (const one of a) {
-    for (const other of b) if (one[0] <= other[1] && other[0] <= one[1]) return true;
-  }
-  return false;
+  if (a.length > b.length) return spansOverlap(b, a);
+  return a.some((span) => (b[firstReaching(b, span[0])]?.[0] ?? Infinity) <= span[1]);
 }
 
 export function spansCover(whole: Spans, part: Spans): boolean {

@@ -6,8 +6,10 @@ import {
   covers,
   has,
   intersect,
+  isEmpty,
   minus,
   overlaps,
+  sizeOf,
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
@@ -22,6 +24,8 @@ export type Namer = Record<End, (set: PointSet, aliases: string[]) => string>;
 
 /** Up to so many names read better than a group with exceptions. */
 export const FEW = 3;
+/** So many points are not worth naming just to count the names. */
+const MANY = 200;
 
 export function namerFor(model: AccessModel, tailnet: Tailnet): Namer {
   const { points, owners, policy, routers, inside } = model;
@@ -62,6 +66,11 @@ export function namerFor(model: AccessModel, tailnet: Tailnet): Namer {
     return { label: alias, whole: overlaps(named, inside) ? intersect(named, inside) : named };
   }
 
+  function isShorterToExcept(present: PointSet, missing: PointSet, end: End): boolean {
+    if (sizeOf(present) > MANY || sizeOf(missing) > MANY) return sizeOf(missing) < sizeOf(present);
+    return oneByOne(present, end).length > Math.max(FEW, oneByOne(missing, end).length);
+  }
+
   const describe = (end: End) => (set: PointSet, aliases: string[]) => {
     const names: string[] = [];
     let rest = set;
@@ -69,13 +78,11 @@ export function namerFor(model: AccessModel, tailnet: Tailnet): Namer {
       const found = collective(alias, end);
       if (!found || !overlaps(found.whole, rest)) continue;
       const { label, whole } = found;
-      if (covers(set, whole)) names.push(label);
-      else {
-        const present = oneByOne(intersect(whole, rest), end);
-        const missing = present.length > FEW ? oneByOne(minus(whole, set), end) : present;
-        if (missing.length >= present.length) continue;
-        names.push(t.access.except(label, missing));
-      }
+      const missing = minus(whole, set);
+      if (isEmpty(missing)) names.push(label);
+      else if (isShorterToExcept(intersect(whole, rest), missing, end))
+        names.push(t.access.except(label, oneByOne(missing, end)));
+      else continue;
       rest = minus(rest, whole);
     }
     return t.access.names([...names, ...oneByOne(rest, end)]);
