@@ -1,7 +1,7 @@
 import { createContext, use, useState } from 'react';
 import { t } from '@/localization';
-import { parseForCards } from '@/services/policy/checks/validate';
 import type { NameScope } from '@/services/policy/names/meanings';
+import { parseForCards } from '@/services/policy/outline/parseForCards';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import type { PolicyProblem } from '@/types/policy';
 import { useKnownPolicy } from './usePolicy';

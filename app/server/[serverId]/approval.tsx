@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ApprovalForm } from '@/components/policy/forms/ApprovalForm';
+import { ApprovalForm } from '@/components/policy/definitions/ApprovalForm';
 import { DraftScreen } from '@/components/policy/forms/DraftScreen';
 import { useFormSource } from '@/hooks/policy/useFormSource';
 import { t } from '@/localization';

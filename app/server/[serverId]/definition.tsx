@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { DefinitionForm } from '@/components/policy/forms/DefinitionForm';
+import { DefinitionForm } from '@/components/policy/definitions/DefinitionForm';
 import { DraftScreen } from '@/components/policy/forms/DraftScreen';
 import { NotFoundScreen } from '@/components/ui/Fallbacks';
 import { useFormSource } from '@/hooks/policy/useFormSource';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { NewRuleScreen, RuleScreen } from '@/components/policy/forms/RuleScreen';
+import { NewRuleScreen, RuleScreen } from '@/components/policy/rules/RuleScreen';
 import { RULE_SECTIONS } from '@/types/policy';
 
 export default function RuleRoute(): ReactElement {

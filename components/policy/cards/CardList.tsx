@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PolicyStatus } from '@/components/policy/PolicyStatus';
 import { NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
@@ -19,6 +18,7 @@ import type { PolicyView } from '@/stores/policy/policyViews';
 import type { RulePlace } from '@/types/policy';
 import { OtherSections } from './OtherSections';
 import { ApprovalCard, DefinitionCard, RuleCard } from './PolicyCards';
+import { PolicyStatus } from './PolicyStatus';
 import { RuleMenu, type ChosenRule } from './RuleMenu';
 import { SectionHead } from './SectionHead';
 

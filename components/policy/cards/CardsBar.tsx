@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EditorBar, EditorSwitch } from '@/components/policy/EditorBar';
 import { SECTION_LOOKS } from '@/components/policy/looks';
+import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PickerSheet } from '@/components/ui/PickerSheet';

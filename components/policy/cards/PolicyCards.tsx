@@ -9,7 +9,7 @@ import { describeDefinition, type NameScope } from '@/services/policy/names/mean
 import { onePerHolder, usesOf } from '@/services/policy/names/references';
 import { approvalName, type AutoApproval } from '@/services/policy/text/approvers';
 import type { PolicyDocument } from '@/services/policy/text/document';
-import { ruleAt, ruleTitle } from '@/services/policy/text/rules';
+import { ruleAt, ruleName, ruleNoun, ruleTitle } from '@/services/policy/text/rules';
 import type { Definition, RulePlace } from '@/types/policy';
 import { CardFrame, type CardState } from './CardFrame';
 import { NamePills } from './NamePills';
@@ -38,8 +38,8 @@ export const RuleCard = memo(function RuleCard({
 }: RuleCardProps): ReactElement | null {
   const rule = ruleAt(document, place);
   if (!rule) return null;
-  const name = t.policy.ruleName[place.section](place.index + 1);
-  const noun = t.policy.ruleNoun(place.section, place.index + 1);
+  const name = ruleName(place);
+  const noun = ruleNoun(place);
   const title = ruleTitle(document, place);
   const more = (
     <IconButton icon="ellipsis-horizontal" label={t.policy.more(noun)} onPress={() => onMore(place)} />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { openNewRule } from '@/components/policy/links';
 import { DELETE_LOOK, TEXT_LOOK } from '@/components/policy/looks';
+import { DeleteRuleDialog } from '@/components/policy/rules/DeleteRuleDialog';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useServer } from '@/hooks/servers/useServer';
@@ -8,10 +9,9 @@ import { t } from '@/localization';
 import { swapRuleWithNext } from '@/services/policy/edits/edits';
 import type { NameScope } from '@/services/policy/names/meanings';
 import type { PolicyDocument } from '@/services/policy/text/document';
-import { contentOf, ruleAt } from '@/services/policy/text/rules';
+import { contentOf, ruleAt, ruleName, ruleNoun } from '@/services/policy/text/rules';
 import { showPolicy } from '@/stores/policy/policyViews';
 import type { RulePlace } from '@/types/policy';
-import { DeleteRuleDialog } from './DeleteRuleDialog';
 
 /** A rule with the text that it was chosen in, as a refetch could put another at its place. */
 export interface ChosenRule {
@@ -62,7 +62,7 @@ export function RuleMenu({
   const rule = chosen?.text === document.text && ruleAt(document, chosen.place);
   if (!rule) return null;
   const { section, index } = chosen.place;
-  const noun = t.policy.ruleNoun(section, index + 1);
+  const noun = ruleNoun(chosen.place);
   const move = (to: number, look: Omit<Action, 'run'>): Action[] => {
     const run = (): void => {
       editor.edit((text) => swapRuleWithNext(text, { section, index: Math.min(index, to) }));
@@ -87,7 +87,7 @@ export function RuleMenu({
   ];
   return (
     <PickerSheet
-      title={t.policy.ruleName[section](index + 1)}
+      title={ruleName(chosen.place)}
       options={actions.map(({ run: _run, ...option }) => ({ ...option, value: option.label }))}
       onPick={(picked) => actions.find(({ label }) => label === picked)?.run()}
       onClose={onClose}

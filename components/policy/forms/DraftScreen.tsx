@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { openPolicyText } from '@/components/policy/links';
-import { NeedsTextView, NoPolicy, PolicyNotLoaded } from '@/components/policy/WithoutCards';
+import { NeedsTextView, NoPolicy, PolicyNotLoaded } from '@/components/policy/tab/WithoutCards';
 import { ServerScreen } from '@/components/servers/ServerScreen';
 import { EmptyState } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';

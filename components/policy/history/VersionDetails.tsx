@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ChangeSummary } from '@/components/policy/ChangeSummary';
+import { ChangeSummary } from '@/components/policy/saving/ChangeSummary';
 import { LineDiff } from '@/components/policy/saving/LineDiff';
 import { Card, Labelled } from '@/components/ui/Card';
 import { EmptyState, Loading } from '@/components/ui/Hero';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openDefinition, openPolicyText, openRule } from '@/components/policy/links';
+import { FINDING_LOOKS } from '@/components/policy/looks';
 import { Button } from '@/components/ui/Button';
 import { useCardStyle } from '@/components/ui/Card';
 import { Pill, Wrap } from '@/components/ui/Pill';
@@ -8,14 +9,11 @@ import { Steady } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { t } from '@/localization';
-import { ruleNameOf } from '@/services/policy/review/wording';
 import { parsePolicy } from '@/services/policy/text/document';
-import { ruleTitle } from '@/services/policy/text/rules';
+import { ruleName, ruleTitle } from '@/services/policy/text/rules';
 import { positionOf } from '@/services/policy/text/tree';
 import type { Finding } from '@/types/findings';
 import { remediesFor } from './remedies';
-
-const TONES = { refusal: 'danger', advice: 'warning' } as const;
 
 interface FindingCardProps {
   serverId: string;
@@ -44,7 +42,7 @@ export function FindingCard({
   return (
     <Steady testID="finding" look={`${offset} ${message}`} style={[useCardStyle(), styles.card]}>
       <Wrap>
-        <Pill look="status" tone={TONES[severity]} label={t.problems.kinds[severity]} />
+        <Pill look="status" tone={FINDING_LOOKS[severity].tone} label={t.problems.kinds[severity]} />
         <Text variant="caption" tone="faint" numberOfLines={1} style={styles.place}>
           {[t.problems.line(positionOf(text, offset).line), title].filter(Boolean).join(' · ')}
         </Text>
@@ -58,9 +56,9 @@ export function FindingCard({
         ))}
         {rules.map((place) => (
           <Button
-            key={ruleNameOf(place)}
+            key={ruleName(place)}
             kind="link"
-            label={ruleNameOf(place)}
+            label={ruleName(place)}
             onPress={() => openRule(serverId, place, numbering)}
           />
         ))}

@@ -1,6 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
-import { ChangeSummary, SummaryPart } from '@/components/policy/ChangeSummary';
 import { Dialog } from '@/components/ui/Dialog';
 import { Choices } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +9,10 @@ import { t } from '@/localization';
 import { findingsAdded } from '@/services/policy/checks/findings';
 import { isRefusal } from '@/services/policy/checks/refusals';
 import { summariseChange } from '@/services/policy/review/summary';
-import { ruleNameOf } from '@/services/policy/review/wording';
+import { ruleName } from '@/services/policy/text/rules';
 import type { SavePolicy } from '@/types/change';
 import type { Finding } from '@/types/findings';
+import { ChangeSummary, SummaryPart } from './ChangeSummary';
 import { LineDiff } from './LineDiff';
 import { RefusalDialog } from './RefusalDialog';
 import { TrafficNotice } from './TrafficNotice';
@@ -29,7 +29,7 @@ function NewWarnings({ warnings }: { warnings: Finding[] }): ReactElement | null
       unlisted={warnings.length - WARNINGS_SHOWN}
     >
       {warnings.slice(0, WARNINGS_SHOWN).map(({ offset, message, rule }) => (
-        <Text key={offset}>{rule ? t.problems.within(ruleNameOf(rule), message) : message}</Text>
+        <Text key={offset}>{rule ? t.problems.within(ruleName(rule), message) : message}</Text>
       ))}
     </SummaryPart>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { EditorBar } from '@/components/policy/EditorBar';
+import { EditorBar } from '@/components/policy/tab/EditorBar';
 import { IconButton } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { EditorBar, EditorSwitch } from '@/components/policy/EditorBar';
+import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { IconButton, LinkButton } from '@/components/ui/Button';
 import { t } from '@/localization';
 import type { Command } from '@/types/codeView';

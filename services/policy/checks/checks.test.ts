@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { parseForCards } from '@/services/policy/outline/parseForCards';
 import { summariseChange } from '@/services/policy/review/summary';
 import { describeProblem } from '@/services/policy/text/document';
 import { applyEdits } from '@/services/policy/text/splices';
@@ -8,7 +9,6 @@ import { WORLD } from '@/tests/verdicts/vocabulary';
 import { findingsAdded, findingsOf } from './findings';
 import { guesserFor } from './likelyName';
 import { refusalsOf } from './refusals';
-import { parseForCards } from './validate';
 
 // Whether a release refuses a policy is held by tests/verdicts/. These are about what is said, and where.
 

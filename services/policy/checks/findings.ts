@@ -1,10 +1,10 @@
-import { recentResults } from '@/services/memo';
 import { groupBy } from '@/services/collections';
 import type { Abilities } from '@/services/headscale/releases';
+import { recentResults } from '@/services/memo';
 import { parsePolicy } from '@/services/policy/text/document';
 import type { Finding } from '@/types/findings';
+import { checkIdleNames, checkIdleRules } from './idleParts';
 import type { Network } from './inspection';
-import { checkIdleNames, checkIdleRules } from './leftovers';
 import { inOrder, inspect, refusalsOf } from './refusals';
 
 function findAfresh(text: string, abilities: Abilities, network: Network | null): Finding[] {

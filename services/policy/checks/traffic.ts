@@ -1,8 +1,8 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { HIGHEST_PORT } from '@/services/policy/names/ports';
 
 // Ports and protocols as each release reads them, which is more loosely than the app writes them.
 
-const HIGHEST_PORT = 65535;
 const HIGHEST_PROTOCOL = 255;
 const NAMED_NUMBERS = [1, 2, 4, 6, 8, 9, 17, 47, 50, 51, 58, 132, 133];
 const WITH_PORTS = { names: ['', 'tcp', 'udp', 'sctp'], numbers: [6, 17, 132] };

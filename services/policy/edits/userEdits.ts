@@ -3,11 +3,15 @@ import type { Section } from '@/services/policy/names/mentions';
 import { referencesTo } from '@/services/policy/names/references';
 import { openPolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { applyEdits } from '@/services/policy/text/splices';
+import type { PolicyModel } from '@/types/policy';
 import { nodesToWithdraw, removeNodes } from './withdrawals';
-import { definesNothing } from '@/services/policy/checks/validate';
 
 export { bridgeRename, dropTwins, finishRename, undoBridge } from './bridge';
 export { hasBridge } from './bridgeMarks';
+
+/** Releases up to 0.25 call this an empty policy, and refuse it. */
+const definesNothing = ({ groups, hosts, acls }: PolicyModel): boolean =>
+  groups.size + hosts.size + acls.length === 0;
 
 /** Takes a user out of every section. Rules only lose names, so nobody gains access. */
 export function removeUser(text: string, identities: string[], dialect: PolicyDialect): string {

@@ -1,6 +1,6 @@
 import type { Node } from 'jsonc-parser';
 import { perObject } from '@/services/collections';
-import { meaningOf } from '@/services/policy/review/meaning';
+import { canonicalForm } from '@/services/policy/review/canonicalForm';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { itemsOf, membersOf } from '@/services/policy/text/tree';
 
@@ -10,8 +10,8 @@ const factsOf = perObject(({ root }: PolicyDocument) => {
   const state = (fact: string): void => void facts.set(fact, (facts.get(fact) ?? 0) + 1);
   const visit = (node: Node, path: string): void => {
     state(path);
-    if (!node.children) state(`${path}=${meaningOf(node)}`);
-    for (const item of itemsOf(node)) state(`${path}+${meaningOf(item)}`);
+    if (!node.children) state(`${path}=${canonicalForm(node)}`);
+    for (const item of itemsOf(node)) state(`${path}+${canonicalForm(item)}`);
     for (const { key, value } of membersOf(node))
       visit(value, path + JSON.stringify(node === root ? key.toLowerCase() : key));
   };

@@ -1,4 +1,5 @@
 import type { Node } from 'jsonc-parser';
+import { perObject } from '@/services/collections';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { fieldId, fieldsNamed, itemsOf, membersOf } from '@/services/policy/text/tree';
 
@@ -76,11 +77,5 @@ function collect({ root }: PolicyDocument): Mention[] {
   return mentions.sort((a, b) => a.node.offset - b.node.offset);
 }
 
-const collected = new WeakMap<PolicyDocument, Mention[]>();
-
 /** In the order of the text. */
-export function mentionsIn(document: PolicyDocument): Mention[] {
-  const mentions = collected.get(document) ?? collect(document);
-  collected.set(document, mentions);
-  return mentions;
-}
+export const mentionsIn = perObject(collect);

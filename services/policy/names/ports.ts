@@ -2,7 +2,7 @@ import { cleanTyped } from '@/services/typedText';
 import { isAddress } from './aliases';
 import { splitPorts } from './mentions';
 
-const HIGHEST_PORT = 65535;
+export const HIGHEST_PORT = 65535;
 
 interface Destination {
   alias: string;
@@ -10,13 +10,13 @@ interface Destination {
   ports: string;
 }
 
-export function arePortsValid(ports: string, acceptsZero = false): boolean {
+export function arePortsValid(ports: string): boolean {
   if (ports === '*') return true;
   return ports.split(',').every((item) => {
     const match = /^(\d+)(?:-(\d+))?$/.exec(item);
     if (!match) return false;
     const [first, last] = [Number(match[1]), Number(match[2] ?? match[1])];
-    return first <= last && (last >= 1 || acceptsZero) && last <= HIGHEST_PORT;
+    return first <= last && last >= 1 && last <= HIGHEST_PORT;
   });
 }
 

@@ -1,9 +1,9 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
-import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { fieldOf, membersOf } from '@/services/policy/text/tree';
+import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
 
-const CARD_SECTIONS = [...RULE_SECTIONS, ...NAMED_SECTIONS, 'autoApprovers'] as const;
+export const CARD_SECTIONS = [...RULE_SECTIONS, ...NAMED_SECTIONS, 'autoApprovers'] as const;
 
 export type CardSection = (typeof CARD_SECTIONS)[number];
 

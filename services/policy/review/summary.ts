@@ -1,17 +1,17 @@
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import { recentResults } from '@/services/memo';
 import { keyAsRead, readPolicy, type Entry, type PolicyReading } from '@/services/policy/checks/reading';
+import { EXIT_NODE } from '@/services/policy/text/approvers';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { ruleTitle } from '@/services/policy/text/rules';
 import { membersOf, textOf, textsOf } from '@/services/policy/text/tree';
 import { NAMED_SECTIONS, RULE_SECTIONS, type RuleSection } from '@/types/policy';
-import { meaningOf } from './meaning';
+import { canonicalForm } from './canonicalForm';
 import { compareRules, type NumberedRule, type RuleChanges } from './ruleChanges';
 
 export type Traffic = 'all' | 'listed' | 'none';
 
 export const LISTED_SECTIONS = [...NAMED_SECTIONS, 'autoApprovers'] as const;
-export const EXIT_NODE = 'exitNode';
 
 /** What became of a group, a tag, a host or an auto-approved route. */
 export interface NameChange {
@@ -69,7 +69,7 @@ const rulesOf = ({ document, policy }: Side, section: RuleSection): NumberedRule
     ip: textsOf(fields.get('ip')),
     via: textsOf(fields.get('via')),
     rest: [...fields]
-      .flatMap(([name, value]) => (['app', 'acceptenv'].includes(name) ? meaningOf(value) : []))
+      .flatMap(([name, value]) => (['app', 'acceptenv'].includes(name) ? canonicalForm(value) : []))
       .join(),
   }));
 
@@ -105,7 +105,7 @@ function otherChangedSections(before: Side, after: Side, dialect: PolicyDialect)
     new Map(
       membersOf(document?.root)
         .filter(({ key }) => !described.includes(keyAsRead(key, dialect)))
-        .map(({ key, value }) => [key, meaningOf(value)]),
+        .map(({ key, value }) => [key, canonicalForm(value)]),
     );
   const [olds, news] = [sectionsOf(before), sectionsOf(after)];
   return [...new Set([...olds.keys(), ...news.keys()])].filter((key) => olds.get(key) !== news.get(key));

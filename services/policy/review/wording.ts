@@ -1,7 +1,8 @@
 import { t } from '@/localization';
-import { RULE_SECTIONS, type RulePlace, type RuleSection } from '@/types/policy';
+import { EXIT_NODE } from '@/services/policy/text/approvers';
+import { RULE_SECTIONS, type RuleSection } from '@/types/policy';
 import type { NumberedRule, RuleChanges, RulePair } from './ruleChanges';
-import { EXIT_NODE, LISTED_SECTIONS, type NameChange, type PolicySummary } from './summary';
+import { LISTED_SECTIONS, type NameChange, type PolicySummary } from './summary';
 
 const MOST_LISTED = 10;
 
@@ -19,8 +20,6 @@ export interface SummaryBlock {
   lines: SummaryLine[];
   unlisted: number;
 }
-
-export const ruleNameOf = ({ section, index }: RulePlace): string => t.policy.ruleName[section](index + 1);
 
 function describeRule(rule: NumberedRule, section: RuleSection): string {
   const { action, src, dst, proto, users, checkPeriod, ip, via } = rule;

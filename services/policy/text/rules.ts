@@ -1,4 +1,5 @@
 import type { Node } from 'jsonc-parser';
+import { t } from '@/localization';
 import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
 import { commentsOn, entryOf, headingOf, kindOfComments, wordsOf, type Entry } from './comments';
 import { toRule, type PolicyDocument } from './document';
@@ -75,15 +76,13 @@ export function ruleAt(
   return rule;
 }
 
-const readLists = new WeakMap<Node[], WrittenRule[]>();
+export const rulesIn = (document: PolicyDocument, section: RuleSection): WrittenRule[] =>
+  itemsOf(fieldOf(document.root, section)).flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
 
-export function rulesIn(document: PolicyDocument, section: RuleSection): WrittenRule[] {
-  const nodes = itemsOf(fieldOf(document.root, section));
-  const rules =
-    readLists.get(nodes) ?? nodes.flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
-  readLists.set(nodes, rules);
-  return rules;
-}
+export const ruleName = ({ section, index }: RulePlace): string => t.policy.ruleName[section](index + 1);
+
+/** The same within a sentence. */
+export const ruleNoun = ({ section, index }: RulePlace): string => t.policy.ruleNoun(section, index + 1);
 
 /** A rule's comment on one line, or "". */
 export const ruleTitle = (document: PolicyDocument, place: RulePlace): string =>

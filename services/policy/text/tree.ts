@@ -1,4 +1,5 @@
 import type { Node } from 'jsonc-parser';
+import { recentResults } from '@/services/memo';
 
 export interface Member {
   key: string;
@@ -44,12 +45,13 @@ export const textOf = (node: Node | undefined): string =>
 export const textsOf = (node: Node | undefined): string[] => itemsOf(node).map(textOf);
 
 // Every problem of a text asks for its line.
-let indexed = { text: '', lineStarts: [0] };
+const knownLineStarts = recentResults<number[]>(1);
 
 export function positionOf(text: string, offset: number): { line: number; column: number } {
-  if (indexed.text !== text)
-    indexed = { text, lineStarts: [0, ...Array.from(text.matchAll(/\n/g), ({ index }) => index + 1)] };
-  const { lineStarts } = indexed;
+  const lineStarts = knownLineStarts([text], () => [
+    0,
+    ...Array.from(text.matchAll(/\n/g), ({ index }) => index + 1),
+  ]);
   let [line, beyond] = [0, lineStarts.length];
   while (beyond - line > 1) {
     const middle = (line + beyond) >> 1;

@@ -1,1 +1,1 @@
-export { PolicyTab as default } from '@/components/policy/PolicyTab';
+export { PolicyTab as default } from '@/components/policy/tab/PolicyTab';

@@ -1,20 +1,18 @@
 import { perObject } from '@/services/collections';
 import { policyShape } from '@/services/headscale/policyGrammar';
+import { checkShape, type ShapeRules } from '@/services/policy/checks/shape';
 import { parsePolicy, type ParsedPolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { fieldId, membersOf } from '@/services/policy/text/tree';
-import type { PolicyModel, PolicyProblem } from '@/types/policy';
-import { checkShape, type ShapeRules } from './shape';
+import type { PolicyProblem } from '@/types/policy';
+import { CARD_SECTIONS } from './sections';
 
-/** Releases up to 0.25 call this an empty policy, and refuse it. */
-export const definesNothing = ({ groups, hosts, acls }: PolicyModel): boolean =>
-  groups.size + hosts.size + acls.length === 0;
-
-const CARD_SECTIONS = ['groups', 'tagOwners', 'hosts', 'acls', 'grants', 'ssh', 'autoApprovers'];
 const WIDEST_SHAPE = policyShape(() => true);
 const CARD_RULES: Omit<ShapeRules, 'ignoresFieldSeparators'> = {
   shape: {
     fields: Object.fromEntries(
-      Object.entries(WIDEST_SHAPE.fields).filter(([section]) => CARD_SECTIONS.includes(section)),
+      Object.entries(WIDEST_SHAPE.fields).filter(([section]) =>
+        CARD_SECTIONS.some((shown) => shown === section),
+      ),
     ),
   },
   refusesDuplicateKeys: true,

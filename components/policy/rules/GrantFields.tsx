@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { NameList } from '@/components/policy/forms/NameList';
+import { WordList } from '@/components/policy/forms/WordList';
 import type { DraftFormState } from '@/hooks/policy/useDraftForm';
 import { t } from '@/localization';
 import type { RuleValue } from '@/services/policy/edits/ruleValues';
 import { tidyTraffic } from '@/services/policy/names/ports';
-import { NameList } from './NameList';
-import { WordList } from './WordList';
 
 /** What a grant has beside its sources and destinations. */
 export function GrantFields({ form: { value, change } }: { form: DraftFormState<RuleValue> }): ReactElement {

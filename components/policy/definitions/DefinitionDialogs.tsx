@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { DeleteDialog } from '@/components/policy/DeleteDialog';
+import { DeleteDialog } from '@/components/policy/forms/DeleteDialog';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';

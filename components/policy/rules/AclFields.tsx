@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { NameList } from '@/components/policy/forms/NameList';
 import { Section } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
@@ -14,7 +15,6 @@ import { asksForPorts, hasBadPorts, type RuleValue } from '@/services/policy/edi
 import { typedDestination } from '@/services/policy/names/ports';
 import { spellTyped } from '@/services/policy/names/suggestions';
 import type { ListEntry } from '@/types/policy';
-import { NameList } from './NameList';
 
 function Ports({ target, onChange }: { target: ListEntry; onChange: (ports: string) => void }): ReactElement {
   const { value, ports = '' } = target;

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { DraftScreen, Gone } from '@/components/policy/forms/DraftScreen';
 import { useFormSource } from '@/hooks/policy/useFormSource';
 import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
@@ -6,10 +7,9 @@ import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { followRule } from '@/services/policy/outline/following';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
-import { ruleAt } from '@/services/policy/text/rules';
+import { ruleAt, ruleName } from '@/services/policy/text/rules';
 import { usePolicyView } from '@/stores/policy/policyViews';
 import type { RulePlace, RuleSection } from '@/types/policy';
-import { DraftScreen, Gone } from './DraftScreen';
 import { RuleForm } from './RuleForm';
 
 export function NewRuleScreen({ section }: { section: RuleSection }): ReactElement {
@@ -42,7 +42,7 @@ export function RuleScreen({ section, index, isAsSaved }: RuleScreenProps): Reac
   const shownIndex = place?.index ?? index;
   return (
     <DraftScreen
-      title={t.policy.ruleName[section](shownIndex + 1)}
+      title={ruleName({ section, index: shownIndex })}
       source={place ? source : { ...source, document: opened, isEditable: false, note }}
     >
       {exists ? <RuleForm section={section} index={shownIndex} /> : <Gone />}

@@ -1,4 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { DraftForm } from '@/components/policy/forms/DraftForm';
+import { FormEnd } from '@/components/policy/forms/FormEnd';
+import { NameList } from '@/components/policy/forms/NameList';
+import { SuggestedField } from '@/components/policy/forms/SuggestedField';
 import { ALIAS_LOOKS } from '@/components/policy/looks';
 import { Notice } from '@/components/ui/Notice';
 import type { PickerOption } from '@/components/ui/PickerSheet';
@@ -18,11 +22,7 @@ import type { Definition, NamedSection } from '@/types/policy';
 import type { TailnetNode } from '@/types/tailnet';
 import { DeleteDefinitionDialog, RenameDefinitionDialog } from './DefinitionDialogs';
 import { CheckAccessButton, DefinitionNodes, DefinitionUses } from './DefinitionUses';
-import { DraftForm } from './DraftForm';
-import { FormEnd } from './FormEnd';
 import { NameField } from './NameField';
-import { NameList } from './NameList';
-import { SuggestedField } from './SuggestedField';
 
 const addressOptions = (nodes: TailnetNode[]): PickerOption[] =>
   nodes.flatMap(({ givenName, ipAddresses: [address] }) =>

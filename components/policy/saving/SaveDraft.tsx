@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { usePolicySave } from '@/hooks/policy/usePolicySave';
 import { useServer } from '@/hooks/servers/useServer';
@@ -11,43 +10,8 @@ import { moveDraft } from '@/stores/policy/drafts';
 import { saveOfDraft, undoOf } from '@/stores/policy/saves';
 import type { SavePolicy } from '@/types/change';
 import { ConflictDialog } from './ConflictDialog';
-import { ReviewDialog } from './saving/ReviewDialog';
-import { LateTyping } from './text/LateTyping';
-
-/** Throws the draft away, after asking. */
-export function DiscardDraft({
-  editor,
-  asLink,
-}: {
-  editor: PolicyDraftState;
-  asLink?: boolean;
-}): ReactElement {
-  const [isAsking, setAsking] = useState(false);
-  const action = useAction();
-  return (
-    <>
-      <Button
-        kind={asLink ? 'link' : 'plain'}
-        grows={!asLink}
-        label={t.action.discard}
-        onPress={() => setAsking(true)}
-      />
-      {isAsking && (
-        <Dialog
-          title={t.policy.discardTitle}
-          body={t.policy.discardBody}
-          action={action}
-          onClose={() => setAsking(false)}
-          confirm={{
-            label: t.action.discard,
-            kind: 'danger',
-            onPress: () => void action.run(editor.discard),
-          }}
-        />
-      )}
-    </>
-  );
-}
+import { LateTyping } from './LateTyping';
+import { ReviewDialog } from './ReviewDialog';
 
 /** Checks the draft, shows what it changes, and uploads it. An undo goes the same way. */
 export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
+import { openNewCard } from '@/components/policy/links';
+import { SECTION_LOOKS } from '@/components/policy/looks';
 import { Button } from '@/components/ui/Button';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { useAbilities, useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { cardSections, type CardSection } from '@/services/policy/outline/sections';
-import { openNewCard } from './links';
-import { SECTION_LOOKS } from './looks';
 
 export function AddToPolicy(): ReactElement {
   const { id } = useServer();

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
-import { DeleteRuleDialog } from '@/components/policy/cards/DeleteRuleDialog';
+import { DraftForm } from '@/components/policy/forms/DraftForm';
+import { FormEnd } from '@/components/policy/forms/FormEnd';
+import { NameList } from '@/components/policy/forms/NameList';
 import { Section } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Fact } from '@/components/ui/Row';
@@ -11,10 +13,8 @@ import { cardKey } from '@/services/policy/outline/outline';
 import { otherFieldsOf, ruleAt, ruleCount } from '@/services/policy/text/rules';
 import type { RuleContent, RuleSection } from '@/types/policy';
 import { AclFields } from './AclFields';
-import { DraftForm } from './DraftForm';
-import { FormEnd } from './FormEnd';
+import { DeleteRuleDialog } from './DeleteRuleDialog';
 import { GrantFields } from './GrantFields';
-import { NameList } from './NameList';
 import { SshFields } from './SshFields';
 
 const SECTION_FIELDS = { acls: AclFields, grants: GrantFields, ssh: SshFields };

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { WordList } from '@/components/policy/forms/WordList';
 import { Labelled, Section } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { Choices } from '@/components/ui/Pill';
@@ -8,7 +9,6 @@ import { useFormSetting } from '@/hooks/policy/useFormSource';
 import { t } from '@/localization';
 import type { RuleValue } from '@/services/policy/edits/ruleValues';
 import { suggestLogins } from '@/services/policy/names/suggestions';
-import { WordList } from './WordList';
 
 const USUAL_CHECK_PERIOD = '12h';
 

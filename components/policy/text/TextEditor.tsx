@@ -11,11 +11,11 @@ import { positionOf } from '@/services/policy/text/tree';
 import { rangeOf } from '@/services/policy/text/typing';
 import type { PolicyView } from '@/stores/policy/policyViews';
 import type { Command, Mark, Matches } from '@/types/codeView';
-import { CodeFrame } from './text/CodeFrame';
-import type { CodeViewProps } from './text/CodeView';
-import { FindBar } from './text/FindBar';
-import { TextStatus } from './text/TextStatus';
-import { TextTools } from './text/TextTools';
+import { CodeFrame } from './CodeFrame';
+import type { CodeViewProps } from './CodeView';
+import { FindBar } from './FindBar';
+import { TextStatus } from './TextStatus';
+import { TextTools } from './TextTools';
 
 /** A longer text takes longer to check, so its check waits for a longer pause. */
 const checkAfterMs = (text: string): number => 350 + Math.round(text.length / 100_000) * 100;

@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { VisualEditor } from '@/components/policy/cards/VisualEditor';
+import { DiscardDraft } from '@/components/policy/saving/DiscardDraft';
+import { SaveDraft } from '@/components/policy/saving/SaveDraft';
+import { TextEditor } from '@/components/policy/text/TextEditor';
 import { Footer, Pinned } from '@/components/ui/Screen';
 import { usePolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
 import { useServer } from '@/hooks/servers/useServer';
 import { usePolicyView } from '@/stores/policy/policyViews';
 import { AddToPolicy } from './AddToPolicy';
-import { DiscardDraft, SaveDraft } from './DraftActions';
 import { PolicyNotice } from './PolicyNotice';
-import { TextEditor } from './TextEditor';
-import { VisualEditor } from './VisualEditor';
 import { NoPolicy, PolicyNotLoaded } from './WithoutCards';
 
 export function PolicyTab(): ReactElement {

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { DeleteDialog } from '@/components/policy/DeleteDialog';
+import { RuleFlow } from '@/components/policy/cards/RuleFlow';
+import { DeleteDialog } from '@/components/policy/forms/DeleteDialog';
 import { Labelled } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
@@ -8,9 +9,8 @@ import { deleteRule, detachComment } from '@/services/policy/edits/edits';
 import { commentsOfRule } from '@/services/policy/edits/ruleComments';
 import type { NameScope } from '@/services/policy/names/meanings';
 import type { PolicyDocument } from '@/services/policy/text/document';
-import { EMPTY_RULE, ruleAt } from '@/services/policy/text/rules';
+import { EMPTY_RULE, ruleAt, ruleNoun } from '@/services/policy/text/rules';
 import type { RulePlace } from '@/types/policy';
-import { RuleFlow } from './RuleFlow';
 
 interface DeleteRuleDialogProps {
   place: RulePlace;
@@ -33,7 +33,7 @@ export function DeleteRuleDialog({
   const lost = keepsHeading ? others : [...above, ...others];
   return (
     <DeleteDialog
-      what={t.policy.ruleNoun(place.section, place.index + 1)}
+      what={ruleNoun(place)}
       onDelete={() => onDelete((text) => deleteRule(keepsHeading ? detachComment(text, place) : text, place))}
       onClose={onClose}
     >

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
+import { openHistory } from '@/components/policy/history/links';
 import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/Hero';
-import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useVersions } from '@/hooks/policy/useHistory';
+import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { starterPolicy } from '@/services/policy/edits/edits';
 import { describeProblem } from '@/services/policy/text/document';
 import type { PolicyProblem, StoredPolicy } from '@/types/policy';
-import { openHistory } from './history/links';
 
 function HistoryButton(): ReactElement | null {
   const { id } = useServer();

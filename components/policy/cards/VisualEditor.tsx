@@ -1,16 +1,16 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
+import { NeedsTextView } from '@/components/policy/tab/WithoutCards';
 import { useNameScope } from '@/hooks/policy/useNameScope';
 import { usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useAbilities, useServer } from '@/hooks/servers/useServer';
-import { parseForCards } from '@/services/policy/checks/validate';
 import { outlineOf } from '@/services/policy/outline/outline';
+import { parseForCards } from '@/services/policy/outline/parseForCards';
 import { outlineSearcher } from '@/services/policy/outline/search';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { changePolicyView, showPolicy, type PolicyView } from '@/stores/policy/policyViews';
-import { CardList } from './cards/CardList';
-import { CardsBar } from './cards/CardsBar';
-import { EditorBar, EditorSwitch } from './EditorBar';
-import { NeedsTextView } from './WithoutCards';
+import { CardList } from './CardList';
+import { CardsBar } from './CardsBar';
 
 interface VisualEditorProps extends Pick<PolicyView, 'card'> {
   editor: PolicyDraftState;

@@ -1,7 +1,7 @@
+import { FINDING_LOOKS, type Look } from '@/components/policy/looks';
 import { t } from '@/localization';
 import { isRefusal } from '@/services/policy/checks/refusals';
 import type { Finding } from '@/types/findings';
-import { FINDING_LOOKS, type Look } from './looks';
 
 /** "2 problems, 1 warning", with the look of the worst. */
 export function tallyOf(findings: Finding[]): Look & { label: string } {

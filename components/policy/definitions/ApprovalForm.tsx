@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { NamePills } from '@/components/policy/cards/NamePills';
-import { DeleteDialog } from '@/components/policy/DeleteDialog';
+import { DeleteDialog } from '@/components/policy/forms/DeleteDialog';
+import { DraftForm } from '@/components/policy/forms/DraftForm';
+import { Gone } from '@/components/policy/forms/DraftScreen';
+import { FormEnd } from '@/components/policy/forms/FormEnd';
+import { NameList } from '@/components/policy/forms/NameList';
+import { SuggestedField } from '@/components/policy/forms/SuggestedField';
 import { SECTION_LOOKS } from '@/components/policy/looks';
 import { Choices } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
@@ -15,11 +20,6 @@ import { cardKey } from '@/services/policy/outline/outline';
 import { approvalName, autoApprovalsIn, EXIT_NODE } from '@/services/policy/text/approvers';
 import { cleanTyped } from '@/services/typedText';
 import type { ListEntry } from '@/types/policy';
-import { DraftForm } from './DraftForm';
-import { Gone } from './DraftScreen';
-import { FormEnd } from './FormEnd';
-import { NameList } from './NameList';
-import { SuggestedField } from './SuggestedField';
 
 const KINDS = ['route', 'exitNode'] as const;
 

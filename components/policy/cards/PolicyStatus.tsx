@@ -2,6 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { openAccessCheck } from '@/components/access/links';
+import { openHistory } from '@/components/policy/history/links';
+import type { Look } from '@/components/policy/looks';
+import { openProblems } from '@/components/policy/problems/links';
+import { tallyOf } from '@/components/policy/problems/tally';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
@@ -15,10 +19,6 @@ import { usePaints } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { formatDateTime } from '@/services/time';
 import type { Finding } from '@/types/findings';
-import { tallyOf } from './findingsTally';
-import { openHistory } from './history/links';
-import type { Look } from './looks';
-import { openProblems } from './problems/links';
 
 const UNCHECKED = { icon: 'ellipse-outline', tone: 'quiet', label: t.problems.title } as const;
 
