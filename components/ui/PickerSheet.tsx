@@ -10,7 +10,8 @@ import { perObject } from '@/services/collections';
 import { cleanTyped, foldText, search } from '@/services/typedText';
 import { Button, ButtonRow } from './Button';
 import type { IconName } from './Icon';
-import { Remark, Row } from './Row';
+import { LightRow } from './LightRow';
+import { Remark } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -43,25 +44,16 @@ const ROW_HEIGHT = 60;
 
 const searchTextOf = perObject(({ label, detail = '' }: PickerOption) => foldText(`${label} ${detail}`));
 
-/** Open for as long as it is rendered. */
-export function PickerSheet({
-  title,
-  options,
-  onPick,
-  onClose,
-  fromTyped,
-  isComplete,
-  creators = [],
-}: PickerSheetProps): ReactElement {
+const hasSearch = ({ fromTyped, options }: PickerSheetProps): boolean =>
+  fromTyped !== undefined || options.length >= SEARCH_FROM;
+
+/** Holds the query, so that a keystroke does not draw the sheet again. */
+function Options(props: PickerSheetProps): ReactElement {
+  const { options, onPick, onClose, fromTyped, isComplete, creators = [] } = props;
   const { bottom } = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [query, setQuery] = useState('');
 
-  const hasSearch = fromTyped !== undefined || options.length >= SEARCH_FROM;
-  const neededHeight = hasSearch
-    ? height
-    : (TITLE_HEIGHT + Math.max(options.length, 1) * ROW_HEIGHT) * Math.max(fontScale, 1) + bottom;
   const valueOf = (text: string): string | undefined => (text === '' ? undefined : fromTyped?.(text));
   const matches = search(options, query, searchTextOf);
   const typed = valueOf(query);
@@ -88,8 +80,8 @@ export function PickerSheet({
   };
 
   return (
-    <Sheet title={title} height={Math.min(neededHeight, height * TALLEST)} onClose={onClose}>
-      {hasSearch && (
+    <>
+      {hasSearch(props) && (
         <View style={styles.tools}>
           <SearchField
             onSearch={(text) => setQuery(cleanTyped(text))}
@@ -109,9 +101,10 @@ export function PickerSheet({
       )}
       <BottomSheetFlatList
         data={rows}
-        keyExtractor={({ value, icon }: PickerOption) => `${icon} ${value}`}
+        // By place, so that a search refills the rows that are there.
+        keyExtractor={(_: PickerOption, index: number) => String(index)}
         renderItem={({ item: { value, ...row } }: { item: PickerOption }) => (
-          <Row {...row} onPress={() => pick(value)} />
+          <LightRow {...row} onPress={() => pick(value)} />
         )}
         ListEmptyComponent={<Remark>{t.general.noMatches}</Remark>}
         windowSize={3}
@@ -121,6 +114,21 @@ export function PickerSheet({
           paddingBottom: Math.max(bottom, keyboardHeight) + space.md,
         }}
       />
+    </>
+  );
+}
+
+/** Open for as long as it is rendered. */
+export function PickerSheet(props: PickerSheetProps): ReactElement {
+  const { title, options, onClose } = props;
+  const { bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const neededHeight = hasSearch(props)
+    ? height
+    : (TITLE_HEIGHT + Math.max(options.length, 1) * ROW_HEIGHT) * Math.max(fontScale, 1) + bottom;
+  return (
+    <Sheet title={title} height={Math.min(neededHeight, height * TALLEST)} onClose={onClose}>
+      <Options {...props} />
     </Sheet>
   );
 }

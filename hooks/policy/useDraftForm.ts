@@ -23,6 +23,8 @@ interface FormRules<T> {
 /** What the buttons and dialogs of a form need of it. */
 export interface DraftFormControls {
   guard: LeaveGuard;
+  /** Its part of the policy has changed, or gone, since the admin began to edit it. */
+  isOutdated: boolean;
   /** Puts the value into the draft and closes the form, or throws why not. `further` is an edit on top of it. */
   submit: (further?: { edit: TextEdit; cardKey: string }) => void;
   remove: (edit: TextEdit) => void;
@@ -49,14 +51,22 @@ function refusalAdded(before: string, after: string, abilities: Abilities): stri
 
 /** A form for one part of the policy. It follows that part until the admin changes something. */
 export function useDraftForm<T extends object>(current: T, rules: FormRules<T>): DraftFormState<T> {
-  const { serverId, hold } = useFormSetting();
+  const { serverId, document, hold } = useFormSetting();
   const abilities = useAbilities();
   const draft = usePolicyDraft();
   const navigation = useNavigation();
   const [edited, setEdited] = useState<{ from: T; value: T } | null>(null);
   const value = edited?.value ?? current;
   const guard = useLeaveGuard(edited !== null && !isSame(edited.from, edited.value));
+  const isOutdated = edited !== null && !isSame(edited.from, current);
 
+  /** A form's places count in the text that it shows, and in any other would hit the wrong rule. */
+  const onShownText =
+    (edit: TextEdit): TextEdit =>
+    (text) => {
+      if (text !== document.text) throw new Error(t.policyForm.changedMeanwhile);
+      return edit(text);
+    };
   const close = (cardKey?: string): void => {
     hold();
     changePolicyView(serverId, { card: cardKey === undefined ? undefined : { key: cardKey } });
@@ -75,27 +85,29 @@ export function useDraftForm<T extends object>(current: T, rules: FormRules<T>):
   return {
     value,
     guard,
+    isOutdated,
     change: (patch) =>
       setEdited((last) => ({
         from: last?.from ?? current,
         value: { ...(last?.value ?? current), ...patch },
       })),
     submit(further) {
-      const objection =
-        edited && !isSame(edited.from, current) ? t.policyForm.changedMeanwhile : rules.objection(value);
+      const objection = isOutdated ? t.policyForm.changedMeanwhile : rules.objection(value);
       if (objection !== null) throw new Error(objection);
-      draft.edit((text) => {
-        const applied = rules.apply(text, value);
-        const refusal = refusalAdded(text, applied, abilities);
-        if (refusal !== undefined) throw new Error(refusal);
-        const next = further?.edit(applied) ?? applied;
-        if (next !== text) remindToSave();
-        return next;
-      });
+      draft.edit(
+        onShownText((text) => {
+          const applied = rules.apply(text, value);
+          const refusal = refusalAdded(text, applied, abilities);
+          if (refusal !== undefined) throw new Error(refusal);
+          const next = further?.edit(applied) ?? applied;
+          if (next !== text) remindToSave();
+          return next;
+        }),
+      );
       close(further?.cardKey ?? rules.cardKey(value));
     },
     remove(edit) {
-      draft.remove(edit);
+      draft.remove(onShownText(edit));
       remindToSave();
       close();
     },

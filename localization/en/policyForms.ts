@@ -88,6 +88,8 @@ export const policyForms = {
     carriedHint: (name: string) =>
       `Nodes keep ${name}, so the renamed rules stop covering them until you retag them on the server.`,
     stillCarried: (count: number) => `It stays on ${counted(count, 'node')}, but no rule will name it.`,
+    askedFor: (count: number) => `${counted(count, 'node')} asked for this tag, and will lose it`,
+    askedForHint: 'A node with no tag has the access of the user who owns it.',
     deleteTitle: (what: string) => `Delete ${what}?`,
     untilSaved: 'Nothing changes on the server until you save.',
     takenOutOf: (places: string[]) => `It is taken out of: ${listed(places)}.`,
@@ -131,6 +133,7 @@ export const policyForms = {
     writtenAs: (name: string) => `Written as ${name}`,
     needsName: 'Enter a name.',
     taken: (name: string) => `${name} already exists.`,
+    inUse: (name: string) => `The policy already uses ${name}, and the two would become one.`,
     tagRule: 'A tag starts with a letter, and has only letters, digits and hyphens.',
     nameRule: 'A name has none of these signs: @ : , * / \\ " %',
     hostIsAddress: 'A host’s name cannot be an address.',

@@ -67,7 +67,10 @@ export interface PolicyDialect {
 }
 
 /** `within` says whether the release lies between two minor versions, both included. */
-export function policyDialect(within: (first: number, last?: number) => boolean): PolicyDialect {
+export function policyDialect(
+  within: (first: number, last?: number) => boolean,
+  isUncharted: boolean,
+): PolicyDialect {
   // What any release that fits the evidence has is left for the server to judge.
   const between = (first: number, last = Infinity): boolean => !within(0, first - 1) && !within(last + 1);
   /** The value of the last step that the release has reached. */
@@ -75,7 +78,7 @@ export function policyDialect(within: (first: number, last?: number) => boolean)
     steps.reduce((value, [since, next]) => (within(since) ? next : value), initial);
   const shape = policyShape(between);
   return {
-    isUncharted: between(30),
+    isUncharted,
     shape,
     sections: Object.keys(shape.fields),
     places: aliasPlaces(between),

@@ -38,7 +38,14 @@ export interface Abilities {
   access: AccessDialect;
 }
 
-function tableFor({ oldest, newest }: Release): Abilities {
+/** Later than 0.29.2, the last release that the policy checks were held to. */
+function isUncharted({ newest, version, source }: Release): boolean {
+  if (newest !== 29) return newest > 29;
+  return source === 'reported' && parseInt(version.split('.')[2] ?? '') > 2;
+}
+
+function tableFor(release: Release): Abilities {
+  const { oldest, newest } = release;
   // A limit counts only when every release that fits the evidence has it; else the server decides.
   const within = (first: number, last = Infinity): boolean => oldest >= first && newest <= last;
   return {
@@ -59,7 +66,7 @@ function tableFor({ oldest, newest }: Release): Abilities {
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
     nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
-    policy: policyDialect(within),
+    policy: policyDialect(within, isUncharted(release)),
     access: accessDialect(within),
   };
 }
@@ -68,7 +75,7 @@ const tables = new Map<string, Abilities>();
 
 /** The same object for the same release, so that what is worked out from it can be kept. */
 export function abilitiesOf(release: Release): Abilities {
-  const key = `${release.oldest}-${release.newest}`;
+  const key = `${release.oldest}-${release.newest} ${isUncharted(release)}`;
   const abilities = tables.get(key) ?? tableFor(release);
   tables.set(key, abilities);
   return abilities;

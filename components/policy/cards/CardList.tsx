@@ -43,6 +43,7 @@ export function CardList({ document, scope, editor, outline, found, card }: Card
   // Those of an earlier text could land on the wrong cards.
   const byCard = findingsByCard(document, checked?.text === document.text ? checked.findings : []);
   const [chosen, setChosen] = useState<ChosenRule | null>(null);
+  if (chosen && chosen.text !== document.text) setChosen(null);
   const [litKey, setLitKey] = useState<string>();
   const items = itemsOf(found?.chapters ?? outline);
 
@@ -92,11 +93,13 @@ export function CardList({ document, scope, editor, outline, found, card }: Card
         empty={<NoMatches />}
         pull={pull}
       />
-      <RuleMenu
-        {...{ chosen, document, scope, editor }}
-        onClose={() => setChosen(null)}
-        onMoved={(place) => setLitKey(place ? cardKey.rule(place) : undefined)}
-      />
+      {chosen && (
+        <RuleMenu
+          {...{ chosen, document, scope, editor }}
+          onChange={setChosen}
+          onMoved={(place) => setLitKey(place ? cardKey.rule(place) : undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,14 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { SECTION_LOOKS } from '@/components/policy/looks';
 import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { IconButton } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
 import { PickerSheet } from '@/components/ui/PickerSheet';
 import { SearchField } from '@/components/ui/SearchField';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { radius, space } from '@/constants/layout';
 import { t } from '@/localization';
 import type { Chapter } from '@/services/policy/outline/outline';
 import { cleanTyped } from '@/services/typedText';
@@ -39,16 +34,9 @@ export function CardsBar({ outline, isSearching, onSearch, onJump }: CardsBarPro
     value: section,
     label: t.policy.withCount(t.policy.sections[section], cards.length),
   }));
-  const jump = (
-    <Touchable onPress={() => setJumping(true)} style={styles.jump}>
-      <Text variant="label" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.shrinks}>
-        {t.policy.jump}
-      </Text>
-      <Icon name="chevron-down" size={16} />
-    </Touchable>
-  );
   return (
-    <EditorBar main={<EditorSwitch editor="visual">{jump}</EditorSwitch>}>
+    <EditorBar main={<EditorSwitch editor="visual" />}>
+      <IconButton icon="list" label={t.policy.jump} onPress={() => setJumping(true)} />
       <IconButton icon="search" label={t.policy.search} onPress={() => onSearch('')} />
       {isJumping && (
         <PickerSheet
@@ -61,15 +49,3 @@ export function CardsBar({ outline, isSearching, onSearch, onJump }: CardsBarPro
     </EditorBar>
   );
 }
-
-const styles = StyleSheet.create({
-  jump: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingHorizontal: space.xs,
-    borderRadius: radius.tile,
-  },
-  shrinks: { flexShrink: 1 },
-});

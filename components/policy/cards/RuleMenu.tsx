@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { openNewRule } from '@/components/policy/links';
 import { DELETE_LOOK, TEXT_LOOK } from '@/components/policy/looks';
 import { DeleteRuleDialog } from '@/components/policy/rules/DeleteRuleDialog';
@@ -13,18 +13,19 @@ import { contentOf, ruleAt, ruleName, ruleNoun } from '@/services/policy/text/ru
 import { showPolicy } from '@/stores/policy/policyViews';
 import type { RulePlace } from '@/types/policy';
 
-/** A rule with the text that it was chosen in, as a refetch could put another at its place. */
 export interface ChosenRule {
   place: RulePlace;
+  /** The text that it was chosen in, as a refetch could put another rule at its place. */
   text: string;
+  isDeleting?: boolean;
 }
 
 interface RuleMenuProps {
-  chosen: ChosenRule | null;
+  chosen: ChosenRule;
   document: PolicyDocument;
   scope: NameScope;
   editor: PolicyDraftState;
-  onClose: () => void;
+  onChange: (chosen: ChosenRule | null) => void;
   /** Says where the rule has gone, or that it is deleted. */
   onMoved: (place: RulePlace | null) => void;
 }
@@ -37,29 +38,23 @@ export function RuleMenu({
   document,
   scope,
   editor,
-  onClose,
+  onChange,
   onMoved,
 }: RuleMenuProps): ReactElement | null {
   const { id } = useServer();
-  const [doomed, setDoomed] = useState<ChosenRule | null>(null);
+  const close = (): void => onChange(null);
 
-  if (doomed?.text === document.text) {
+  if (chosen.isDeleting) {
     const remove = (edit: (text: string) => string): void => {
       editor.remove(edit);
-      setDoomed(null);
       onMoved(null);
     };
     return (
-      <DeleteRuleDialog
-        {...{ document, scope }}
-        place={doomed.place}
-        onDelete={remove}
-        onClose={() => setDoomed(null)}
-      />
+      <DeleteRuleDialog {...{ document, scope }} place={chosen.place} onDelete={remove} onClose={close} />
     );
   }
 
-  const rule = chosen?.text === document.text && ruleAt(document, chosen.place);
+  const rule = ruleAt(document, chosen.place);
   if (!rule) return null;
   const { section, index } = chosen.place;
   const noun = ruleNoun(chosen.place);
@@ -83,14 +78,14 @@ export function RuleMenu({
       label: t.problems.showInText,
       run: () => showPolicy(id, { editor: 'text', spot: { offset: rule.node.offset } }),
     },
-    { ...DELETE_LOOK, label: t.policy.delete(noun), run: () => setDoomed(chosen) },
+    { ...DELETE_LOOK, label: t.policy.delete(noun), run: () => onChange({ ...chosen, isDeleting: true }) },
   ];
   return (
     <PickerSheet
       title={ruleName(chosen.place)}
       options={actions.map(({ run: _run, ...option }) => ({ ...option, value: option.label }))}
       onPick={(picked) => actions.find(({ label }) => label === picked)?.run()}
-      onClose={onClose}
+      onClose={close}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { NeedsTextView } from '@/components/policy/tab/WithoutCards';
 import { useNameScope } from '@/hooks/policy/useNameScope';
@@ -26,11 +26,13 @@ function Cards({ document, editor, card }: VisualEditorProps & { document: Polic
     () => outlineOf(document, dialect, editor.isEditable),
     [document, dialect, editor.isEditable],
   );
+  // Deferred, so that the field opens first and the cards are read while the keyboard comes up.
+  const isSearching = useDeferredValue(query !== null);
   const searchOutline = useMemo(
-    () => outlineSearcher(outline, document, scope, abilities),
-    [outline, document, scope, abilities],
+    () => (isSearching ? outlineSearcher(outline, document, scope, abilities) : null),
+    [isSearching, outline, document, scope, abilities],
   );
-  const found = useMemo(() => (query ? searchOutline(query) : null), [searchOutline, query]);
+  const found = useMemo(() => (query && searchOutline ? searchOutline(query) : null), [searchOutline, query]);
 
   // A search that would hide the card that has just been edited gives way to it.
   const [shownCard, setShownCard] = useState(card);

@@ -17,7 +17,12 @@ import { entriesOf } from '@/services/policy/edits/fields';
 import { isAddress } from '@/services/policy/names/aliases';
 import { suggestRoutes } from '@/services/policy/names/suggestions';
 import { cardKey } from '@/services/policy/outline/outline';
-import { approvalName, autoApprovalsIn, EXIT_NODE } from '@/services/policy/text/approvers';
+import {
+  approvalName,
+  autoApprovalsIn,
+  EXIT_NODE,
+  type AutoApproval,
+} from '@/services/policy/text/approvers';
 import { cleanTyped } from '@/services/typedText';
 import type { ListEntry } from '@/types/policy';
 
@@ -39,12 +44,10 @@ function objectionTo(value: ApprovalValue, otherRoutes: string[]): string | null
   return value.approvers.length === 0 ? t.policyForm.needsApprover : null;
 }
 
-/** Without `route`, a new one. */
-export function ApprovalForm({ route }: { route?: string }): ReactElement {
+function ApprovalFields({ approval }: { approval?: AutoApproval }): ReactElement {
   const { document, scope } = useFormSetting();
-  const approvals = autoApprovalsIn(document);
-  const approval = approvals.find((each) => each.route === route);
-  const otherRoutes = approvals.filter((each) => each !== approval).map((each) => each.route);
+  const route = approval?.route;
+  const otherRoutes = autoApprovalsIn(document).flatMap((each) => (each === approval ? [] : each.route));
   const current: ApprovalValue = {
     kind: route === EXIT_NODE ? 'exitNode' : 'route',
     typedRoute: route ?? '',
@@ -61,7 +64,6 @@ export function ApprovalForm({ route }: { route?: string }): ReactElement {
     cardKey: (value) => cardKey.approval(routeOf(value)),
   });
   const { value, change } = form;
-  if (route !== undefined && !approval) return <Gone />;
 
   return (
     <DraftForm form={form}>
@@ -110,4 +112,10 @@ export function ApprovalForm({ route }: { route?: string }): ReactElement {
       )}
     </DraftForm>
   );
+}
+
+/** Without `route`, a new one. */
+export function ApprovalForm({ route }: { route?: string }): ReactElement {
+  const approval = autoApprovalsIn(useFormSetting().document).find((each) => each.route === route);
+  return route !== undefined && !approval ? <Gone /> : <ApprovalFields approval={approval} />;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { DeleteDialog } from '@/components/policy/forms/DeleteDialog';
 import { Dialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
+import { Notices, type NoticeItem } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import type { DraftFormControls } from '@/hooks/policy/useDraftForm';
 import { useFormSetting } from '@/hooks/policy/useFormSource';
@@ -11,16 +11,31 @@ import { deleteDefinition, renameDefinition } from '@/services/policy/edits/defi
 import { nodesToWithdraw } from '@/services/policy/edits/withdrawals';
 import { nodesWithTag } from '@/services/policy/names/meanings';
 import type { Mention } from '@/services/policy/names/mentions';
-import { bareName, nameObjection, writtenName } from '@/services/policy/names/naming';
+import { bareName, renameObjection, writtenName } from '@/services/policy/names/naming';
 import { holderName, onePerHolder, usesOf } from '@/services/policy/names/references';
 import { cardKey } from '@/services/policy/outline/outline';
 import type { Definition } from '@/types/policy';
+import type { TailnetNode } from '@/types/tailnet';
 import { NameField } from './NameField';
 
 interface DefinitionDialogProps {
   definition: Definition;
   form: DraftFormControls;
   onClose: () => void;
+}
+
+/** A tag that an admin put on a node stays there. One that the node asked for lasts only while it is defined. */
+function fateOfTag(nodes: TailnetNode[], tag: string): { keepers: number; loss: NoticeItem | false } {
+  const carriers = nodesWithTag(nodes, tag);
+  const askers = carriers.filter(({ advertisedTags }) => advertisedTags.includes(tag)).length;
+  return {
+    keepers: carriers.length - askers,
+    loss: askers > 0 && {
+      tone: 'warning',
+      title: t.policyForm.askedFor(askers),
+      body: t.policyForm.askedForHint,
+    },
+  };
 }
 
 export function RenameDefinitionDialog({ definition, form, onClose }: DefinitionDialogProps): ReactElement {
@@ -30,8 +45,8 @@ export function RenameDefinitionDialog({ definition, form, onClose }: Definition
   const [typed, setTyped] = useState(bareName(definition));
   const renamed = { section, name: writtenName(section, typed) };
   const isUnchanged = renamed.name === name;
-  const objection = isUnchanged ? null : nameObjection(renamed, scope);
-  const carriers = nodesWithTag(scope.nodes, name).length;
+  const objection = isUnchanged ? null : renameObjection(renamed, document, scope);
+  const { keepers, loss } = fateOfTag(scope.nodes, name);
 
   const rename = async (): Promise<void> => {
     form.submit({
@@ -52,9 +67,16 @@ export function RenameDefinitionDialog({ definition, form, onClose }: Definition
         onPress: () => void action.run(rename),
       }}
     >
-      {carriers > 0 && (
-        <Notice tone="warning" title={t.policyForm.carried(carriers)} body={t.policyForm.carriedHint(name)} />
-      )}
+      <Notices
+        items={[
+          keepers > 0 && {
+            tone: 'warning',
+            title: t.policyForm.carried(keepers),
+            body: t.policyForm.carriedHint(name),
+          },
+          loss,
+        ]}
+      />
       <NameField {...{ section, typed, objection }} onChange={setTyped} />
     </Dialog>
   );
@@ -68,7 +90,7 @@ export function DeleteDefinitionDialog({ definition, form, onClose }: Definition
   const uses = onePerHolder(mentions);
   const thinned = uses.filter((use) => !goesWhole(use)).map(holderName);
   const lost = uses.filter(goesWhole).map(holderName);
-  const carriers = nodesWithTag(scope.nodes, definition.name).length;
+  const { keepers, loss } = fateOfTag(scope.nodes, definition.name);
   return (
     <DeleteDialog
       what={definition.name}
@@ -76,11 +98,18 @@ export function DeleteDefinitionDialog({ definition, form, onClose }: Definition
       onClose={onClose}
     >
       {uses.length === 0 && <Text>{t.policyForm.notUsed}</Text>}
-      {lost.length > 0 && (
-        <Notice tone="warning" title={t.policyForm.alsoDeleted(lost)} body={t.policyForm.alsoDeletedHint} />
-      )}
+      <Notices
+        items={[
+          lost.length > 0 && {
+            tone: 'warning',
+            title: t.policyForm.alsoDeleted(lost),
+            body: t.policyForm.alsoDeletedHint,
+          },
+          loss,
+        ]}
+      />
       {thinned.length > 0 && <Text>{t.policyForm.takenOutOf(thinned)}</Text>}
-      {carriers > 0 && <Text>{t.policyForm.stillCarried(carriers)}</Text>}
+      {keepers > 0 && <Text>{t.policyForm.stillCarried(keepers)}</Text>}
     </DeleteDialog>
   );
 }

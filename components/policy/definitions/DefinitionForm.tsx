@@ -83,7 +83,7 @@ export function DefinitionForm({ section, name, typed = '' }: DefinitionFormProp
         <Notice
           tone="warning"
           title={t.policyNames.notDefined}
-          body={isEditable ? t.policyForm.doneDefines : null}
+          body={isEditable && !form.isOutdated ? t.policyForm.doneDefines : null}
         />
       )}
       {isHost ? (

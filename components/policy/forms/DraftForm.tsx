@@ -25,22 +25,24 @@ export function DraftForm({ form, children }: DraftFormProps): ReactElement {
     form.submit();
     setApplied(true);
   };
+  const objection = tried === JSON.stringify(form.value) ? error : null;
+  const problem = form.isOutdated ? t.policyForm.changedMeanwhile : objection;
 
   return (
     <>
       <ScrollBody isForm>{children}</ScrollBody>
       {isEditable && (
         <Footer>
-          {error !== null && tried === JSON.stringify(form.value) && (
+          {problem !== null && (
             <View style={styles.wide}>
-              <ErrorLine>{error}</ErrorLine>
+              <ErrorLine>{problem}</ErrorLine>
             </View>
           )}
           <Button
             grows
             kind="main"
             label={t.action.done}
-            disabled={isApplied}
+            disabled={isApplied || form.isOutdated}
             onPress={() => void run(done)}
           />
         </Footer>

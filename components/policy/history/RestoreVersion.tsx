@@ -21,7 +21,7 @@ export function RestoreVersion({ text, policy }: RestoreVersionProps): ReactElem
   const { id } = useServer();
   const { hasDraft, isEditable } = usePolicyDraft();
   const [isAsking, setAsking] = useState(false);
-  const canRestore = isEditable && policy !== undefined && policy.text !== text;
+  const canRestore = isEditable && policy !== undefined && ![text, restorable(text)].includes(policy.text);
 
   const restore = (): void => {
     if (!canRestore) return;

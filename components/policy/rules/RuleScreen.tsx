@@ -5,7 +5,7 @@ import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { followRule } from '@/services/policy/outline/following';
+import { followRule } from '@/services/policy/review/pairing';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
 import { ruleAt, ruleName } from '@/services/policy/text/rules';
 import { usePolicyView } from '@/stores/policy/policyViews';

@@ -77,8 +77,8 @@ export function ReviewDialog({ change, saving, onUpload, onClose }: ReviewDialog
       ) : (
         <>
           <ChangeSummary summary={summary} />
-          <NewWarnings warnings={findings.filter((finding) => !isRefusal(finding))} />
           {tailnet && <AccessEffects change={change} situation={{ tailnet, abilities, policy }} />}
+          <NewWarnings warnings={findings.filter((finding) => !isRefusal(finding))} />
         </>
       )}
     </Dialog>

@@ -8,11 +8,7 @@ import { showPolicy, type PolicyView } from '@/stores/policy/policyViews';
 
 const EDITORS = ['visual', 'text'] as const;
 
-/** The children share its line, and are what gives way to large text. */
-export function EditorSwitch({
-  editor,
-  children,
-}: Pick<PolicyView, 'editor'> & { children?: ReactNode }): ReactElement {
+export function EditorSwitch({ editor }: Pick<PolicyView, 'editor'>): ReactElement {
   const { id } = useServer();
   return (
     <View style={styles.line}>
@@ -24,7 +20,6 @@ export function EditorSwitch({
         chosen={editor}
         onChoose={(chosen) => showPolicy(id, { editor: chosen })}
       />
-      {children}
     </View>
   );
 }
@@ -49,5 +44,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.xs,
   },
   main: { flex: 1 },
-  line: { flexDirection: 'row', justifyContent: 'space-between', gap: space.xs },
+  line: { flexDirection: 'row' },
 });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { abilitiesOf } from '@/services/headscale/releases';
 import { parseForCards } from '@/services/policy/outline/parseForCards';
 import { summariseChange } from '@/services/policy/review/summary';
 import { describeProblem } from '@/services/policy/text/document';
@@ -178,4 +179,23 @@ test('no policy, however damaged, makes the checks or the summary throw', () => 
       expect(summariseChange(text, text, dialectOf(minor))).toMatchObject({ names: [], otherSections: [] });
     }
   }
+});
+
+describe('later 0.29 releases', () => {
+  const reporting = (version) => abilitiesOf({ oldest: 29, newest: 29, version, source: 'reported' });
+  const blocks = (rest, version) => refusalsOf(policy([], rest), reporting(version), tailnets[29]).length > 0;
+
+  test.each([
+    { grants: [{ '#ui': 1, src: ['*'], dst: ['*'], ip: ['*'] }] },
+    { tagOwners: { '#tag:old': ['group:gone'] } },
+    { nodeAttrs: [{ target: ['nobody@'], attr: ['drive:share'] }] },
+  ])('are left to judge %j, which 0.29.2 refuses', (rest) => {
+    const versions = ['0.29.0-beta.3', '0.29.2', '0.29.5', '0.29.10'];
+    expect(versions.map((version) => blocks(rest, version))).toEqual([true, true, false, false]);
+  });
+
+  test('still need their names defined, and share one table', () => {
+    expect(blocks({ tagOwners: { 'tag:old': ['group:gone'] } }, '0.29.9')).toBe(true);
+    expect(reporting('0.29.9')).toBe(reporting('0.29.3'));
+  });
 });

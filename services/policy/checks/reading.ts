@@ -32,6 +32,11 @@ export interface PolicyReading extends Lists {
 export const keyAsRead = (key: string, dialect: Pick<PolicyDialect, 'ignoresFieldSeparators'>): string =>
   dialect.ignoresFieldSeparators ? fieldId(key) : key.toLowerCase();
 
+/** From 0.29.4 a key that starts with `#` is a note, wherever it stands. */
+export function membersAsRead(node: Node, { isUncharted }: Pick<PolicyDialect, 'isUncharted'>): Member[] {
+  return isUncharted ? membersOf(node).filter(({ key }) => !key.startsWith('#')) : membersOf(node);
+}
+
 export const keyNodeOf = ({ property }: Member): Node => property.children?.[0] ?? property;
 
 function read(root: Node | undefined, dialect: PolicyDialect): PolicyReading {
@@ -43,7 +48,9 @@ function read(root: Node | undefined, dialect: PolicyDialect): PolicyReading {
   const listOf = (section: ListSection): Node | undefined =>
     dialect.sections.includes(section) ? valuesOf(root, section).at(-1) : undefined;
   const namesIn = (sections: Node[]): Map<string, Member> =>
-    new Map(sections.flatMap(membersOf).map((member) => [member.key, member]));
+    new Map(
+      sections.flatMap((section) => membersAsRead(section, dialect)).map((member) => [member.key, member]),
+    );
   const entriesOf = (section: ListSection): Entry[] =>
     itemsOf(listOf(section)).flatMap((node, index) => {
       const fields = new Map(membersOf(node).map(({ key, value }) => [keyAsRead(key, dialect), value]));

@@ -3,14 +3,14 @@ import { t } from '@/localization';
 import { perObject } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import type { ObjectShape, Shape } from '@/services/headscale/policyGrammar';
-import { itemsOf, membersOf, type Member } from '@/services/policy/text/tree';
+import { itemsOf, type Member } from '@/services/policy/text/tree';
 import { refusal, type Report } from './inspection';
 import { guesserFor } from './likelyName';
-import { keyAsRead, keyNodeOf } from './reading';
+import { keyAsRead, keyNodeOf, membersAsRead } from './reading';
 
 export type ShapeRules = Pick<
   PolicyDialect,
-  'shape' | 'ignoresFieldSeparators' | 'refusesDuplicateKeys' | 'refusesUnknownFields'
+  'shape' | 'isUncharted' | 'ignoresFieldSeparators' | 'refusesDuplicateKeys' | 'refusesUnknownFields'
 >;
 
 const NODE_TYPES = {
@@ -82,7 +82,7 @@ export function checkShape(root: Node, rules: ShapeRules, report: Report): void 
   function check(node: Node, shape: Shape, key: string): void {
     if (shape === 'anything') {
       for (const item of itemsOf(node)) check(item, shape, key);
-      return checkNames(membersOf(node), shape);
+      return checkNames(membersAsRead(node, rules), shape);
     }
     const kind = typeof shape === 'string' ? shape : 'list' in shape ? 'list' : 'object';
     if (node.type !== 'null' && !NODE_TYPES[kind].some((type) => type === node.type)) {
@@ -91,8 +91,8 @@ export function checkShape(root: Node, rules: ShapeRules, report: Report): void 
     }
     if (typeof shape === 'string') return;
     if ('list' in shape) for (const item of itemsOf(node)) check(item, shape.list, key);
-    else if ('names' in shape) checkNames(membersOf(node), shape.names);
-    else checkFields(membersOf(node), shape);
+    else if ('names' in shape) checkNames(membersAsRead(node, rules), shape.names);
+    else checkFields(membersAsRead(node, rules), shape);
   }
 
   check(root, rules.shape, '');

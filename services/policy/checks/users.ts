@@ -1,6 +1,9 @@
 import { t } from '@/localization';
-import { identitiesOf, identityIn, spellIdentity } from '@/services/policy/names/aliases';
+import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { recentResults } from '@/services/memo';
+import { countHolders, identityIn, spellIdentity } from '@/services/policy/names/aliases';
 import { itemsOf } from '@/services/policy/text/tree';
+import type { TailnetUser } from '@/types/tailnet';
 import type { Inspection, Remark } from './inspection';
 import { guesserFor, type Guesser } from './likelyName';
 import type { NameUse } from './uses';
@@ -11,15 +14,26 @@ export interface UserChecks {
   judge: (use: NameUse) => Remark | null;
 }
 
-export function userChecks({ dialect, network, uses }: Inspection): UserChecks {
-  const users = network?.users ?? [];
-  const holders = new Map<string, number>();
-  for (const identity of users.flatMap((user) => identitiesOf(user, dialect))) {
-    holders.set(identity, (holders.get(identity) ?? 0) + 1);
-  }
+interface UserIndex {
+  holders: Map<string, number>;
+  guess: Guesser;
+}
+
+function indexUsers(users: TailnetUser[], dialect: PolicyDialect): UserIndex {
+  const holders = countHolders(users, dialect);
   // A provider id wins over the names and emails that equal it.
   for (const { providerId } of users) if (holders.has(providerId)) holders.set(providerId, 1);
   const guess = guesserFor([...holders.keys()].map((identity) => spellIdentity(identity, dialect)));
+  return { holders, guess };
+}
+
+// The text changes with every edit, and the users seldom.
+const knownIndex = recentResults<UserIndex>(2);
+
+export function userChecks({ dialect, network, uses }: Inspection): UserChecks {
+  const { holders, guess } = knownIndex([network?.users, dialect], () =>
+    indexUsers(network?.users ?? [], dialect),
+  );
 
   const mustResolve = ({ place, entry }: NameUse): boolean =>
     place === 'tests' || (place === 'nodeAttrs.target' && itemsOf(entry?.fields.get('attr')).length > 0);

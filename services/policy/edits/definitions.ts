@@ -22,7 +22,7 @@ export function renameDefinition(
   return renameField(applyEdits(text, rewrites), fieldFor(definition), to);
 }
 
-/** Its uses go too, and so does a rule that is left one-sided. Nobody gains access. */
+/** Its uses go too, and so does a rule that is left one-sided. No rule comes to allow more. */
 export function deleteDefinition(text: string, definition: Definition, dialect: PolicyDialect): string {
   const uses = usesOf(openPolicy(text), definition, dialect);
   return removeField(applyEdits(text, removeNodes(text, nodesToWithdraw(uses))), fieldFor(definition));

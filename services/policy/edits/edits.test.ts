@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { parse, parseTree } from 'jsonc-parser';
-import { generatedPolicy, notesIn } from '@/tests/support/generatedPolicies';
 import { openPolicy } from '@/services/policy/text/document';
 import { rulesIn, ruleTitle } from '@/services/policy/text/rules';
+import { generatedPolicy, notesIn } from '@/tests/support/generatedPolicies';
 import { dialectOf } from '@/tests/support/headscale';
 import { changeApprovedRoute, deleteAutoApproval, setApprovers } from './approvers';
 import { deleteDefinition, renameDefinition } from './definitions';
@@ -246,10 +246,13 @@ test.each(SAVED)('adding to %j and deleting it again leaves no empty section beh
   for (const [added, remove] of roundTrips) expect(dropLeftovers(added, remove(added), saved)).toBe(saved);
 });
 
-test.each(['', `{"acls": [${rule(1)}]}`])('deleting the only rule of %j never opens the network', (saved) => {
-  const draft = `{"acls": [${rule(1)}]}`;
-  expect(dropLeftovers(draft, deleteRule(draft, at(0)), saved)).toBe('{"acls": []}');
-});
+test.each(['', `{"acls": [${rule(1)}]}`, '{"grants": []}', '{"acls": null, "grants": []}'])(
+  'deleting the only rule of %j never opens the network',
+  (saved) => {
+    const draft = `{"acls": [${rule(1)}]}`;
+    expect(dropLeftovers(draft, deleteRule(draft, at(0)), saved)).toBe('{"acls": []}');
+  },
+);
 
 test('a deleted tag leaves every list, and takes along the rules that would be left one-sided or wider', () => {
   const text = JSON.stringify({

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
+import { followRule } from '@/services/policy/review/pairing';
 import { openPolicy } from '@/services/policy/text/document';
-import { followRule } from '@/services/policy/outline/following';
 import { rulesIn } from '@/services/policy/text/rules';
 import { dialectOf } from '@/tests/support/headscale';
 import { policyPlan, printPolicy, takeOut } from '@/tests/support/printedPolicies';

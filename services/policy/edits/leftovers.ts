@@ -1,5 +1,6 @@
 import { STRING_OR_COMMENT } from '@/services/policy/text/cleanText';
-import { parsePolicy } from '@/services/policy/text/document';
+import { openPolicy, parsePolicy } from '@/services/policy/text/document';
+import { hasRuleList } from '@/services/policy/text/rules';
 import { applyEdits, replaceNode } from '@/services/policy/text/splices';
 import { NAMED_SECTIONS, RULE_SECTIONS } from '@/types/policy';
 import { APPROVED_ROUTES, APPROVERS } from './approvers';
@@ -23,7 +24,10 @@ export function dropLeftovers(before: string, after: string, savedText: string):
     const [node, original] = [find(text, field), field.locate(saved.root)];
     const isEmptied = node?.children?.length === 0 && Boolean(find(before, field)?.children?.length);
     if (!isEmptied || original?.children) return text;
-    return original ? applyEdits(text, [replaceNode(node, 'null')]) : removeField(text, field);
+    const without = original ? applyEdits(text, [replaceNode(node, 'null')]) : removeField(text, field);
+    const opensNetwork =
+      hasRuleList(saved) && hasRuleList(openPolicy(text)) && !hasRuleList(openPolicy(without));
+    return opensNetwork ? text : without;
   }, after);
   // A first item also broke the line of a `{}` or `[]`.
   return withoutSpaces(tidy) === withoutSpaces(saved.text) ? saved.text : tidy;

@@ -43,6 +43,14 @@ describe.each(Object.entries(LAYOUTS))('in a policy with %s', (_, write) => {
     expect(merge(textOf([a, mine, c].flat()), textOf([a, theirs, c].flat()))).toBeNull();
   });
 
+  test('a rule that one side deleted does not come back because the other edited and moved it', () => {
+    const [d, e] = [rule(4), rule(5)];
+    const [base, deleted] = [textOf([a, b, c, d, e]), textOf([a, c, d, e])];
+    const moved = textOf([a, c, d, rule(2, 80), e]);
+    expect(mergePolicies({ base, mine: moved, theirs: deleted })).toBeNull();
+    expect(mergePolicies({ base, mine: deleted, theirs: moved })).toBeNull();
+  });
+
   test('edits to different rules always merge, into exactly the edits of both sides', () => {
     const fate = fc.tuple(
       fc.constantFrom('mine', 'theirs'),
@@ -78,6 +86,12 @@ test.each([
     '{"hosts": {"a": "10.0.0.2"}}',
   ],
   ['a section that both sides start', '{}', '{"acls": []}', '{"ACLs": [{}]}'],
+  [
+    'a list of rules that each side takes away, which together would allow all traffic',
+    '{"acls": [], "hosts": {}, "groups": {}, "grants": []}',
+    '{"acls": [], "hosts": {}, "groups": {}}',
+    '{ "hosts": {}, "groups": {}, "grants": []}',
+  ],
   ['a text that does not parse', '{\n\n}', '{\n\n', '// note\n{\n\n}'],
   ['a first policy on each side', '', '{"acls": []}', '{"hosts": {}}'],
 ])('%s is not merged', (_, base, mine, theirs) => expect(mergePolicies({ base, mine, theirs })).toBeNull());

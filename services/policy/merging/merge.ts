@@ -1,10 +1,8 @@
 import { diff3Merge } from 'node-diff3';
-import { changedRuns } from '@/services/policy/review/runs';
+import { changedRuns, commonEnds } from '@/services/policy/review/runs';
 import { parsePolicy } from '@/services/policy/text/document';
-import { holdsBoth } from './facts';
-import { partsOf, textFrom, type Part, type Parts } from './parts';
-
-const keysOf = ({ parts }: Parts): string[] => parts.map((part) => JSON.stringify(part));
+import { partsOf, textFrom, type Part } from './parts';
+import { isSoundMerge } from './soundness';
 
 /**
  * The library gives up on edits that are next to each other. They overlap only if both sides changed
@@ -25,6 +23,27 @@ function mergeNeighbours(base: string[], sides: string[][]): string[] | null {
   return [...merged, ...addedAt(base.length)];
 }
 
+function mergeParts(base: Part[], mine: Part[], theirs: Part[]): Part[] | null {
+  const known = new Map<string, Part>();
+  const keyOf = (part: Part): string => {
+    const key = `${part.role}${part.path} ${part.beforeComma},${part.afterComma}`;
+    known.set(key, part);
+    return key;
+  };
+  const [baseKeys, myKeys, theirKeys] = [base.map(keyOf), mine.map(keyOf), theirs.map(keyOf)];
+
+  // Only what lies between the first and the last difference is compared.
+  const [myEnds, theirEnds] = [commonEnds(baseKeys, myKeys), commonEnds(baseKeys, theirKeys)];
+  const [head, tail] = [Math.min(myEnds.head, theirEnds.head), Math.min(myEnds.tail, theirEnds.tail)];
+  const middleOf = (keys: string[]): string[] => keys.slice(head, keys.length - tail);
+  const stretches = diff3Merge(middleOf(myKeys), middleOf(baseKeys), middleOf(theirKeys)).map(
+    ({ ok, conflict }) => (conflict ? mergeNeighbours(conflict.o, [conflict.b, conflict.a]) : ok),
+  );
+  if (stretches.includes(null)) return null;
+  const middle = stretches.flatMap((keys) => keys ?? []).flatMap((key) => known.get(key) ?? []);
+  return [...base.slice(0, head), ...middle, ...base.slice(base.length - tail)];
+}
+
 /**
  * One text with the edits of both sides, or null if they overlap. Two edits to one rule overlap even
  * on different lines, because together they could allow what neither side meant to.
@@ -36,15 +55,10 @@ export function mergePolicies(texts: { base: string; mine: string; theirs: strin
   if (!base || !mine || !theirs) return null;
 
   const [myParts, theirParts] = [partsOf(mine), partsOf(theirs)];
-  const stretches = diff3Merge(keysOf(myParts), keysOf(partsOf(base)), keysOf(theirParts)).map(
-    ({ ok, conflict }) => (conflict ? mergeNeighbours(conflict.o, [conflict.b, conflict.a]) : ok),
-  );
-  if (stretches.includes(null)) return null;
+  const parts = mergeParts(partsOf(base).parts, myParts.parts, theirParts.parts);
+  if (!parts) return null;
 
-  const text = textFrom({
-    parts: stretches.flatMap((keys) => keys ?? []).map((key) => JSON.parse(key) as Part),
-    trailingCommas: [...myParts.trailingCommas, ...theirParts.trailingCommas],
-  });
+  const text = textFrom({ parts, trailingCommas: [...myParts.trailingCommas, ...theirParts.trailingCommas] });
   const merged = parsePolicy(text).document;
-  return merged && holdsBoth({ merged, base, mine, theirs }) ? text : null;
+  return merged && isSoundMerge({ merged, base, mine, theirs }) ? text : null;
 }

@@ -71,15 +71,21 @@ export function identitiesOf(
   return [...new Set(identities)].filter((identity): identity is string => Boolean(identity));
 }
 
+/** How many users answer to each name, email and provider id. */
+export function countHolders(users: TailnetUser[], dialect: PolicyDialect): Map<string, number> {
+  const holders = new Map<string, number>();
+  for (const identity of users.flatMap((user) => identitiesOf(user, dialect))) {
+    holders.set(identity, (holders.get(identity) ?? 0) + 1);
+  }
+  return holders;
+}
+
 /** Makes a function that spells a user so that only they match, or gives null when nothing does. */
 export function userSpeller(
   users: TailnetUser[],
   dialect: PolicyDialect,
 ): (user: TailnetUser) => string | null {
-  const holders = new Map<string, number>();
-  for (const identity of users.flatMap((user) => identitiesOf(user, dialect))) {
-    holders.set(identity, (holders.get(identity) ?? 0) + 1);
-  }
+  const holders = countHolders(users, dialect);
   return (user) => {
     const own = identitiesOf(user, dialect).find((identity) => holders.get(identity) === 1);
     return own === undefined ? null : spellIdentity(own, dialect);

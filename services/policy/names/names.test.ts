@@ -1,7 +1,7 @@
 import { openPolicy } from '@/services/policy/text/document';
 import { dialectOf } from '@/tests/support/headscale';
 import { meaningOf } from './meanings';
-import { nameObjection, writtenName } from './naming';
+import { nameObjection, renameObjection, writtenName } from './naming';
 import { tidyPorts, tidyTraffic, typedDestination } from './ports';
 import { spellTyped, suggestAliases } from './suggestions';
 
@@ -88,4 +88,15 @@ test.each([
   expect(nameObjection({ section, name }, scopeOn(25))).toEqual(
     objection && expect.stringMatching(objection),
   );
+});
+
+test('a name that rules use can be defined, but nothing can be renamed into its rules', () => {
+  const document = openPolicy(
+    '{"tagOwners": {"tag:test": []}, "acls": [{"src": ["tag:prod"], "dst": ["*:*"]}]}',
+  );
+  const scope = { ...scopeOn(25), model: document.model };
+  const tag = (name) => ({ section: 'tagOwners', name });
+  expect(nameObjection(tag('tag:prod'), scope)).toBeNull();
+  expect(renameObjection(tag('tag:prod'), document, scope)).toContain('already uses tag:prod');
+  expect(renameObjection(tag('tag:staging'), document, scope)).toBeNull();
 });

@@ -1,8 +1,10 @@
 import { t } from '@/localization';
+import type { PolicyDocument } from '@/services/policy/text/document';
 import { cleanTyped } from '@/services/typedText';
 import type { Definition, NamedSection } from '@/types/policy';
 import { isAddress } from './aliases';
 import { usersKnownAs, type NameScope } from './meanings';
+import { usesOf } from './references';
 
 const PREFIXES: Record<NamedSection, string> = { groups: 'group:', tagOwners: 'tag:', hosts: '' };
 
@@ -36,4 +38,14 @@ export function nameObjection(definition: Definition, scope: NameScope): string 
   if (isAddress(name)) return t.policyNames.hostIsAddress;
   const isReadAsUser = !scope.dialect.strictNames && usersKnownAs(scope, name).length > 0;
   return isReadAsUser ? t.policyNames.hostIsUser(name) : null;
+}
+
+/** The same for a rename, which must not hand over the rules of a name that is used and not defined. */
+export function renameObjection(
+  renamed: Definition,
+  document: PolicyDocument,
+  scope: NameScope,
+): string | null {
+  const isUsed = usesOf(document, renamed, scope.dialect).length > 0;
+  return nameObjection(renamed, scope) ?? (isUsed ? t.policyNames.inUse(renamed.name) : null);
 }

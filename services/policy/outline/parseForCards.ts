@@ -15,6 +15,7 @@ const CARD_RULES: Omit<ShapeRules, 'ignoresFieldSeparators'> = {
       ),
     ),
   },
+  isUncharted: false,
   refusesDuplicateKeys: true,
   refusesUnknownFields: false,
 };

@@ -1,6 +1,5 @@
 import { accessModelOf } from '@/services/access/model/model';
 import { rulesCovering } from '@/services/access/ruleUse';
-import { perObject } from '@/services/collections';
 import type { Abilities } from '@/services/headscale/releases';
 import { groupsOf } from '@/services/policy/edits/groups';
 import { identitiesOf } from '@/services/policy/names/aliases';
@@ -39,15 +38,17 @@ function wordsOn(card: PolicyCard, document: PolicyDocument, { nodes, model }: N
   }
 }
 
-const namesOf = perObject(({ name, displayName, email }: TailnetUser) =>
-  [name, `${name}@`, displayName, email].map(foldText),
-);
-
-/** The user who has this name, or else the only one whose name starts so. */
-function userMeant(users: TailnetUser[], query: string): TailnetUser | undefined {
-  const folded = foldText(query);
-  const starting = users.filter((user) => namesOf(user).some((name) => name.startsWith(folded)));
-  return starting.length === 1 ? starting[0] : starting.find((user) => namesOf(user).includes(folded));
+/** Makes a function that gives the user who has a name, or else the only one whose name starts so. */
+function userFinder(users: TailnetUser[]): (query: string) => TailnetUser | undefined {
+  const people = users.map((user) => ({
+    user,
+    names: [user.name, `${user.name}@`, user.displayName, user.email].map(foldText),
+  }));
+  return (query) => {
+    const folded = foldText(query);
+    const starting = people.filter(({ names }) => names.some((name) => name.startsWith(folded)));
+    return (starting.length === 1 ? starting[0] : starting.find(({ names }) => names.includes(folded)))?.user;
+  };
 }
 
 function cardsCovering(
@@ -68,19 +69,24 @@ function cardsCovering(
   ]);
 }
 
-/** Makes a search of the cards, which reads each card once however much is typed. */
+/** Makes a search of the cards. It reads them all now, so that no keystroke has to. */
 export function outlineSearcher(
   outline: Chapter[],
   document: PolicyDocument,
   scope: NameScope,
   abilities: Abilities,
 ): (query: string) => Found {
-  const textOf = perObject((card: PolicyCard) => foldText(wordsOn(card, document, scope).join(' ')));
+  const texts = new Map(
+    outline
+      .flatMap(({ cards }) => cards)
+      .map((card) => [card, foldText(wordsOn(card, document, scope).join(' '))]),
+  );
+  const userMeant = userFinder(scope.users);
   return (query) => {
-    const user = userMeant(scope.users, query);
+    const user = userMeant(query);
     const covering = user && cardsCovering(user, document, scope, abilities);
     const chapters = outline.map(({ section, cards }) => {
-      const named = new Set(search(cards, query, textOf));
+      const named = new Set(search(cards, query, (card) => texts.get(card) ?? ''));
       return { section, cards: cards.filter((card) => named.has(card) || covering?.has(card.key)) };
     });
     return { query, user, chapters: chapters.filter(({ cards }) => cards.length > 0) };

@@ -31,6 +31,7 @@ export function lineEndAt(text: string, offset: number): string {
 
 /** Every release refuses a closing `//` comment that no line end follows. */
 export function readyForUpload(text: string): string {
+  if (!text.includes('//', text.lastIndexOf('\n'))) return text;
   const last = [...text.matchAll(new RegExp(STRING_OR_COMMENT, 'g'))].at(-1)?.[0];
   return last?.startsWith('//') && text.endsWith(last) ? text + lineEndOf(text) : text;
 }

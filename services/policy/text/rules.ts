@@ -96,6 +96,10 @@ export function contentOf({ node: _node, heading: _heading, ...content }: Writte
 export const ruleCount = ({ root }: PolicyDocument, section: RuleSection): number =>
   itemsOf(fieldOf(root, section)).length;
 
+/** Even an empty one denies what it does not allow. With none, 0.27 and later allow all traffic. */
+export const hasRuleList = ({ root }: PolicyDocument): boolean =>
+  ['acls', 'grants'].some((section) => fieldOf(root, section)?.type === 'array');
+
 /** The keys of a rule that the editor keeps, but does not show. */
 export function otherFieldsOf({ node }: WrittenRule, section: RuleSection): string[] {
   const known = new Set(RULE_FIELDS[section].map((name) => fieldOf(node, name)));
