@@ -5,6 +5,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -63,12 +64,14 @@ export function ServerTabBar({ state, navigation, insets }: BottomTabBarProps): 
     );
     if (!isLoaded) navigation.preload(name, { serverId });
   });
+  const isDrawn = useAfterFirstPaint();
   useEffect(() => {
+    if (!isDrawn) return;
     const timers = (['nodes', 'users', 'policy'] as const).map((name, index) =>
-      setTimeout(() => preload(name), (index + 1) * PRELOAD_EVERY_MS),
+      setTimeout(() => preload(name), index * PRELOAD_EVERY_MS),
     );
     return () => timers.forEach(clearTimeout);
-  }, []);
+  }, [isDrawn]);
 
   return (
     <View

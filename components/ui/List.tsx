@@ -32,6 +32,9 @@ interface ListProps<T> extends Pick<
 /** FlashList lays out every item that it is given, drawn or not, so it is given more as it scrolls. */
 const FIRST_BATCH = 100;
 
+/** By default it fills the screen two rows at a time, with a layout after each two. */
+const FIRST_DRAWING = { initialDrawBatchSize: 10 };
+
 const ItemCountContext = createContext<RefObject<number>>({ current: 0 });
 
 /** A cell's layout event can arrive after the list has shrunk, and FlashList throws on its index. */
@@ -74,6 +77,7 @@ export function List<T>({
         onEndReached={() => size < items.length && setBatch({ view, size: size * 4 })}
         onEndReachedThreshold={4}
         drawDistance={120}
+        overrideProps={FIRST_DRAWING}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         // A browser takes the scroll back to the top, after each keystroke, for a drag.

@@ -35,7 +35,7 @@ export function Row({
   const content = (
     <>
       {icon && <IconTile name={icon} tone={disabled ? 'quiet' : tone} />}
-      <View style={styles.texts}>
+      <View style={value === undefined ? styles.texts : styles.textsBesideValue}>
         <Text variant="label" tone={disabled ? 'faint' : 'strong'}>
           {label}
         </Text>
@@ -150,5 +150,6 @@ const styles = StyleSheet.create({
   // The press shows a little beyond the row's content.
   pressable: { marginHorizontal: -space.sm, paddingHorizontal: space.sm, borderRadius: radius.tile },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  textsBesideValue: { flex: 1, gap: 2, minWidth: '28%' },
+  value: { flexShrink: 1, maxWidth: '50%', textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { FirstDeviceOffer } from '@/components/devices/FirstDeviceOffer';
@@ -37,7 +37,10 @@ function Users({ view }: { view: TailnetView }): ReactElement {
   const [sort, setSort] = useState<UserSort>('name');
   const [isSorting, setSorting] = useState(false);
 
-  const listed = listUsers(tailnet.users, directory, filter, sort);
+  const listed = useMemo(
+    () => listUsers(tailnet.users, directory, filter, sort),
+    [tailnet.users, directory, filter, sort],
+  );
   const shown = search(listed, query, directory.userSearchText);
   const sorts = USER_SORTS.map((value): PickerOption => ({
     value,

@@ -1,6 +1,7 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openUser } from '@/components/links';
+import { openNodes } from '@/components/nodes/links';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,7 +12,6 @@ import { space } from '@/constants/layout';
 import { t } from '@/localization';
 import { formatDate } from '@/services/time';
 import { isOidc } from '@/services/users/names';
-import { showNodes } from '@/stores/nodes/nodeViews';
 import type { TailnetUser } from '@/types/tailnet';
 
 interface UserRowProps {
@@ -34,11 +34,6 @@ export function UserAvatar({
   return <Avatar name={user.displayName || label} tone={isOidc(user) ? 'tag' : 'accent'} large={large} />;
 }
 
-function openNodesOf(serverId: string, user: TailnetUser): void {
-  showNodes(serverId, { ownerId: user.id });
-  router.navigate(`/server/${serverId}/nodes`);
-}
-
 export const UserRow = memo(function UserRow({
   serverId,
   user,
@@ -55,7 +50,11 @@ export const UserRow = memo(function UserRow({
     .join(' · ');
   return (
     <Card padded={false} style={styles.card}>
-      <Touchable testID="user-row" onPress={() => openNodesOf(serverId, user)} style={styles.main}>
+      <Touchable
+        testID="user-row"
+        onPress={() => openNodes(serverId, { ownerId: user.id })}
+        style={styles.main}
+      >
         <UserAvatar user={user} label={label} />
         <View style={styles.texts}>
           <Text variant="name" numberOfLines={1} ellipsizeMode="middle">
@@ -80,7 +79,7 @@ export const UserRow = memo(function UserRow({
         icon="information-circle-outline"
         tone="accent"
         label={t.action.details(label)}
-        onPress={() => router.push(`/server/${serverId}/user/${user.id}`)}
+        onPress={() => openUser(serverId, user.id)}
       />
     </Card>
   );
