@@ -9,7 +9,7 @@ import { IconButton } from './Button';
 import { Icon, IconTile, type IconName } from './Icon';
 import { SwitchFace } from './SwitchFace';
 import { Text } from './Text';
-import { Ripple } from './Touchable';
+import { Touchable } from './Touchable';
 
 interface RowProps {
   label: string;
@@ -55,12 +55,12 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Ripple onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.pressable}>
+    <Touchable onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.pressable}>
       <View style={styles.row}>
         {content}
         {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
       </View>
-    </Ripple>
+    </Touchable>
   );
 }
 
@@ -73,7 +73,7 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'icon' | 'tone' | 'det
 export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowProps): ReactElement {
   const { accent } = usePalette();
   return (
-    <Ripple
+    <Touchable
       role="switch"
       aria-checked={isOn}
       disabled={disabled || busy}
@@ -91,7 +91,7 @@ export function SwitchRow({ isOn, onChange, disabled, busy, ...row }: SwitchRowP
           )
         }
       />
-    </Ripple>
+    </Touchable>
   );
 }
 

@@ -9,7 +9,7 @@ import { userCalls } from './userCalls';
 
 export function createHeadscaleClient(endpoint: Endpoint, lastKnown?: Release): HeadscaleClient {
   const call = createTransport(endpoint);
-  const { readTailnet, release, noteServerTime } = tailnetReader(call, endpoint, lastKnown);
+  const { readTailnet, release, noteServerTime } = tailnetReader(call, lastKnown);
   const users = userCalls(call, release);
   return {
     readTailnet,

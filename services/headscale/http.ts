@@ -16,8 +16,6 @@ export interface Endpoint {
   baseUrl: string;
   /** Asked before each request, so that nothing outside the keystore holds on to the key. */
   credentials: () => Promise<Credentials | null>;
-  /** Lets a client that reads again and again pass over a reply that it has decoded before. */
-  digest?: (text: string) => Promise<string>;
   /** Stands in for the network, for the demo server and tests. */
   adapter?: AxiosAdapter;
   timeoutMs?: number;

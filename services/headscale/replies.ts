@@ -36,6 +36,9 @@ const wirePreAuthKey = v.object({
   expiration: time,
 });
 
+/** A reply's text without its pre-auth keys' secrets, so that it can be kept to compare with the next. */
+export const withoutSecrets = (body: string): string => body.replace(/"key"\s*:\s*"[^"]*"/g, '');
+
 const wireNode = v.object({
   id,
   name: text,

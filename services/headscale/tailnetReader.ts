@@ -1,7 +1,7 @@
 import type { Release } from '@/types/server';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
 import type { HeadscaleClient } from './HeadscaleClient';
-import type { Endpoint, Unread } from './http';
+import type { Unread } from './http';
 import { fitsShapes, inferRelease, rangeFromShapes, reportedRelease } from './identify';
 import { abilitiesOf } from './releases';
 import {
@@ -10,6 +10,7 @@ import {
   toNodes,
   toUser,
   usersReply,
+  withoutSecrets,
   type WireNode,
   type WireRoute,
   type WireUser,
@@ -17,9 +18,10 @@ import {
 import { api, type Transport } from './transport';
 import { keepUnchanged } from './unchanged';
 
-/** A list as it was last decoded. The reply itself is not kept, as it can hold pre-auth keys. */
+/** A list as it was last decoded. */
 interface Decoded<Wire, Item> {
-  digest: string | undefined;
+  /** The text of the replies that it came from. */
+  source: string | null;
   /** Shows the release's shape. */
   first: Wire | undefined;
   items: Item[];
@@ -34,13 +36,8 @@ interface TailnetReader extends Pick<HeadscaleClient, 'readTailnet'> {
 /** The header is cut to the second. Its end is taken, so that a node expired within it reads as expired. */
 const serverTimeFrom = (date: string | undefined): number => (Date.parse(date ?? '') || Date.now()) + 1000;
 
-const ifStillCurrent = <List extends { digest: string | undefined }>(
-  list: List | undefined,
-  digest: string | undefined,
-): List | undefined => (digest !== undefined && list?.digest === digest ? list : undefined);
-
 /** `lastKnown` saves a round trip on the first refresh; replies that contradict it overrule it. */
-export function tailnetReader(call: Transport, { digest }: Endpoint, lastKnown?: Release): TailnetReader {
+export function tailnetReader(call: Transport, lastKnown?: Release): TailnetReader {
   let known = lastKnown;
   let latestServerTime = 0;
   let lastUsers: Decoded<WireUser, TailnetUser> | undefined;
@@ -61,14 +58,11 @@ export function tailnetReader(call: Transport, { digest }: Endpoint, lastKnown?:
     ]);
 
     // Where routes are listed apart, a node's pre-auth key also names its owner by what the users' list says.
-    const nodeSources =
+    const listedApart =
       earlyRoutes && !(earlyRoutes instanceof Error) ? earlyRoutes.body + userList.body : '';
-    const [usersDigest, nodesDigest] = await Promise.all([
-      digest?.(userList.body),
-      digest?.(nodeList.body + nodeSources),
-    ]);
-    const sameUsers = ifStillCurrent(lastUsers, usersDigest);
-    const sameNodes = ifStillCurrent(lastNodes, nodesDigest);
+    const nodesSource = withoutSecrets(nodeList.body + listedApart);
+    const sameUsers = lastUsers?.source === userList.body ? lastUsers : undefined;
+    const sameNodes = lastNodes?.source === nodesSource ? lastNodes : undefined;
     const wireUsers = sameUsers ? [] : userList.read().users;
     const wireNodes = sameNodes ? [] : nodeList.read().nodes;
 
@@ -82,13 +76,13 @@ export function tailnetReader(call: Transport, { digest }: Endpoint, lastKnown?:
     const routeList = abilitiesOf(release).routesInNodes ? undefined : (earlyRoutes ?? (await listRoutes()));
     if (routeList instanceof Error) throw routeList;
     const users = sameUsers ?? {
-      digest: usersDigest,
+      source: userList.body,
       first: wireUsers[0],
       items: keepUnchanged(shown?.()?.users, wireUsers.map(toUser)),
     };
     const nodes = sameNodes ?? {
-      // Routes that came late are not in the digest.
-      digest: routeList === earlyRoutes ? nodesDigest : undefined,
+      // Routes that came late are not in that text.
+      source: routeList === earlyRoutes ? nodesSource : null,
       first: wireNodes[0],
       items: keepUnchanged(shown?.()?.nodes, toNodes(wireNodes, routeList?.read().routes ?? [], users.items)),
     };

@@ -1,4 +1,5 @@
 import { statusOf } from '@/services/nodes/status';
+import { useToast } from '@/stores/device/toast';
 import { additionOf, expiryOf, moveOf, removalOf, renameOf, routeOf, toasts } from '@/tests/support/changes';
 import { office } from '@/tests/support/office';
 import { runChange } from './runner';
@@ -54,10 +55,13 @@ describe.each([23, 27])('before the nodes are read again, 0.%i shows', (minor) =
 test('a result that the next read does not show is reported', async () => {
   const { app, fake } = await office(27);
   fake.onRequest = (line) => line === 'GET /api/v1/node' && (fake.state.nodes[0].name = 'theirs');
-  await app.run(
+  await runChange(
+    app.id,
     { kind: 'renameNode', node: app.nodes('laptop')[0], newName: 'work' },
     { onResult: () => true },
   );
+  expect(toasts()).toEqual(['Renamed to work']);
+  await new Promise((resolve) => useToast.subscribe(resolve));
   expect(toasts()).toContainEqual(expect.stringContaining('no longer shows it'));
   expect(app.tailnet().nodes[0].givenName).toBe('theirs');
 });

@@ -15,6 +15,7 @@ import type { Change } from '@/types/change';
 import type { Server } from '@/types/server';
 import { attempt, type AttemptOptions, type ChangeResult } from './attempt';
 import { journal } from './journal';
+import { shownTailnet } from './situation';
 import { inTurn } from './turns';
 
 export interface RunOptions extends AttemptOptions {
@@ -26,6 +27,9 @@ export interface RunOptions extends AttemptOptions {
   /** Offered with the message that says it is done, if its screen is still in front. */
   doneAction?: ToastMessage['action'];
 }
+
+/** Time for a result to be drawn, before the list of every node starts to arrive. */
+const READ_BEHIND_MS = 300;
 
 export interface Run {
   serverId: string;
@@ -86,6 +90,11 @@ async function takeTurn(server: Server, run: Run): Promise<ChangeResult> {
   return result;
 }
 
+function readBehind(run: Run): void {
+  const isStillUnread = unconfirmed.has(run) || shownTailnet(run.serverId)?.isProvisional;
+  if (isStillUnread) void rereadTailnet(run.serverId);
+}
+
 /** The one way to change a server. Nothing is sent twice, and it never fails: it gives an outcome. */
 export async function runChange(
   serverId: string,
@@ -105,7 +114,7 @@ export async function runChange(
     }),
   );
   announce(run, result);
-  if (result.awaitsRead) void rereadTailnet(serverId);
+  if (result.awaitsRead) setTimeout(readBehind, READ_BEHIND_MS, run);
   return result;
 }
 

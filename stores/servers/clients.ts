@@ -1,4 +1,3 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { createDemoEndpoint } from '@/services/fake/demo';
 import { createHeadscaleClient } from '@/services/headscale/client';
 import type { HeadscaleClient } from '@/services/headscale/HeadscaleClient';
@@ -12,11 +11,7 @@ export const demoEndpoint = (): Endpoint => (demo ??= createDemoEndpoint());
 
 export function endpointOf(server: Server): Endpoint {
   if (server.isDemo) return demoEndpoint();
-  return {
-    baseUrl: server.baseUrl,
-    credentials: () => readCredentials(server),
-    digest: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-  };
+  return { baseUrl: server.baseUrl, credentials: () => readCredentials(server) };
 }
 
 const clients = new Map<string, HeadscaleClient>();

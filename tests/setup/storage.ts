@@ -17,14 +17,7 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = jest.requireActual('node:crypto');
-  return {
-    randomUUID: () => randomUUID(),
-    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-    digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
-  };
-});
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 
 jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
