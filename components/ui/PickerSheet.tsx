@@ -19,6 +19,8 @@ export interface PickerOption {
   value: string;
   label: string;
   detail?: string;
+  /** What finds it beside its label, where that is not its detail. */
+  keywords?: string;
   icon: IconName;
   tone?: Tone;
 }
@@ -42,7 +44,9 @@ const TALLEST = 0.9;
 const TITLE_HEIGHT = 84;
 const ROW_HEIGHT = 60;
 
-const searchTextOf = perObject(({ label, detail = '' }: PickerOption) => foldText(`${label} ${detail}`));
+const searchTextOf = perObject(({ label, detail = '', keywords = detail }: PickerOption) =>
+  foldText(`${label} ${keywords}`),
+);
 
 const hasSearch = ({ fromTyped, options }: PickerSheetProps): boolean =>
   fromTyped !== undefined || options.length >= SEARCH_FROM;

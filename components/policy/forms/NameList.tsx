@@ -27,7 +27,13 @@ function NamePicker({ place, leftOut, onCreate, ...sheet }: NamePickerProps): Re
     const listed = new Set(leftOut?.map(({ value }) => value));
     return suggestAliases(place, scope)
       .filter(({ value }) => !listed.has(value))
-      .map(({ value, kind, label, detail }) => ({ value, label, detail, ...ALIAS_LOOKS[kind] }));
+      .map(({ value, kind, label, detail, keywords }) => ({
+        value,
+        label,
+        detail,
+        keywords,
+        ...ALIAS_LOOKS[kind],
+      }));
   }, [place, scope, leftOut]);
   const { kinds } = scope.dialect.places[place];
   const creators = CREATED_IN_PASSING.filter((section) => kinds.includes(KIND_DEFINED_IN[section])).map(

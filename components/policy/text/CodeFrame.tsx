@@ -43,5 +43,5 @@ export const CodeFrame = memo(function CodeFrame(props: CodeFrameProps): ReactEl
 });
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, minHeight: 80, borderWidth: 1.5, borderRadius: radius.field, overflow: 'hidden' },
+  frame: { flex: 1, borderWidth: 1.5, borderRadius: radius.field, overflow: 'hidden' },
 });

@@ -10,6 +10,12 @@ import { meaningOf, nodeAt, usersKnownAs, type Meaning, type NameScope } from '.
 
 interface Suggestion extends Pick<Meaning, 'kind' | 'label' | 'detail'> {
   value: string;
+  keywords?: string;
+}
+
+/** Other names find it, and a description does not: "eve" must never pick Everyone. */
+function keywordsOf({ kind, detail }: Meaning): string {
+  return kind === 'word' || (kind === 'user' && detail !== t.policyNames.aUser) ? detail : '';
 }
 
 /** A policy cannot name a node, so it goes in by its host entry, or else its address. */
@@ -27,8 +33,12 @@ function suggestNodes({ model, nodes }: NameScope): Suggestion[] {
 export function suggestAliases(place: AliasPlace, scope: NameScope): Suggestion[] {
   const { model, nodes, users, dialect } = scope;
   const { kinds, autogroups } = dialect.places[place];
+  const suggestionOf = (value: string): Suggestion => {
+    const meaning = meaningOf(value, place, scope);
+    return { ...meaning, value, keywords: keywordsOf(meaning) };
+  };
   const suggest = (kind: AliasKind, values: Iterable<string>): Suggestion[] =>
-    kinds.includes(kind) ? [...values].map((value) => ({ ...meaningOf(value, place, scope), value })) : [];
+    kinds.includes(kind) ? [...values].map(suggestionOf) : [];
 
   const byNode = kinds.includes('address') ? suggestNodes(scope) : [];
   const offeredAsNodes = new Set(byNode.map(({ value }) => value));
