@@ -42,3 +42,14 @@ test('on a small screen a chosen filter, a dialog’s error and the action bar a
   await app.sees('Copied');
   expect((await toastCover()).takesTaps).toBe(false);
 });
+
+test('on a small screen the offline banner keeps its cause a tap away', async ({ app, page, open }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const { fake } = await open(27, seed);
+  fake.fault = { kind: 'serverError' };
+  await app.press('Refresh');
+  await app.sees('Offline – showing data from');
+  await app.lacks('A proxy answered');
+  await app.press('Why?');
+  await app.sees('A proxy answered');
+});

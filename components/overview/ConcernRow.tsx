@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
-import { LightRow } from '@/components/ui/LightRow';
+import { Row } from '@/components/ui/Row';
 import { space, TILE_SIZE } from '@/constants/layout';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -33,14 +33,16 @@ export function ConcernRow({ concern, context, isMuted = false }: ConcernRowProp
   return (
     <>
       <View style={styles.line}>
-        <LightRow
-          icon={icon}
-          tone={isMuted ? 'quiet' : tone}
-          label={title}
-          detail={detail}
-          trailing={null}
-          onPress={() => openConcern(id, concern)}
-        />
+        <View style={styles.fill}>
+          <Row
+            icon={icon}
+            tone={isMuted ? 'quiet' : tone}
+            label={title}
+            detail={detail}
+            hasChevron={false}
+            onPress={() => openConcern(id, concern)}
+          />
+        </View>
         {canMute(concern) && (
           <IconButton
             icon={isMuted ? 'notifications-outline' : 'notifications-off-outline'}
@@ -57,5 +59,6 @@ export function ConcernRow({ concern, context, isMuted = false }: ConcernRowProp
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  fill: { flex: 1 },
   remedy: { paddingLeft: TILE_SIZE + space.md },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
-import { LightRow } from '@/components/ui/LightRow';
+import { Row } from '@/components/ui/Row';
 import type { Attention } from '@/hooks/overview/useAttention';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -24,7 +24,7 @@ export function Concerns({ attention }: { attention: Attention }): ReactElement 
     if (!title)
       return concerns.map((concern) => <ConcernRow key={concern.id} concern={concern} context={context} />);
     return [
-      <LightRow
+      <Row
         key={kind}
         {...CONCERN_LOOKS[kind]}
         label={title}
@@ -40,7 +40,7 @@ export function Concerns({ attention }: { attention: Attention }): ReactElement 
     <Section>
       {CONCERN_KINDS.flatMap(rowsOf)}
       {muted.length > 0 && (
-        <LightRow
+        <Row
           icon="notifications-off-outline"
           tone="quiet"
           label={t.attention.muted}

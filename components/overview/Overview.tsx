@@ -5,7 +5,6 @@ import { LocalNetworkNotice } from '@/components/servers/CheckResult';
 import { KeyExpiryRow } from '@/components/servers/KeyExpiry';
 import { Labelled, Section } from '@/components/ui/Card';
 import { Figures } from '@/components/ui/Figures';
-import { LightRow } from '@/components/ui/LightRow';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
@@ -53,20 +52,20 @@ function Counts({ view }: { view: TailnetView }): ReactElement {
         />
       </Labelled>
       <Section title={t.overview.tailnet}>
-        <LightRow
+        <Row
           icon="git-network-outline"
           label={t.routes.title}
           detail={t.routes.summary(subnets, exitNodes)}
           onPress={() => openRoutes(id)}
         />
-        <LightRow
+        <Row
           icon="checkmark-circle-outline"
           tone={counts.pendingRoutes > 0 ? 'warning' : 'accent'}
           label={t.overview.pendingRoutes}
           value={t.figure(counts.pendingRoutes)}
           onPress={show('pending')}
         />
-        <LightRow
+        <Row
           icon="people-outline"
           label={t.overview.users}
           value={t.figure(counts.users)}

@@ -1,6 +1,6 @@
 import { useSegments } from 'expo-router';
-import { use, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { use, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
@@ -17,6 +17,9 @@ import { UpgradeNotice } from './UpgradeNotice';
 
 /** A check that ends sooner is over before a banner could be read. */
 const SLOW_CHECK_MS = 1500;
+
+/** On a shorter screen, or with larger text, the whole notice would leave little room for what is beneath it. */
+const ROOMY_HEIGHT = 660;
 
 interface DataAge {
   /** When what the screen shows was read, or null if it shows nothing. */
@@ -53,24 +56,29 @@ function FailureNotice({ failure: { cause, headline, step } }: { failure: Diagno
   const { since, policyRemark } = useDataAge();
   const { refresh, isRefreshing } = useRefresh();
   const askForKey = use(AskForKeyContext);
+  const { height, fontScale } = useWindowDimensions();
+  const [isAskedWhy, setAskedWhy] = useState(false);
+  const showsCause = isAskedWhy || height / fontScale >= ROOMY_HEIGHT;
   const isOffline = step === 'reach';
+  const explanation = sentences(
+    t.cause[cause].what,
+    !isOffline && since && t.server.staleSince(since),
+    policyRemark,
+    status !== 'ok' && t.server.writesOff[status],
+  );
   return (
     <Notice
       tone={isOffline ? 'warning' : 'danger'}
       icon={isOffline ? 'cloud-offline' : undefined}
       title={isOffline && since ? t.server.offline(since) : headline}
-      body={sentences(
-        t.cause[cause].what,
-        !isOffline && since && t.server.staleSince(since),
-        policyRemark,
-        status !== 'ok' && t.server.writesOff[status],
-      )}
+      body={showsCause ? explanation : null}
     >
       <ButtonRow>
         <Button kind="link" icon="refresh" label={t.server.tryNow} busy={isRefreshing} onPress={refresh} />
         {(status === 'unauthorized' || step === 'key') && (
           <Button kind="link" icon="key-outline" label={t.serverDetails.replaceKey} onPress={askForKey} />
         )}
+        {!showsCause && <Button kind="link" label={t.server.why} onPress={() => setAskedWhy(true)} />}
       </ButtonRow>
     </Notice>
   );

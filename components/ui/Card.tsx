@@ -15,7 +15,7 @@ export function Card({ style, padded = true, ...props }: ViewProps & { padded?: 
   return <View {...props} style={[useCardStyle(), padded && styles.padded, style]} />;
 }
 
-export function SectionLabel({ children }: { children: string }): ReactElement {
+function SectionLabel({ children }: { children: string }): ReactElement {
   return (
     <Text variant="section" tone="faint" role="heading" style={styles.label}>
       {children}

@@ -9,7 +9,7 @@ import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
 import { useIsLocked } from '@/stores/device/lock';
-import { hidePassingToast } from '@/stores/device/toast';
+import { makeWayForOverlay } from '@/stores/device/toast';
 import { Button, ButtonRow, type ButtonKind } from './Button';
 import { EditContext, ErrorLine, Field } from './Field';
 import { Steady } from './TapGuard';
@@ -50,7 +50,7 @@ export function Dialog({
   const scroller = useRef<ScrollView>(null);
   const [typed, setTyped] = useState('');
   const [height, setHeight] = useState(0);
-  useEffect(() => hidePassingToast(), []);
+  useEffect(() => makeWayForOverlay(), []);
   const isBusy = action?.isBusy ?? false;
   // An outcome is about what was sent, so the next edit puts it away.
   const [stage, setStage] = useState<'opened' | 'sent' | 'edited'>('opened');

@@ -14,8 +14,7 @@ interface HeroProps {
   tone?: Tone;
 }
 
-/** Heads a form or an empty screen. */
-export function Hero({ icon, title, hint, tone = 'accent' }: HeroProps): ReactElement {
+function Hero({ icon, title, hint, tone = 'accent' }: HeroProps): ReactElement {
   return (
     <View style={styles.hero}>
       <View style={[styles.circle, usePaints().tint[tone]]}>

@@ -20,6 +20,8 @@ interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  /** False beside a button of its own. */
+  hasChevron?: boolean;
 }
 
 export function Row({
@@ -31,6 +33,7 @@ export function Row({
   trailing,
   onPress,
   disabled,
+  hasChevron = !disabled,
 }: RowProps): ReactElement {
   const content = (
     <>
@@ -58,7 +61,7 @@ export function Row({
     <Touchable onPress={onPress} disabled={disabled} dimsWhenDisabled={false} style={styles.pressable}>
       <View style={styles.row}>
         {content}
-        {!disabled && <Icon name="chevron-forward" tone="faint" size={16} />}
+        {hasChevron && <Icon name="chevron-forward" tone="faint" size={16} />}
       </View>
     </Touchable>
   );

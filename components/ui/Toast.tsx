@@ -44,20 +44,21 @@ function Bar({ id, message, tone, action }: ToastMessage): ReactElement {
 }
 
 function Bars({ toasts }: { toasts: ToastMessage[] }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const barHeight = useBottomBar(({ height }) => height);
+  const isOverOverlay = useToast(({ overlays }) => overlays > 0);
   const clearance = Math.max(bottom, keyboardHeight) + Math.max(barHeight, TAB_BAR_HEIGHT);
   // Failures take turns, so that several cannot fill the screen.
   const failure = toasts.find(({ tone }) => tone === 'danger');
   return (
-    <View style={[styles.place, { bottom: clearance }]}>
+    <View style={[styles.place, isOverOverlay ? { top: top + space.sm } : { bottom: clearance }]}>
       {toasts.map((toast) => (toast === failure || !toast.tone) && <Bar key={toast.id} {...toast} />)}
     </View>
   );
 }
 
-/** Stands above the tab bar, the action bar and the keyboard. */
+/** Stands above the tab bar, the action bar and the keyboard, or at the top while a dialog or sheet is open. */
 export function Toast(): ReactElement | null {
   const toasts = useToast((state) => state.toasts);
   return toasts.length > 0 ? <Bars toasts={toasts} /> : null;

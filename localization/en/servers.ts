@@ -43,6 +43,7 @@ export const servers = {
     staleSince: (time: string) => `Showing data from ${time}.`,
     policySince: (time: string) => `The policy is from ${time}.`,
     earlierVisit: 'an earlier visit',
+    why: 'Why?',
     tryNow: 'Try now',
     nodesThatWereOnline: (total: number, online: number) =>
       `${counted(total, 'node')}, ${wereOnline(online)}`,

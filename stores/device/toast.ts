@@ -14,9 +14,11 @@ export interface ToastMessage extends ToastOptions {
 interface Toasts {
   /** Oldest first: every failure not yet dismissed, and the latest other message. */
   toasts: ToastMessage[];
+  /** How many dialogs and sheets are open. */
+  overlays: number;
 }
 
-export const useToast = create<Toasts>(() => ({ toasts: [] }));
+export const useToast = create<Toasts>(() => ({ toasts: [], overlays: 0 }));
 
 let lastId = 0;
 
@@ -33,6 +35,12 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 export const hideToast = (id: number): void =>
   useToast.setState(({ toasts }) => ({ toasts: toasts.filter((toast) => toast.id !== id) }));
 
-/** For when a dialog or sheet opens, whose buttons the message would cover. */
 export const hidePassingToast = (): void =>
   useToast.setState(({ toasts }) => ({ toasts: toasts.filter(({ tone }) => tone === 'danger') }));
+
+/** For when a dialog or sheet opens, whose buttons a message would cover. Gives what to call when it closes. */
+export function makeWayForOverlay(): () => void {
+  hidePassingToast();
+  useToast.setState(({ overlays }) => ({ overlays: overlays + 1 }));
+  return () => useToast.setState(({ overlays }) => ({ overlays: overlays - 1 }));
+}
