@@ -10,8 +10,7 @@ import { perObject } from '@/services/collections';
 import { cleanTyped, foldText, search } from '@/services/typedText';
 import { Button, ButtonRow } from './Button';
 import type { IconName } from './Icon';
-import { LightRow } from './LightRow';
-import { Remark } from './Row';
+import { Remark, Row } from './Row';
 import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
 
@@ -108,7 +107,7 @@ function Options(props: PickerSheetProps): ReactElement {
         // By place, so that a search refills the rows that are there.
         keyExtractor={(_: PickerOption, index: number) => String(index)}
         renderItem={({ item: { value, ...row } }: { item: PickerOption }) => (
-          <LightRow {...row} onPress={() => pick(value)} />
+          <Row {...row} onPress={() => pick(value)} />
         )}
         ListEmptyComponent={<Remark>{t.general.noMatches}</Remark>}
         windowSize={3}

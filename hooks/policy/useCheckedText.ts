@@ -1,7 +1,8 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useAbilities, useTailnet } from '@/hooks/servers/useServer';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
+import { useSettled } from '@/hooks/ui/useSettled';
 import { findingsOf } from '@/services/policy/checks/findings';
 import type { Finding } from '@/types/findings';
 
@@ -11,8 +12,8 @@ export interface CheckedText {
   findings: Finding[];
 }
 
-/** Checks after the editor has been drawn, and not while another screen is in front. Null until then. */
-export function useCheckedText(text: string): CheckedText | null {
+/** Checks once the text has been in view and unchanged for a pause, so that it is drawn first. Null until then. */
+export function useCheckedText(text: string, pauseMs: number): CheckedText | null {
   const abilities = useAbilities();
   const { nodes, users } = useTailnet()?.tailnet ?? {};
   const question = useMemo(
@@ -20,7 +21,7 @@ export function useCheckedText(text: string): CheckedText | null {
     [text, nodes, users],
   );
   const isInFront = useIsFocused();
-  const asked = useDeferredValue(useLastKnown(isInFront ? question : undefined) ?? null, null);
+  const asked = useLastKnown(useSettled(isInFront ? question : null, pauseMs, null) ?? undefined) ?? null;
   return useMemo(
     () => asked && { text: asked.text, findings: findingsOf(asked.text, abilities, asked.network) },
     [asked, abilities],

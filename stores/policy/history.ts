@@ -10,6 +10,7 @@ import { summariseChange } from '@/services/policy/review/summary';
 import { headlineOf } from '@/services/policy/review/wording';
 import { exceedsSizeLimit, parsePolicy } from '@/services/policy/text/document';
 import { historyRecord } from '@/services/storage/historyRecord';
+import { isWriting } from '@/stores/changes/turns';
 import { serverRecords } from '@/stores/servers/serverRecords';
 import { serverById } from '@/stores/servers/servers';
 import type { PolicyHistory, VersionOrigin } from '@/types/history';
@@ -55,12 +56,19 @@ function extended(
       });
 }
 
+const QUIET_AFTER_MS = 300;
+
+/** Summarising a version takes long enough to hold up a change's next write, or the drawing of its result. */
+async function afterWrites(serverId: string): Promise<void> {
+  while (isWriting(serverId)) await new Promise((resolve) => setTimeout(resolve, QUIET_AFTER_MS));
+}
+
 const inOrder = pLimit(1);
 
 /** Adds a version that is new to the history. Nothing waits for it, and full storage fails nothing. */
 export const noteVersion = (serverId: string, policy: StoredPolicy, origin: VersionOrigin): Promise<void> =>
   inOrder(async () => {
-    await histories.load(serverId);
+    await Promise.all([histories.load(serverId), afterWrites(serverId)]);
     const [server, history] = [serverById(serverId), histories.get(serverId)];
     if (!server || (history && isKnown(history, policy))) return;
     if (policy.unreadable !== null || exceedsSizeLimit(policy.text)) return;

@@ -22,6 +22,8 @@ import { PolicyStatus } from './PolicyStatus';
 import { RuleMenu, type ChosenRule } from './RuleMenu';
 import { SectionHead } from './SectionHead';
 
+const CHECK_AFTER_MS = 150;
+
 type Item = PolicyCard | { type: 'head'; key: string; chapter: Chapter };
 
 const itemsOf = (chapters: Chapter[]): Item[] =>
@@ -39,7 +41,7 @@ interface CardListProps extends Pick<PolicyView, 'card'> {
 export function CardList({ document, scope, editor, outline, found, card }: CardListProps): ReactElement {
   const { id: serverId } = useServer();
   const pull = useRefresh(true);
-  const checked = useCheckedText(document.text);
+  const checked = useCheckedText(document.text, CHECK_AFTER_MS);
   // Those of an earlier text could land on the wrong cards.
   const byCard = findingsByCard(document, checked?.text === document.text ? checked.findings : []);
   const [chosen, setChosen] = useState<ChosenRule | null>(null);

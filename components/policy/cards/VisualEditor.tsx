@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { NeedsTextView } from '@/components/policy/tab/WithoutCards';
@@ -55,11 +56,20 @@ function Cards({ document, editor, card }: VisualEditorProps & { document: Polic
   );
 }
 
+/** The value as it was when this screen was last in front, so that nothing is rebuilt behind another. */
+function useWhileInFront<T>(value: T): T {
+  const isInFront = useIsFocused();
+  const [held, setHeld] = useState(value);
+  if (isInFront && held !== value) setHeld(value);
+  return isInFront ? value : held;
+}
+
 export function VisualEditor(props: VisualEditorProps): ReactElement {
   const { id } = useServer();
-  const text = usePolicyText();
+  const text = useWhileInFront(usePolicyText());
+  const card = useWhileInFront(props.card);
   const { document, problem } = parseForCards(text);
-  if (document) return <Cards document={document} {...props} />;
+  if (document) return <Cards document={document} editor={props.editor} card={card} />;
   return (
     <>
       <EditorBar main={<EditorSwitch editor="visual" />} />

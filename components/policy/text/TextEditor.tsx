@@ -5,7 +5,6 @@ import { space } from '@/constants/layout';
 import { useCheckedText } from '@/hooks/policy/useCheckedText';
 import { usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useTypingLink } from '@/hooks/policy/useTypingLink';
-import { useSettled } from '@/hooks/ui/useSettled';
 import { isRefusal } from '@/services/policy/checks/refusals';
 import { positionOf } from '@/services/policy/text/tree';
 import { rangeOf } from '@/services/policy/text/typing';
@@ -40,7 +39,7 @@ export function TextEditor({ editor, spot }: TextEditorProps): ReactElement {
     if (spot) run({ name: 'reveal', at: positionOf(text, spot.offset) });
   }
 
-  const checked = useCheckedText(useSettled(text, checkAfterMs(text)));
+  const checked = useCheckedText(text, checkAfterMs(text));
   const marks = useMemo(
     () =>
       checked?.findings.slice(0, MOST_MARKS).map((finding): Mark => ({

@@ -73,6 +73,7 @@ export interface Resumed {
 /** Brings back what is paused under this opening, with the commas that edits made since then call for. */
 export function resume(text: string, opening: string): Resumed {
   const starts = new Set<number>();
+  if (!text.includes(opening)) return { text, starts };
   let [last, growth, owesComma] = ['', 0, false];
   const resumed = text.replace(TOKENS, (token: string, offset: number) => {
     const isPause = token.startsWith(opening);

@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { groupBy, perObject } from '@/services/collections';
+import { perObject } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import type { AliasPlace } from '@/services/headscale/policyGrammar';
 import type { Definition, NamedSection, PolicyModel } from '@/types/policy';
@@ -28,13 +28,17 @@ export interface Meaning {
 
 /** Makes a look-up of the items that have a key, which is built once for each list. */
 function indexBy<T>(keysOf: (item: T) => string[]): (items: T[], key: string) => T[] {
-  const indexOf = perObject((items: T[]) =>
-    groupBy(
-      items.flatMap((item) => keysOf(item).map((key) => ({ key, item }))),
-      ({ key }) => key,
-    ),
-  );
-  return (items, key) => (indexOf(items).get(key) ?? []).map(({ item }) => item);
+  const indexOf = perObject((items: T[]) => {
+    const index = new Map<string, T[]>();
+    for (const item of items) {
+      for (const key of keysOf(item)) {
+        if (!index.has(key)) index.set(key, []);
+        index.get(key)?.push(item);
+      }
+    }
+    return index;
+  });
+  return (items, key) => indexOf(items).get(key) ?? [];
 }
 
 export const nodesWithTag = indexBy<TailnetNode>(({ tags }) => tags);
