@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Situation } from '@/services/users/impact';
@@ -16,11 +16,11 @@ interface PartyAccessProps extends Party {
 /** "Can reach" or "Reachable by" on a details screen, with the way on to a question. */
 export function PartyAccess({ kind, id, end, situation }: PartyAccessProps): ReactElement | null {
   const { id: serverId } = useServer();
-  const isDue = useAfterFirstPaint();
+  const due = useAfterPaint(situation);
   const ends = { [end]: { kind, id } };
-  if (!isDue) return null;
+  if (!due) return null;
   return (
-    <ReachList {...ends} situation={situation}>
+    <ReachList {...ends} situation={due}>
       <Row
         icon="git-compare-outline"
         label={t.access.check}

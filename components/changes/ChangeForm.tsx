@@ -4,9 +4,9 @@ import { LeaveDialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';
-import type { ChangeRun } from '@/hooks/changes/useChange';
+import { changeInProgress, type ChangeRun } from '@/hooks/changes/useChange';
 import type { TailnetView } from '@/hooks/servers/useServer';
-import { changeInProgress, ChangeProgress } from './ChangeProgress';
+import { ChangeProgress } from './ChangeProgress';
 
 interface ChangeFormProps {
   run: ChangeRun;

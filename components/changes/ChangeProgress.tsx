@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Footer, Pinned } from '@/components/ui/Screen';
-import { StepLine, type StepLook } from '@/components/ui/StepLine';
+import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { useChange, type ChangeRun } from '@/hooks/changes/useChange';
@@ -20,6 +18,7 @@ import { reviewChange } from '@/services/changes/review';
 import type { StepReport } from '@/services/changes/steps';
 import { wordsFor } from '@/services/changes/wording';
 import type { Change } from '@/types/change';
+import { StepList } from './StepList';
 import { WaysOn } from './WaysOn';
 
 interface ChangeProgressProps {
@@ -32,18 +31,6 @@ interface ChangeProgressProps {
   overTabs?: boolean;
 }
 
-const LOOKS: Record<StepReport['state'], StepLook> = {
-  waiting: 'waiting',
-  running: 'running',
-  done: 'done',
-  refused: 'failed',
-  notSent: 'failed',
-  undone: 'failed',
-  unknown: 'warning',
-  changed: 'warning',
-  skipped: 'skipped',
-};
-
 const STAGE_TONES: Record<keyof typeof t.change.stages, Tone> = {
   running: 'accent',
   finished: 'good',
@@ -54,7 +41,7 @@ const isStepDone = ({ state }: StepReport): boolean => state === 'done';
 
 /** Each write of a change with its result, and the ways on from there. */
 export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeProgressProps): ReactElement {
-  const { situation } = useSituation(view);
+  const { situation } = useSituation(view, run.isBusy);
   const undoing = useChange();
   const entry = useUnfinished().find((each) => changeKey(each.change) === changeKey(change));
   const lastEntry = useLastKnown(entry);
@@ -74,7 +61,7 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
   const problem = undoing.error ?? (result?.reports.length === 0 ? result.problem : null) ?? review?.obstacle;
 
   const header = (
-    <Pinned>
+    <>
       {/* A keyboard can scroll the list only from something in it that takes the focus. */}
       <Card tabIndex={0}>
         <Text variant="heading" role="heading">
@@ -102,23 +89,11 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
           }
         />
       )}
-    </Pinned>
+    </>
   );
   return (
     <>
-      <List
-        items={reports}
-        keyExtractor={(report) => report.id}
-        ListHeaderComponent={header}
-        renderItem={({ label, state, note }) => (
-          <StepLine
-            label={label}
-            look={LOOKS[state]}
-            state={t.steps.states[state]}
-            note={note ?? t.steps.states[state]}
-          />
-        )}
-      />
+      <StepList header={header} reports={reports} />
       <Footer overTabs={overTabs}>
         {isOver ? (
           <Button grows kind="main" label={t.action.done} onPress={onClose} />
@@ -130,8 +105,4 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
   );
 }
 
-/** The change whose progress takes the place of the screen that set it off, unless it failed and changed nothing. */
-export function changeInProgress({ last }: ChangeRun): Change | null {
-  const isUntouched = last?.result && last.result.outcome !== 'done' && !last.result.isUnfinished;
-  return last && !isUntouched ? last.change : null;
-}
+export { changeInProgress } from '@/hooks/changes/useChange';

@@ -7,9 +7,10 @@ import { SwitchOutcome } from '@/components/routes/SwitchOutcome';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { SwitchRow } from '@/components/ui/Row';
+import { Steady } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useIsFresh } from '@/hooks/overview/useIsFresh';
@@ -32,14 +33,15 @@ interface NodeRouteProps {
   router: Router;
   context: RouteContext;
   isFresh: boolean;
-  isPreviewed: boolean;
+  /** Whether the screen says who gains access by this route. */
+  preview: 'none' | 'coming' | 'shown';
 }
 
 /** Shows only what the server holds: the switch moves once the server says so. */
-function NodeRoute({ router, context, isFresh, isPreviewed }: NodeRouteProps): ReactElement {
+function NodeRoute({ router, context, isFresh, preview }: NodeRouteProps): ReactElement {
   const { route } = router;
   const { situation } = context;
-  const routeSwitch = useRouteSwitch(router, context, isPreviewed);
+  const routeSwitch = useRouteSwitch(router, context, preview === 'shown');
   // A copy cannot say who serves a route now.
   const state = !isFresh && ['serving', 'standby'].includes(router.state) ? 'checking' : router.state;
   return (
@@ -51,7 +53,7 @@ function NodeRoute({ router, context, isFresh, isPreviewed }: NodeRouteProps): R
         detail={t.nodes.routeState[state]}
         isOn={route.approved}
         busy={routeSwitch.run.isBusy}
-        disabled={routeSwitch.run.blockedBy !== null}
+        disabled={routeSwitch.run.blockedBy !== null || preview === 'coming'}
         onChange={routeSwitch.flip}
       />
       <SwitchOutcome routeSwitch={routeSwitch} situation={situation} />
@@ -82,33 +84,40 @@ export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetVie
   const { id } = useServer();
   const { situation } = useSituation(view);
   const isFresh = useIsFresh(view);
-  const isDrawn = useAfterFirstPaint();
+  const previewedAgainst = useAfterPaint(situation);
   const table = routeTableOf(view.tailnet, view.now);
   const isOwn = (router: Router): boolean => router.node.id === node.id;
   const entries = inAddressOrder(table.filter(({ routers }) => routers.some(isOwn)));
   const own = entries.flatMap(({ routers }) => routers.filter(isOwn));
   const previewed = own.filter(({ state }) => state === 'pending').slice(0, MOST_PREVIEWS);
+  const previewedPolicy = previewedAgainst?.policy.text;
+  const preview = previewedPolicy === situation?.policy.text ? 'shown' : 'coming';
   return (
     <>
-      <Capped
-        title={t.nodes.routes}
-        items={own}
-        renderItem={(router) => (
-          <NodeRoute
-            key={routeKey(router.route)}
-            router={router}
-            context={{ table, situation }}
-            isFresh={isFresh}
-            isPreviewed={previewed.includes(router)}
-          />
-        )}
-      >
-        <Button kind="link" label={t.routes.showAll} onPress={() => openRoutes(id)} />
-      </Capped>
-      {isDrawn &&
-        situation &&
+      <Steady look={preview}>
+        <Capped
+          title={t.nodes.routes}
+          items={own}
+          renderItem={(router) => (
+            <NodeRoute
+              key={routeKey(router.route)}
+              router={router}
+              context={{ table, situation }}
+              isFresh={isFresh}
+              preview={situation && previewed.includes(router) ? preview : 'none'}
+            />
+          )}
+        >
+          <Button kind="link" label={t.routes.showAll} onPress={() => openRoutes(id)} />
+        </Capped>
+      </Steady>
+      {previewedAgainst &&
         previewed.map((router) => (
-          <ApprovalPreview key={routeKey(router.route)} change={switchOf(router)} situation={situation} />
+          <ApprovalPreview
+            key={routeKey(router.route)}
+            change={switchOf(router)}
+            situation={previewedAgainst}
+          />
         ))}
     </>
   );

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
-import { changeInProgress } from '@/components/changes/ChangeProgress';
 import { Capped } from '@/components/ui/Capped';
 import { Checkbox, Field } from '@/components/ui/Field';
 import { Notices } from '@/components/ui/Notices';
@@ -10,7 +9,7 @@ import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
-import { useChange } from '@/hooks/changes/useChange';
+import { isSent, useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
 import { parsePolicy } from '@/services/policy/text/document';
@@ -28,15 +27,13 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const { users } = view.tailnet;
   const { id: serverId } = useServer();
   const abilities = useAbilities();
-  const { situation, previewed, canEditPolicy } = useSituation(view);
   const run = useChange();
+  const { situation, previewed, canEditPolicy } = useSituation(view, isSent(run));
   const isPreviewDue = useAfterFirstPaint();
   const [typed, setTyped] = useState({ name: '', displayName: '', email: '' });
   const [chosen, setChosen] = useState<string[]>([]);
   const [isEmailLeft, setEmailLeft] = useState(false);
-  const guard = useLeaveGuard(
-    changeInProgress(run) === null && (chosen.length > 0 || Object.values(typed).some(Boolean)),
-  );
+  const guard = useLeaveGuard(!isSent(run) && (chosen.length > 0 || Object.values(typed).some(Boolean)));
 
   const user = {
     name: cleanTyped(typed.name),

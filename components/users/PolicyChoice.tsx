@@ -51,15 +51,16 @@ export function policyNotices(state: PolicyImpact): (NoticeItem | false)[] {
   ];
 }
 
-export const gainNotice = (
-  { isNeeded, isGiven, setGiven }: GainConsent,
-  isInherited = false,
-): NoticeItem | false =>
-  isNeeded && {
+export function gainNotice(consent: GainConsent, isInherited = false): NoticeItem | false {
+  const { leak, isNeeded, isGiven, setGiven } = consent;
+  if (leak !== null) return { tone: 'danger', title: leak };
+  if (!isNeeded) return false;
+  return {
     tone: 'warning',
     title: isInherited ? t.users.inheritsTitle : t.users.gainsTitle,
     control: <Checkbox label={t.users.acceptInherited} isChecked={isGiven} onChange={setGiven} />,
   };
+}
 
 /** Whether the app is to update the places that name the user. */
 export function PolicyChoice({ change, state }: PolicyChoiceProps): ReactElement | null {

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
-import { changeInProgress } from '@/components/changes/ChangeProgress';
 import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
-import { useChange } from '@/hooks/changes/useChange';
+import { isSent, useChange } from '@/hooks/changes/useChange';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useGainConsent } from '@/hooks/users/useGainConsent';
@@ -30,17 +29,13 @@ function submitLabel({ nodes: { length }, deleteUser }: RemoveUser, moves: boole
 export function RemoveUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
   const { id: serverId, release } = useServer();
   const { userDeleteErasesAllPreAuthKeys } = useAbilities();
-  const removal = useRemoval(user, view);
-  const { change, moves, policy, heldBack } = removal;
   const run = useChange();
+  const removal = useRemoval(user, view, isSent(run));
+  const { change, moves, policy, heldBack } = removal;
   const guard = useLeaveGuard(false);
   const [confirming, setConfirming] = useState<RemoveUser | null>(null);
   const isDecided = (!moves || change.moveTo !== null) && (change.deleteUser || change.nodes.length > 0);
-  const consent = useGainConsent(
-    isDecided ? change : null,
-    removal.situation,
-    run.isBusy || changeInProgress(run) !== null,
-  );
+  const consent = useGainConsent(isDecided && !isSent(run) ? change : null, removal.situation);
 
   const places = change.deleteUser ? (policy.impact?.places ?? []) : [];
   const label = view.directory.labelOf(user);

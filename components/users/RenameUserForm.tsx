@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { AccessEffects } from '@/components/access/AccessEffects';
 import { ChangeForm } from '@/components/changes/ChangeForm';
-import { changeInProgress } from '@/components/changes/ChangeProgress';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
@@ -9,7 +8,7 @@ import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { usePolicyImpact } from '@/hooks/users/usePolicyImpact';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
-import { useChange } from '@/hooks/changes/useChange';
+import { isSent, useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
@@ -24,11 +23,11 @@ import { PolicyPlaces } from './PolicyPlaces';
 export function RenameUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
   const { id: serverId } = useServer();
   const abilities = useAbilities();
-  const known = useSituation(view);
-  const policy = usePolicyImpact('rename', user, known);
   const run = useChange();
+  const known = useSituation(view, isSent(run));
+  const policy = usePolicyImpact('rename', user, known);
   const [typed, setTyped] = useState('');
-  const guard = useLeaveGuard(changeInProgress(run) === null && typed !== '');
+  const guard = useLeaveGuard(!isSent(run) && typed !== '');
 
   const newName = cleanTyped(typed);
   const { users } = view.tailnet;
@@ -41,12 +40,7 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
     known.situation && isValid ? inheritedPlaces({ name: newName }, user, known.situation) : [];
   const isInherited = inherited.length > 0;
   const shown = isInherited ? change : { ...change, newName: UNMENTIONED_NAME };
-  const consent = useGainConsent(
-    shown,
-    known.situation,
-    run.isBusy || changeInProgress(run) !== null,
-    isInherited ? newName : '',
-  );
+  const consent = useGainConsent(isSent(run) ? null : shown, known.situation, isInherited ? newName : '');
   const isReady = isValid && noRename === null && policy.mayProceed && consent.mayProceed;
   const places = policy.impact?.places ?? [];
 

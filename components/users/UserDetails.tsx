@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { changeInProgress, ChangeProgress } from '@/components/changes/ChangeProgress';
+import { ChangeProgress } from '@/components/changes/ChangeProgress';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { openNode } from '@/components/links';
 import { NodeBadge } from '@/components/nodes/NodeBadge';
@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
-import { useChange } from '@/hooks/changes/useChange';
+import { changeInProgress, useChange } from '@/hooks/changes/useChange';
 import { t } from '@/localization';
 import { userIdOf } from '@/services/changes/kinds';
 import { targetOf } from '@/services/changes/targets';

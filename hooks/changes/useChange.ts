@@ -69,3 +69,11 @@ export function useChange(): ChangeRun {
     },
   };
 }
+
+/** The change whose progress takes the place of the screen that set it off, unless it failed and changed nothing. */
+export function changeInProgress({ last }: ChangeRun): Change | null {
+  const isUntouched = last?.result && last.result.outcome !== 'done' && !last.result.isUnfinished;
+  return last && !isUntouched ? last.change : null;
+}
+
+export const isSent = (run: ChangeRun): boolean => changeInProgress(run) !== null;

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
 import { effectsOf, signatureOf } from '@/services/access/changes/effects';
+import { accessLeakIn } from '@/services/access/changes/planCheck';
 import type { Situation } from '@/services/users/impact';
 import type { RemoveUser, RenameUser } from '@/types/change';
 
 export interface GainConsent {
   /** What to preview against. Null until the form has been drawn once and the policy is known. */
   shownAgainst: Situation | null;
+  /** Access that a step on the way would give, to which there is no agreeing. */
+  leak: string | null;
   isNeeded: boolean;
   isGiven: boolean;
   setGiven: (isGiven: boolean) => void;
@@ -20,7 +23,6 @@ export interface GainConsent {
 export function useGainConsent(
   change: RenameUser | RemoveUser | null,
   situation: Situation | null,
-  isSent: boolean,
   inheritedName = '',
 ): GainConsent {
   const isDue = useAfterFirstPaint();
@@ -28,14 +30,15 @@ export function useGainConsent(
   const [agreedTo, setAgreedTo] = useState('');
   const shownAgainst = isDue && change ? situation : null;
   const isMove = change?.kind === 'remove' && change.moveTo !== null;
-  const effects =
-    change && shownAgainst && !isMove && !isSent ? (effectsOf(change, shownAgainst)?.effects ?? []) : [];
+  const effects = change && shownAgainst && !isMove ? (effectsOf(change, shownAgainst)?.effects ?? []) : [];
   const terms = inheritedName + signatureOf(effects.filter(({ kind }) => kind === 'gain'));
+  const leak = change && shownAgainst && accessLeakIn(change, shownAgainst);
   return {
     shownAgainst,
+    leak,
     isNeeded: terms !== '',
     isGiven: agreedTo === terms,
     setGiven: (isGiven) => setAgreedTo(isGiven ? terms : ''),
-    mayProceed: shownAgainst !== null && (terms === '' || agreedTo === terms),
+    mayProceed: shownAgainst !== null && leak === null && (terms === '' || agreedTo === terms),
   };
 }

@@ -38,10 +38,10 @@ export interface Removal extends Options, SituationState {
 }
 
 /** The removal that the admin's choices add up to. It deletes the user only if that can succeed. */
-export function useRemoval(user: TailnetUser, view: TailnetView): Removal {
+export function useRemoval(user: TailnetUser, view: TailnetView, isSent: boolean): Removal {
   const { tailnet, directory } = view;
   const abilities = useAbilities();
-  const known = useSituation(view);
+  const known = useSituation(view, isSent);
   const policy = usePolicyImpact('remove', user, known);
   const hidden = useHiddenNodes(user, tailnet);
   // Tagged nodes are often servers that others rely on, so they are never chosen unless the admin does it.

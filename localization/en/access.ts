@@ -75,8 +75,13 @@ export const access = {
       [users > 1 && counted(users, 'user'), nodes > 0 ? counted(nodes, 'device') : 'No device yet']
         .filter(Boolean)
         .join(' · '),
-    stepLeaks: (step: string, who: string, what: string) =>
-      `Nothing was sent. The step “${step}” would let ${who} reach ${what}, which the preview did not show. Edit the policy first.`,
+    leak: {
+      partway: (who: string, what: string, wayOn: string) =>
+        `This cannot go ahead: partway through, it would let ${who} reach ${what}. ${wayOn}`,
+      mendGroup: (group: string, member: string) =>
+        `The server ignores ${group} today, because ${member} in it is not one known user. Take that member out on the Policy tab first.`,
+      editPolicy: 'Take the user out of the policy first.',
+    },
 
     from: 'From',
     to: 'To',

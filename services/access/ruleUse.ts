@@ -5,7 +5,7 @@ import { cached } from '@/services/memo';
 import type { AccessModel } from './model/model';
 import type { Permit } from './model/permits';
 import { SELF } from './model/rules';
-import { covers, firstOf, has, isEmpty, overlaps } from './sets/pointSets';
+import { covers, firstOf, has, intersect, isEmpty, overlaps } from './sets/pointSets';
 import { spansCover } from './sets/spans';
 
 /** The users and nodes that a name in a rule stands for, or null if that cannot be told. */
@@ -49,15 +49,21 @@ export function needlessRules(model: AccessModel): { rule: RulePlace; coveredBy:
   const isLive = ({ from, named, rule }: Permit): boolean =>
     !isEmpty(from) && !isEmpty(named) && rule.via.length === 0 && rule.place?.section !== 'ssh';
   const rules = knownRules(model).map(([place, own]) => ({ place, own: own.filter(isLive) }));
+  const live = rules.flatMap((rule) => rule.own.map(({ from }) => ({ rule, from })));
   const rulesFrom = cached((point: number) =>
-    rules.filter(({ own }) => own.some(({ from }) => has(from, point))),
+    live.filter(({ from }) => has(from, point)).map(({ rule }) => rule),
   );
+  /** A wider rule has every one of the permit's sources, so the rarest leaves the fewest to compare. */
+  const rivalsOf = ({ rule, from }: Permit): typeof rules =>
+    rule.sources
+      .flatMap((alias) => firstOf(intersect(model.sideOf(alias).points, from)) ?? [])
+      .map(rulesFrom)
+      .reduce((fewest, others) => (others.length < fewest.length ? others : fewest), rules);
   const coveredBy = new Map<RulePlace, RulePlace>();
   // From the end, so that of two equal rules the first stays.
   for (const { place, own } of [...rules].reverse()) {
-    const source = own[0] && firstOf(own[0].from);
-    if (source === undefined) continue;
-    const wider = rulesFrom(source).find(
+    if (!own[0]) continue;
+    const wider = rivalsOf(own[0]).find(
       (other) =>
         other.place !== place &&
         !coveredBy.has(other.place) &&

@@ -35,7 +35,10 @@ export interface AccessDialect {
 }
 
 /** `within` says whether the release lies between two minor versions, both included. */
-export function accessDialect(within: (first: number, last?: number) => boolean): AccessDialect {
+export function accessDialect(
+  within: (first: number, last?: number) => boolean,
+  _hasPatch?: (minor: number, patch: number) => boolean,
+): AccessDialect {
   return {
     isKnown: within(24, 25) || within(29) || [23, 26, 27, 28].some((minor) => within(minor, minor)),
     groupsCoverTaggedNodes: within(0, 25),

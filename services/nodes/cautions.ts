@@ -19,10 +19,8 @@ const words = t.nodes.caution;
 function addressNamesIn(policyText: string): Map<string | null, string> {
   const { document } = parsePolicy(policyText);
   if (!document) return new Map();
-  const bare = mentionsIn(document).map(({ alias }): [string, string] => [
-    alias,
-    alias.replace(/[[\]]/g, ''),
-  ]);
+  const aliases = new Set(mentionsIn(document).map(({ alias }) => alias));
+  const bare = [...aliases].map((alias) => [alias, alias.replace(/[[\]]/g, '')] as const);
   const names = new Map([...bare, ...document.model.hosts].map(([name, address]) => [bitsOf(address), name]));
   names.delete(null);
   return names;

@@ -58,6 +58,11 @@ export function isShared(
   );
 }
 
+export function isMentioned(names: string[], { policy, abilities }: Situation): boolean {
+  const { document } = parsePolicy(policy.text);
+  return document !== undefined && referencesTo(document, names, abilities.policy).length > 0;
+}
+
 function hazardOf(document: PolicyDocument, references: Mention[], dialect: PolicyDialect): string | null {
   if (fatalReferences(document, references, dialect).length > 0) return t.users.fatalReferences;
   const breaksGroups =

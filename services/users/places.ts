@@ -1,7 +1,8 @@
 import { t } from '@/localization';
 import type { Mention } from '@/services/policy/names/mentions';
 import type { PolicyDocument } from '@/services/policy/text/document';
-import { fieldOf, textsOf } from '@/services/policy/text/tree';
+import { fieldOf, positionOf, textsOf } from '@/services/policy/text/tree';
+import { sortedBy } from '@/services/sorting';
 
 /** A place in the policy, in words. */
 export interface PolicyPlace {
@@ -18,28 +19,31 @@ export interface PolicyPlace {
   losesRule: boolean;
 }
 
+function writtenAt({ entry, node }: Mention): string {
+  const [src, dst] = ['src', 'dst'].map((name) => textsOf(fieldOf(entry?.node, name)).join(', '));
+  return src && dst ? `${src} → ${dst}` : node.value;
+}
+
 export function describePlaces(
   { text }: PolicyDocument,
   mentions: Mention[],
   lostRules = new Set<string>(),
 ): PolicyPlace[] {
-  let [line, counted] = [1, 0];
-  return [...mentions]
-    .sort((a, b) => a.node.offset - b.node.offset)
-    .map(({ section, under, entry, node }) => {
-      line += text.slice(counted, node.offset).split('\n').length - 1;
-      counted = node.offset;
-      const [src, dst] = ['src', 'dst'].map((name) => textsOf(fieldOf(entry?.node, name)).join(', '));
-      const index = entry?.index ?? 0;
-      return {
-        key: node.offset,
-        section,
-        under,
-        index,
-        title: t.users.place[section](under, index + 1),
-        line,
-        losesRule: lostRules.has(`${section} ${entry?.index}`),
-        written: src && dst ? `${src} → ${dst}` : node.value,
-      };
-    });
+  return sortedBy(mentions, ({ node }) => node.offset).map((mention) => {
+    const { section, under, entry, node } = mention;
+    const index = entry?.index ?? 0;
+    return {
+      key: node.offset,
+      section,
+      under,
+      index,
+      title: t.users.place[section](under, index + 1),
+      line: positionOf(text, node.offset).line,
+      losesRule: lostRules.has(`${section} ${entry?.index}`),
+      // Only the first few of perhaps thousands are drawn.
+      get written() {
+        return writtenAt(mention);
+      },
+    };
+  });
 }

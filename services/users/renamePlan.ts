@@ -6,11 +6,9 @@ import { currentUser, userChange } from '@/services/changes/targets';
 import { nameOf } from '@/services/directory';
 import { bridgeRename, dropTwins, finishRename, undoBridge } from '@/services/policy/edits/userEdits';
 import type { Rename } from '@/services/policy/edits/bridge';
-import { referencesTo } from '@/services/policy/names/references';
-import { parsePolicy } from '@/services/policy/text/document';
 import type { RenameUser, UndoRename } from '@/types/change';
 import type { Tailnet } from '@/types/tailnet';
-import { hostClash, isShared, requireSafeToLose } from './impact';
+import { hostClash, isMentioned, isShared, requireSafeToLose } from './impact';
 
 export const isRenamed = ({ user, newName }: RenameUser, tailnet: Tailnet): boolean =>
   currentUser(user, tailnet)?.name === newName;
@@ -64,11 +62,10 @@ function policySteps(
 }
 
 /** With no edit to upload, devices may not hear of the access that a name loses, nor meet the peers that it gains. */
-function awaitsUpload({ user, newName }: RenameUser, { policy, abilities }: PlanContext): boolean {
-  const { document } = parsePolicy(policy.text);
-  if (!document || policy.mode === 'file' || abilities.renameLags) return false;
-  const names = abilities.renameAwaitsUpload ? [user.name, newName] : [newName];
-  return referencesTo(document, names, abilities.policy).length > 0;
+function awaitsUpload({ user, newName }: RenameUser, context: PlanContext): boolean {
+  const { policy, abilities } = context;
+  if (policy.mode === 'file' || abilities.renameLags) return false;
+  return isMentioned(abilities.renameAwaitsUpload ? [user.name, newName] : [newName], context);
 }
 
 export function planRename(change: RenameUser, context: PlanContext): ForeseenStep[] {
@@ -91,9 +88,10 @@ export function planRename(change: RenameUser, context: PlanContext): ForeseenSt
   const throwaway = abilities.renameLags
     ? throwawayUserSteps(t.steps.throwawayForRename(user.id), isDone, context)
     : null;
-  const reload = awaitsUpload(change, context)
-    ? reloadStep(t.steps.reloadPolicy, isDone && acknowledged.includes('reload'), 'all')
-    : undefined;
+  const reload =
+    !policy && awaitsUpload(change, context)
+      ? reloadStep(t.steps.reloadPolicy, isDone && acknowledged.includes('reload'), 'all')
+      : undefined;
   return [throwaway?.create, policy?.bridge, rename, throwaway?.remove, policy?.finish ?? reload].filter(
     (step) => step !== undefined,
   );

@@ -1,7 +1,6 @@
 import { t } from '@/localization';
 import { accessLeakIn } from '@/services/access/changes/planCheck';
 import { editsNames, standsInTheWay } from '@/services/changes/kinds';
-import { tryPlan } from '@/services/changes/plans';
 import { wordsFor } from '@/services/changes/wording';
 import { hasBridge } from '@/services/policy/edits/userEdits';
 import type { Situation } from '@/services/users/impact';
@@ -11,11 +10,6 @@ import type { Change, JournalEntry } from '@/types/change';
 export function heldBackBy(unfinished: JournalEntry[], change: Change): string | null {
   const rival = unfinished.find((entry) => standsInTheWay(entry.change, change));
   return rival ? t.change.settleFirst(wordsFor(rival.change).title) : null;
-}
-
-function leakIn(change: Change, situation: Situation): string | null {
-  if (change.kind !== 'rename' && change.kind !== 'remove') return null;
-  return accessLeakIn(tryPlan(change, { ...situation, acknowledged: [] }).steps ?? [], situation);
 }
 
 /** `previewed` is the policy text that the admin was shown. */
@@ -33,11 +27,18 @@ export function whyNotStart(
     return t.users.nameTaken(change.user.name);
   const meetsOtherRename = editsNames(change) && hasBridge(policy.text);
   return (
-    heldBackBy(unfinished, change) ?? (meetsOtherRename ? t.change.otherRename : leakIn(change, situation))
+    heldBackBy(unfinished, change) ??
+    (meetsOtherRename ? t.change.otherRename : accessLeakIn(change, situation))
   );
 }
 
-export function whyNotResume(change: Change, { mayLandUntil }: JournalEntry): string | null {
+export function whyNotResume(
+  change: Change,
+  { mayLandUntil }: JournalEntry,
+  situation: Situation,
+): string | null {
   const seconds = Math.ceil((mayLandUntil - Date.now()) / 1000);
-  return change.kind === 'undoRename' && seconds > 0 ? t.change.undoTooSoon(seconds) : null;
+  return change.kind === 'undoRename' && seconds > 0
+    ? t.change.undoTooSoon(seconds)
+    : accessLeakIn(change, situation);
 }

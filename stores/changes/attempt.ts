@@ -74,12 +74,12 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
   const before =
     (!resumed && isAboutOneThing(asked) && shownSituation(id, asked)) || (await readSituation(id, asked));
   if (!before) throw new Error(t.failure.notSent(t.failure.unreachable));
+  const change = pinned(resumed && isLong(asked) ? resumed.change : asked, before);
   const objection = resumed
-    ? whyNotResume(asked, resumed)
+    ? whyNotResume(change, resumed, before)
     : whyNotStart(asked, unfinishedIn(id), before, previewed);
   if (objection) throw new Error(objection);
 
-  const change = pinned(resumed && isLong(asked) ? resumed.change : asked, before);
   const steps = planChange(change, { ...before, acknowledged: resumed?.acknowledged ?? [] });
   const { acknowledged, acknowledge, close } = await openTrace(id, change, steps, resumed !== undefined);
   const {

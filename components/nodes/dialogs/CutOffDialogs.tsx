@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
+import { isSent } from '@/hooks/changes/useChange';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
@@ -31,7 +32,7 @@ function CutOffDialog({
   onClose,
 }: CutOffDialogProps): ReactElement {
   const { release } = useServer();
-  const { situation } = useSituation(view);
+  const { situation } = useSituation(view, isSent(run));
   const { lines, openKeys } = situation ? cutOffCautions(change.kind, nodes, situation, release) : NONE_YET;
   const hasMoreToRead = nodes.length > 1 || lines.length > 0 || openKeys.length > 0;
   return (

@@ -5,6 +5,7 @@ import { asWarnings } from '@/components/nodes/warnings';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notices } from '@/components/ui/Notices';
 import { OwnerPicker } from '@/components/users/OwnerPicker';
+import { isSent } from '@/hooks/changes/useChange';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { t } from '@/localization';
 import { targetOf } from '@/services/changes/targets';
@@ -23,7 +24,7 @@ function Confirmation({
   onClose,
 }: ManyNodesProps & { owner: TailnetUser }): ReactElement {
   const { directory, now } = view;
-  const { situation } = useSituation(view);
+  const { situation } = useSituation(view, isSent(run));
   const [expireMoved, setExpireMoved] = useState(false);
   const change: MoveNodes = { kind: 'move', nodes: nodes.map(targetOf), moveTo: owner, expireMoved };
   const names = t.change.nodes(nodes.map(({ givenName }) => givenName));

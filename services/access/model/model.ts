@@ -2,7 +2,7 @@ import { recentResults } from '@/services/memo';
 import { flowsOverlap, type Flow } from '@/services/access/sets/flows';
 import type { Situation } from '@/services/users/impact';
 import type { StoredPolicy } from '@/types/policy';
-import type { Tailnet, TailnetUser } from '@/types/tailnet';
+import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
 import { findOwners, type Ground } from './owners';
 import { compilePermits, spelledOut, type Permit, type Resolved } from './permits';
 import { numberPoints, type Points } from './points';
@@ -79,13 +79,37 @@ export const withPolicyText = (situation: Situation, text: string): Situation =>
 });
 
 /** All that a model depends on. A refresh that changes nothing keeps each of these. */
-export const inputsOf = ({ tailnet, policy, abilities }: Setting): unknown[] => [
+const inputsOf = ({ tailnet, policy, abilities }: Setting): unknown[] => [
   tailnet.nodes,
   tailnet.users,
   policy.text,
   policy.unreadable,
   abilities,
 ];
+
+const PREVIEWED_FIELDS = [
+  'id',
+  'machineKey',
+  'givenName',
+  'userId',
+  'ipAddresses',
+  'tags',
+  'advertisedTags',
+  'availableRoutes',
+  'approvedRoutes',
+] as const;
+
+let previewedNodes: TailnetNode[] = [];
+
+/** The same for a preview, which also outlasts the refreshes in which devices only go on and off line. */
+export function previewInputsOf(setting: Setting): unknown[] {
+  const { nodes, users } = setting.tailnet;
+  const isAsBefore = (node: TailnetNode, at: number): boolean =>
+    node === previewedNodes[at] ||
+    PREVIEWED_FIELDS.every((field) => node[field] === previewedNodes[at]?.[field]);
+  if (nodes.length !== previewedNodes.length || !nodes.every(isAsBefore)) previewedNodes = nodes;
+  return inputsOf({ ...setting, tailnet: { nodes: previewedNodes, users } });
+}
 
 export const accessModelOf = (setting: Setting): AccessModel => comparableModels(setting)(setting);
 

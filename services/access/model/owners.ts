@@ -1,7 +1,8 @@
+import type { PointSet } from '@/services/access/sets/pointSets';
 import type { Abilities } from '@/services/headscale/releases';
 import { cached, recentResults } from '@/services/memo';
 import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
-import { findPeople, type People } from './people';
+import { findBelongings, findPeople, type Belongings, type People } from './people';
 import type { Points } from './points';
 import type { AccessPolicy } from './rules';
 
@@ -13,7 +14,8 @@ export interface Ground extends Pick<Tailnet, 'nodes' | 'users'> {
 }
 
 /** The people, and the groups and tags that a policy gives them. */
-export interface Owners extends People {
+export interface Owners extends People, Belongings {
+  ownersIn: (set: PointSet) => TailnetUser[];
   membersOf: (group: string) => TailnetUser[];
   /** A member of the group who is not exactly one user. */
   strayIn: (group: string) => string | undefined;
@@ -27,6 +29,7 @@ export const asksForDefinedTag = ({ advertisedTags }: TailnetNode, { tagOwners }
   advertisedTags.some((tag) => tagOwners.has(tag));
 
 const knownPeople = recentResults<People>(2);
+const knownBelongings = recentResults<Belongings>(2);
 
 export function findOwners(ground: Ground): Owners {
   const { nodes, users, policy, abilities, points } = ground;
@@ -34,9 +37,11 @@ export function findOwners(ground: Ground): Owners {
   const isPersonal = (node: TailnetNode): boolean =>
     !hasForcedTag(node) && !(askedTagsLeaveUser && asksForDefinedTag(node, policy));
   const tagsThatCount = askedTagsLeaveUser ? [...policy.tagOwners.keys()].join() : '';
-  const people = knownPeople([nodes, users, abilities, points, tagsThatCount], () =>
-    findPeople(ground, isPersonal),
+  const people = knownPeople([users, abilities], () => findPeople(ground));
+  const belongings = knownBelongings([nodes, points, tagsThatCount], () =>
+    findBelongings(ground, isPersonal),
   );
+  const ownersIn = (set: PointSet): TailnetUser[] => people.usersWithIds(belongings.ownerIdsIn(set));
 
   const membersOf = cached((group: string) =>
     (policy.groups.get(group) ?? [])
@@ -51,5 +56,5 @@ export function findOwners(ground: Ground): Owners {
   const strayIn = cached((group: string) =>
     policy.groups.get(group)?.find((member) => !people.userNamed(member, 'groups')),
   );
-  return { ...people, membersOf, strayIn, ownersOfTag };
+  return { ...people, ...belongings, ownersIn, membersOf, strayIn, ownersOfTag };
 }

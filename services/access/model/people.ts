@@ -6,11 +6,8 @@ import type { Section } from '@/services/policy/names/mentions';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
 import type { Ground } from './owners';
 
-/** Whom a name means, and which nodes are theirs. */
-export interface People {
-  /** Everyone who answers to a name. The server takes it to mean nobody unless that is one user. */
-  answeringTo: (alias: string, section: Section) => TailnetUser[];
-  userNamed: (alias: string, section: Section) => TailnetUser | undefined;
+/** Which nodes are whose. It goes by id, and so outlasts a change to the users. */
+export interface Belongings {
   /** The nodes that the user's name covers, which leaves out the tagged ones. */
   devicesOf: (userId: string) => TailnetNode[];
   /** The users' points and their devices. */
@@ -18,16 +15,53 @@ export interface People {
   /** The same for one user: what `autogroup:self` means to them. */
   ownPoints: (user: TailnetUser) => PointSet;
   /** The users who have any of their own points in a set. */
-  ownersIn: (set: PointSet) => TailnetUser[];
+  ownerIdsIn: (set: PointSet) => (string | null)[];
 }
 
-export function findPeople(
-  { nodes, users, abilities, points }: Omit<Ground, 'policy'>,
+export function findBelongings(
+  { nodes, points }: Ground,
   isPersonal: (node: TailnetNode) => boolean,
-): People {
-  const dialect = abilities.policy;
-  const usersBy = cached((field: 'name' | 'email' | 'providerId') => groupBy(users, (user) => user[field]));
+): Belongings {
   const nodesByOwner = groupBy(nodes, ({ userId }) => userId);
+  const devicesOf = (userId: string): TailnetNode[] => nodesByOwner.get(userId)?.filter(isPersonal) ?? [];
+  const listPoints = (userId: string, owned: TailnetNode[] = []): number[] => [
+    ...owned.map(({ id }) => points.ofNode(id)),
+    points.ofUser(userId),
+  ];
+  const personalPoints = cached((userId: string) => listPoints(userId, devicesOf(userId)));
+  const allPoints = cached((userId: string) => listPoints(userId, nodesByOwner.get(userId)));
+  const ownPoints = cached((userId: string) => setOf(personalPoints(userId)));
+  let ownerAt: Map<number, string | null> | undefined;
+
+  return {
+    devicesOf,
+    pointsOf(owners, withTagged) {
+      const found: number[] = [];
+      for (const { id } of owners) found.push(...(withTagged ? allPoints(id) : personalPoints(id)));
+      return setOf(found);
+    },
+    ownPoints: ({ id }) => ownPoints(id),
+    ownerIdsIn(set) {
+      ownerAt ??= new Map(nodes.filter(isPersonal).map(({ id, userId }) => [points.ofNode(id), userId]));
+      const ofDevices = pointsIn(set).map((point) => ownerAt?.get(point) ?? null);
+      return [...new Set([...ofDevices, ...points.usersIn(set).map(({ id }) => id)])];
+    },
+  };
+}
+
+/** Whom a name means. */
+export interface People {
+  /** Everyone who answers to a name. The server takes it to mean nobody unless that is one user. */
+  answeringTo: (alias: string, section: Section) => TailnetUser[];
+  userNamed: (alias: string, section: Section) => TailnetUser | undefined;
+  usersWithIds: (ids: (string | null)[]) => TailnetUser[];
+}
+
+export function findPeople({ users, abilities }: Ground): People {
+  const dialect = abilities.policy;
+  const usersBy = cached((field: 'id' | 'name' | 'email' | 'providerId') =>
+    groupBy(users, (user) => user[field]),
+  );
 
   function holdersOf(identity: string | null): TailnetUser[] {
     if (!identity) return [];
@@ -40,32 +74,12 @@ export function findPeople(
     cached((alias: string) => holdersOf(identityIn({ alias, section }, dialect))),
   );
 
-  const devicesOf = (userId: string): TailnetNode[] => nodesByOwner.get(userId)?.filter(isPersonal) ?? [];
-  const listPoints = (userId: string, owned: TailnetNode[] = []): number[] =>
-    owned.map(({ id }) => points.ofNode(id)).concat(points.ofUser(userId));
-  const personalPoints = cached(({ id }: TailnetUser) => listPoints(id, devicesOf(id)));
-  const allPoints = cached(({ id }: TailnetUser) => listPoints(id, nodesByOwner.get(id)));
-  const ownerAt = new Map<number, TailnetUser>();
-
   return {
     answeringTo: (alias, section) => holdersIn(section)(alias),
     userNamed(alias, section) {
       const holders = holdersIn(section)(alias);
       return holders.length === 1 ? holders[0] : undefined;
     },
-    devicesOf,
-    pointsOf(owners, withTagged) {
-      const found: number[] = [];
-      for (const owner of owners) found.push(...(withTagged ? allPoints(owner) : personalPoints(owner)));
-      return setOf(found);
-    },
-    ownPoints: cached((user: TailnetUser) => setOf(personalPoints(user))),
-    ownersIn(set) {
-      if (ownerAt.size === 0) {
-        for (const user of users) for (const point of personalPoints(user)) ownerAt.set(point, user);
-      }
-      const owners = new Set(pointsIn(set).map((point) => ownerAt.get(point)));
-      return [...owners].filter((user) => user !== undefined);
-    },
+    usersWithIds: (ids) => ids.flatMap((id) => usersBy('id').get(id ?? '') ?? []),
   };
 }

@@ -70,6 +70,7 @@ function addressBook(nodes: TailnetNode[], family: Family): { values: bigint[]; 
 /** `prefixes` are all that a policy names. Whatever else is among them is passed over. */
 export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixes: string[]): Points {
   const firstStretch = nodes.length + users.length;
+  const [allNodes, allUsers] = [runOf(0, nodes.length), runOf(nodes.length, firstStretch)];
   const nodePoints = new Map<string, number>();
   const userPoints = new Map(users.map(({ id }, at) => [id, nodes.length + at]));
   const holders: Record<Family, number[]> = { [IPV4]: [], [IPV6]: [] };
@@ -100,7 +101,7 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
   const bookOf = cached((family: Family) => addressBook(nodes, family));
   const speakersOf = (family: Family, everything: string): PointSet => {
     const isHandedOut = holders[family].length > 0 || nodes.length === 0;
-    const newcomers = isHandedOut ? runOf(nodes.length, firstStretch) : NO_POINTS;
+    const newcomers = isHandedOut ? allUsers : NO_POINTS;
     return union([setOf(holders[family]), newcomers, stretchesOf(everything)]);
   };
 
@@ -108,9 +109,9 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
     ofNode: (id) => nodePoints.get(id) as number,
     ofUser: (id) => userPoints.get(id) as number,
     hasUser: (id) => userPoints.has(id),
-    nodesIn: (set) => pointsIn(set).flatMap((point) => nodes[point] ?? []),
+    nodesIn: (set) => pointsIn(intersect(set, allNodes)).map((point) => nodes[point] as TailnetNode),
     usersIn: (set) =>
-      pointsIn(set).flatMap((point) => (point < nodes.length ? [] : (users[point - nodes.length] ?? []))),
+      pointsIn(intersect(set, allUsers)).map((point) => users[point - nodes.length] as TailnetUser),
     nodesWithin({ family, first, end }) {
       const book = bookOf(family);
       return setOf(book.holders.slice(countBelow(book.values, first), countBelow(book.values, end)));

@@ -25,8 +25,11 @@ export function setOf(points: number[]): PointSet {
 export const NO_POINTS = setOf([]);
 
 /** From `first` up to, but without, `end`. */
-export const runOf = (first: number, end: number): PointSet =>
-  setOf(Array.from({ length: end - first }, (_, step) => first + step));
+export function runOf(first: number, end: number): PointSet {
+  const points: number[] = [];
+  for (let point = first; point < end; point += 1) points.push(point);
+  return setOf(points);
+}
 
 export const isEmpty = ({ used }: PointSet): boolean => used.length === 0;
 
