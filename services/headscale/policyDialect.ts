@@ -69,7 +69,7 @@ export interface PolicyDialect {
 /** `within` says whether the release lies between two minor versions, both included. */
 export function policyDialect(
   within: (first: number, last?: number) => boolean,
-  isUncharted: boolean,
+  hasPatch: (minor: number, patch: number) => boolean,
 ): PolicyDialect {
   // What any release that fits the evidence has is left for the server to judge.
   const between = (first: number, last = Infinity): boolean => !within(0, first - 1) && !within(last + 1);
@@ -78,7 +78,7 @@ export function policyDialect(
     steps.reduce((value, [since, next]) => (within(since) ? next : value), initial);
   const shape = policyShape(between);
   return {
-    isUncharted,
+    isUncharted: hasPatch(29, 3),
     shape,
     sections: Object.keys(shape.fields),
     places: aliasPlaces(between),

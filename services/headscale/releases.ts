@@ -38,16 +38,16 @@ export interface Abilities {
   access: AccessDialect;
 }
 
-/** Later than 0.29.2, the last release that the policy checks were held to. */
-function isUncharted({ newest, version, source }: Release): boolean {
-  if (newest !== 29) return newest > 29;
-  return source === 'reported' && parseInt(version.split('.')[2] ?? '') > 2;
-}
+/** The 2 of 0.29.2. It is known only from a server that reports its version. */
+const patchOf = ({ version, source }: Release): number =>
+  source === 'reported' ? parseInt(version.split('.')[2] ?? '0') : 0;
 
 function tableFor(release: Release): Abilities {
   const { oldest, newest } = release;
   // A limit counts only when every release that fits the evidence has it; else the server decides.
   const within = (first: number, last = Infinity): boolean => oldest >= first && newest <= last;
+  const hasPatch = (minor: number, patch: number): boolean =>
+    oldest > minor || (oldest === minor && patchOf(release) >= patch);
   return {
     tested: within(OLDEST_TESTED, NEWEST_TESTED),
     moveNodes: within(0, 27),
@@ -66,7 +66,7 @@ function tableFor(release: Release): Abilities {
     userDeleteErasesAllPreAuthKeys: within(28, 28),
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
     nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
-    policy: policyDialect(within, isUncharted(release)),
+    policy: policyDialect(within, hasPatch),
     access: accessDialect(within),
   };
 }
@@ -75,7 +75,7 @@ const tables = new Map<string, Abilities>();
 
 /** The same object for the same release, so that what is worked out from it can be kept. */
 export function abilitiesOf(release: Release): Abilities {
-  const key = `${release.oldest}-${release.newest} ${isUncharted(release)}`;
+  const key = `${release.oldest}-${release.newest} ${patchOf(release)}`;
   const abilities = tables.get(key) ?? tableFor(release);
   tables.set(key, abilities);
   return abilities;

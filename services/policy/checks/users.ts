@@ -44,7 +44,10 @@ export function userChecks({ dialect, network, uses }: Inspection): UserChecks {
     const count = holders.get(identityIn(use, dialect) ?? '') ?? 0;
     if (!network || count === 1) return null;
     // The `@` alone fits whoever has no email, or no name.
-    const isNeeded = alias !== '@' && (section === 'groups' ? mustResolveWhole.has(under) : mustResolve(use));
+    const isNeeded =
+      !dialect.isUncharted &&
+      alias !== '@' &&
+      (section === 'groups' ? mustResolveWhole.has(under) : mustResolve(use));
     if (count > 1) {
       const isRefused = dialect.refusesSharedNames && section !== 'grants' && section !== 'nodeAttrs';
       return { message: t.policyProblem.sharedName(alias, count), isRefused: isRefused || isNeeded };

@@ -12,16 +12,22 @@ function isHostMention({ alias, section }: Mention, { model }: PolicyDocument): 
   return section !== 'groups' && section !== 'tagOwners' && model.hosts.has(alias);
 }
 
+const mentionsByIdentity = perObject((dialect: PolicyDialect) =>
+  perObject((document: PolicyDocument) =>
+    groupBy(mentionsIn(document), (mention) => identityIn(mention, dialect)),
+  ),
+);
+
 /** Every place where the policy names one of these names, emails or provider ids as a user. */
 export function referencesTo(
   document: PolicyDocument,
   identities: string[],
   dialect: PolicyDialect,
 ): Mention[] {
-  return mentionsIn(document).filter((mention) => {
-    const identity = identityIn(mention, dialect);
-    return identity !== null && identities.includes(identity) && !isHostMention(mention, document);
-  });
+  return [...new Set(identities)]
+    .flatMap((identity) => mentionsByIdentity(dialect)(document).get(identity) ?? [])
+    .filter((mention) => !isHostMention(mention, document))
+    .sort((a, b) => a.node.offset - b.node.offset);
 }
 
 const mentionsByAlias = perObject((document: PolicyDocument) =>
