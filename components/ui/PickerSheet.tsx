@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
 import { perObject } from '@/services/collections';
 import { cleanTyped, foldText, search } from '@/services/typedText';
@@ -42,6 +43,8 @@ const SEARCH_FROM = 8;
 const TALLEST = 0.9;
 const TITLE_HEIGHT = 84;
 const ROW_HEIGHT = 60;
+/** A keystroke draws a screenful of rows, from the top. The rest follow after a pause. */
+const WHILE_TYPING = { rows: 12, pauseMs: 300 };
 
 const searchTextOf = perObject(({ label, detail = '', keywords = detail }: PickerOption) =>
   foldText(`${label} ${keywords}`),
@@ -56,6 +59,7 @@ function Options(props: PickerSheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const [query, setQuery] = useState('');
+  const isTyping = useSettled(query, WHILE_TYPING.pauseMs) !== query;
 
   const valueOf = (text: string): string | undefined => (text === '' ? undefined : fromTyped?.(text));
   const matches = search(options, query, searchTextOf);
@@ -103,7 +107,7 @@ function Options(props: PickerSheetProps): ReactElement {
         </View>
       )}
       <BottomSheetFlatList
-        data={rows}
+        data={isTyping ? rows.slice(0, WHILE_TYPING.rows) : rows}
         // By place, so that a search refills the rows that are there.
         keyExtractor={(_: PickerOption, index: number) => String(index)}
         renderItem={({ item: { value, ...row } }: { item: PickerOption }) => (

@@ -12,7 +12,7 @@ import { radius, space } from '@/constants/layout';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
-import { hidePassingToast } from '@/stores/device/toast';
+import { makeWayForOverlay } from '@/stores/device/toast';
 import { IconButton } from './Button';
 import { guarded, Steady } from './TapGuard';
 import { Text } from './Text';
@@ -58,7 +58,7 @@ export function Sheet({ title, height, onClose, children }: SheetProps): ReactEl
   const { top } = useSafeAreaInsets();
   useEffect(() => {
     Keyboard.dismiss();
-    hidePassingToast();
+    return makeWayForOverlay();
   }, []);
   useBackButton(onClose);
 

@@ -67,7 +67,7 @@ function tableFor(release: Release): Abilities {
     userNames: { refusesUnderscore: within(0, 24), refusesShortOrLeadingDigit: within(25, 26) },
     nodeNames: { refusesOneCharacter: within(25, 28), refusesEdgeHyphen: within(27) },
     policy: policyDialect(within, hasPatch),
-    access: accessDialect(within),
+    access: accessDialect(within, hasPatch),
   };
 }
 
