@@ -37,7 +37,7 @@ test('on a small screen a chosen filter, a dialog’s error and the action bar a
   await app.confirm('Upload');
   expect((await toastCover()).bottom).toBeLessThan((await app.button('Save').boundingBox()).y);
 
-  await app.openNode('laptop');
+  await app.openNode('router');
   await app.press('Copy Machine key');
   await app.sees('Copied');
   expect((await toastCover()).takesTaps).toBe(false);

@@ -7,7 +7,7 @@ import { AppState } from 'react-native';
 import { FONT_FILES } from '@/constants/typography';
 import { followServers } from '@/stores/changes/followUp';
 import { storeTyping } from '@/stores/policy/drafts';
-import { storeSyncTimes } from '@/stores/servers/queries';
+import { storeSyncTimes } from '@/stores/servers/offlineData';
 import { loadServers } from '@/stores/servers/servers';
 import { loadSettings } from '@/stores/device/settings';
 

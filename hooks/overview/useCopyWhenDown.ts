@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { restoreCopies } from '@/stores/servers/queries';
+import { restoreCopies } from '@/stores/servers/offlineData';
 import type { Server } from '@/types/server';
 
 /** The list reads ahead only its first servers' copies. Any other's card needs them once its check has failed. */

@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { refreshDelay } from '@/services/connection/refreshDelay';
-import { policyQuery, reidentify, restoreCopies, tailnetQuery } from '@/stores/servers/queries';
+import { restoreCopies } from '@/stores/servers/offlineData';
+import { policyQuery, reidentify, tailnetQuery } from '@/stores/servers/queries';
 import { loadRecords } from '@/stores/changes/runner';
 import { useSession } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';

@@ -128,3 +128,9 @@ export const policyCache = perServer<StoredPolicy>(
   'cache/policy',
   v.object({ mode: v.picklist(['database', 'file']), text, updatedAt: moment, unreadable: v.nullable(text) }),
 );
+
+/** When the copy of the tailnet that was read at `copiedAt` was last found to hold. */
+export const syncTimesCache = perServer(
+  'cache/sync-times',
+  v.object({ copiedAt: v.number(), fetchedAt: v.number(), serverTime: v.number(), policyReadAt: moment }),
+);

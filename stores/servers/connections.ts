@@ -9,16 +9,9 @@ import { policyCache } from '@/services/storage/catalog';
 import { readCredentials } from '@/services/storage/secrets';
 import type { Credentials, Server } from '@/types/server';
 import { demoEndpoint, endpointOf, forgetClient } from './clients';
-import {
-  forgetCopies,
-  notePolicy,
-  noteTailnet,
-  policyQuery,
-  queryClient,
-  reidentify,
-  restoreCopies,
-  tailnetQuery,
-} from './queries';
+import { forgetCopies } from './copies';
+import { restoreCopies } from './offlineData';
+import { notePolicy, noteTailnet, policyQuery, queryClient, reidentify, tailnetQuery } from './queries';
 import { noteServer, removeServer, saveServer, serverById, storeServerNotes, useServers } from './servers';
 import { noteSession } from './sessions';
 

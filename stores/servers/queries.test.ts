@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { interceptWrites, storage } from '@/tests/support/device';
 import { later, office } from '@/tests/support/office';
-import { storeSyncTimes } from './queries';
+import { restoreCopies, storeSyncTimes } from './offlineData';
+import { queryClient } from './queries';
 
 const storedTailnet = ({ id }) => JSON.parse(storage()[`server/${id}/cache/tailnet`]).data;
 const storageSettled = () => sleep(20);
@@ -31,7 +32,9 @@ describe.each([25, 28])('on 0.%i', (minor) => {
     expect(app.tailnet().users).toBe(before.users);
     storeSyncTimes();
     await storageSettled();
-    expect(storedTailnet(app).fetchedAt).toBeGreaterThanOrEqual(before.fetchedAt + 60_000);
+    queryClient.clear();
+    await restoreCopies(app.id);
+    expect(app.tailnet().fetchedAt).toBeGreaterThanOrEqual(before.fetchedAt + 60_000);
   });
 
   test('a refresh that changes one node stores it, and keeps the others', async () => {

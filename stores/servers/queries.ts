@@ -1,24 +1,16 @@
-import {
-  QueryClient,
-  queryOptions,
-  replaceEqualDeep,
-  type DataTag,
-  type QueryKey,
-  type UseQueryOptions,
-} from '@tanstack/react-query';
+import { QueryClient, queryOptions, type DataTag, type UseQueryOptions } from '@tanstack/react-query';
 import { t } from '@/localization';
 import type { Findings } from '@/services/connection/check';
 import { diagnose } from '@/services/connection/diagnosis';
 import { HeadscaleError, lostContact, statusAfter } from '@/services/headscale/errors';
 import { isDifferentRelease } from '@/services/headscale/releases';
 import { countTailnet } from '@/services/nodes/status';
-import { policyCache, tailnetCache } from '@/services/storage/catalog';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
 import { clientOf } from './clients';
-import { copiesIn, type Copies } from './copies';
-import { noteServer, serverById, storeServerNotes, useServers } from './servers';
+import { policyCopies, tailnetCopies } from './copies';
+import { noteServer, serverById, storeServerNotes } from './servers';
 import { noteSession, sessionOf } from './sessions';
 
 // By default the library retries, and holds writes while offline to replay them later.
@@ -41,12 +33,6 @@ function existing(serverId: string): Server {
   return server;
 }
 
-const tailnetCopies = copiesIn(tailnetCache, (a, b) => a.nodes === b.nodes && a.users === b.users);
-const policyCopies = copiesIn(policyCache, (a, b) => replaceEqualDeep(a, b) === a);
-
-const shownTailnet = (serverId: string): Tailnet | undefined =>
-  queryClient.getQueryData(tailnetQuery(serverId).queryKey);
-
 export function noteTailnet(
   serverId: string,
   { tailnet, release, responseMs }: Omit<Findings, 'policy'>,
@@ -67,7 +53,7 @@ async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tail
     const { tailnet, release } = await clientOf(server).readTailnet({
       identify: !sessionOf(serverId).isIdentified,
       signal,
-      shown: () => shownTailnet(serverId),
+      shown: () => queryClient.getQueryData(tailnetQuery(serverId).queryKey),
     });
     if (signal.aborted) return tailnet;
     noteTailnet(serverId, { tailnet, release, responseMs: Date.now() - startedAt });
@@ -156,30 +142,4 @@ export async function rereadPolicy(serverId: string): Promise<StoredPolicy | nul
 export function reidentify(serverId: string): Promise<Tailnet | null> {
   noteSession(serverId, { isIdentified: false });
   return rereadTailnet(serverId);
-}
-
-async function restoreCopy<T>(copies: Copies<T>, serverId: string, queryKey: QueryKey): Promise<void> {
-  if (queryClient.getQueryData(queryKey)) return;
-  const copy = await copies.read(serverId);
-  // The server may have answered in the meantime.
-  if (copy && !queryClient.getQueryData(queryKey)) queryClient.setQueryData(queryKey, copy);
-}
-
-export async function restoreCopies(serverId: string): Promise<void> {
-  await restoreCopy(tailnetCopies, serverId, tailnetQuery(serverId).queryKey);
-  await restoreCopy(policyCopies, serverId, policyQuery(serverId).queryKey);
-}
-
-export function forgetCopies(serverId: string): void {
-  tailnetCopies.forget(serverId);
-  policyCopies.forget(serverId);
-}
-
-/** A refresh that changes nothing stores nothing, so its time is stored when the app leaves the foreground. */
-export function storeSyncTimes(): void {
-  storeServerNotes();
-  for (const { id } of useServers.getState().servers) {
-    const tailnet = shownTailnet(id);
-    if (tailnet && !tailnet.isProvisional) tailnetCopies.keep(id, tailnet);
-  }
 }
