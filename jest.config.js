@@ -1,6 +1,6 @@
 const expoPreset = require('jest-expo/jest-preset');
 
-const ES_MODULES = 'p-limit|yocto-queue|node-diff3';
+const ES_MODULES = 'p-limit|yocto-queue|node-diff3|@badrap';
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],

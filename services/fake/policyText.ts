@@ -1,5 +1,5 @@
 import { parse, visit, type ParseError } from 'jsonc-parser';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 // The fake reads policies by itself: with the app's reader, it would share the app's mistakes.
 
@@ -7,50 +7,57 @@ const isRecord = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Go matches field names in any case, and reads `null` as an absent field. */
-const struct = <Shape extends v.ObjectEntries>(
-  shape: Shape,
-): v.GenericSchema<unknown, v.InferOutput<v.LooseObjectSchema<Shape, undefined>>> =>
-  v.pipe(
-    v.custom<Record<string, unknown>>(isRecord),
-    v.transform((value): unknown =>
-      Object.fromEntries(
-        Object.entries(value)
-          .filter(([, field]) => field !== null)
-          .map(([key, field]) => [key.toLowerCase().replace(/[_-]/g, ''), field]),
-      ),
-    ),
-    v.looseObject(shape),
+const asGoReads = (fields: Record<string, unknown>): unknown =>
+  Object.fromEntries(
+    Object.entries(fields)
+      .filter(([, field]) => field !== null)
+      .map(([key, field]) => [key.toLowerCase().replace(/[_-]/g, ''), field]),
   );
 
-const word = v.optional(v.string(), '');
-const names = v.nullish(v.array(v.string()), []);
-const namedLists = v.optional(v.record(v.string(), names), {});
+const struct = <Shape extends Record<string, v.Type | v.Optional>>(
+  shape: Shape,
+): v.Type<v.Infer<v.ObjectType<Shape, undefined>>> => v.record().map(asGoReads).chain(v.object(shape));
+
+const word = v.string().optional(() => '');
+const listOf = <Item>(item: v.Type<Item>): v.Type<Item[]> =>
+  v
+    .array(item)
+    .nullable()
+    .optional()
+    .map((list) => list ?? []);
+const mapOf = <Item>(item: v.Type<Item>): v.Type<Record<string, Item>> => v.record(item).optional(() => ({}));
+const names = listOf(v.string());
 const rule = struct({
   action: word,
-  proto: v.optional(v.pipe(v.unknown(), v.transform(String)), ''),
+  proto: v
+    .unknown()
+    .map(String)
+    .optional(() => ''),
   src: names,
   dst: names,
+  ip: v.unknown().optional(),
 });
 const test = struct({ src: word, accept: names, deny: names, dst: names });
+const approvers = struct({ routes: mapOf(names), exitnode: names });
 
 const SECTIONS = {
-  groups: namedLists,
-  tagowners: namedLists,
-  hosts: v.optional(v.record(v.string(), v.string()), {}),
-  acls: v.optional(v.array(rule)),
-  ssh: v.optional(v.array(rule), []),
-  autoapprovers: v.optional(struct({ routes: namedLists, exitnode: names }), {}),
+  groups: mapOf(names),
+  tagowners: mapOf(names),
+  hosts: mapOf(v.string()),
+  acls: v.array(rule).optional(),
+  ssh: listOf(rule),
+  autoapprovers: approvers.optional(() => approvers.parse({})),
 };
 const SECTIONS_FROM_29 = {
-  grants: v.optional(v.array(rule)),
-  nodeattrs: v.optional(v.array(struct({ target: names, attr: names })), []),
-  tests: v.optional(v.array(test), []),
-  sshtests: v.optional(v.array(test), []),
-  randomizeclientport: v.optional(v.boolean()),
+  grants: v.array(rule).optional(),
+  nodeattrs: listOf(struct({ target: names, attr: names })),
+  tests: listOf(test),
+  sshtests: listOf(test),
+  randomizeclientport: v.boolean().optional(),
 };
 const policyShape = struct({ ...SECTIONS, ...SECTIONS_FROM_29 });
 
-export type FakePolicy = v.InferOutput<typeof policyShape>;
+export type FakePolicy = v.Infer<typeof policyShape>;
 
 function duplicateKeyIn(text: string): string | undefined {
   const open: Set<string>[] = [];
@@ -90,11 +97,9 @@ function decode(minor: number, text: string): FakePolicy | string {
   const unknown = minor >= 27 && Object.keys(json).find((key) => !isKnown(key));
   if (unknown) return `unknown field${minor >= 29 ? ':' : ''} "${unknown}"`;
 
-  const decoded = v.safeParse(
-    policyShape,
-    Object.fromEntries(Object.entries(json).filter(([key]) => isKnown(key))),
-  );
-  return decoded.success ? decoded.output : `cannot unmarshal ${v.getDotPath(decoded.issues[0])}`;
+  const sections = Object.fromEntries(Object.entries(json).filter(([key]) => isKnown(key)));
+  const decoded = policyShape.try(sections, { mode: 'passthrough' });
+  return decoded.ok ? decoded.value : `cannot unmarshal ${decoded.issues[0]?.path.join('.')}`;
 }
 
 let latest: { minor: number; text: string; policy: FakePolicy | string } | undefined;

@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { HeadscaleError, type Evidence, type FailureKind } from './errors';
 
 export interface Reply {
@@ -8,26 +8,24 @@ export interface Reply {
 }
 
 const EXCERPT_LENGTH = 300;
+const WITHOUT_OTHER_FIELDS = { mode: 'strip' } as const;
 
-const gatewayError = v.pipe(
-  v.object({ code: v.number(), message: v.string() }),
-  v.transform(({ message }) => message),
-);
+const gatewayError = v.object({ code: v.number(), message: v.string() }).map(({ message }) => message);
 
 // From 0.30 `detail` is often only the context, and the reason is in `errors`.
-const problemError = v.pipe(
-  v.object({
+const problemError = v
+  .object({
     status: v.number(),
     title: v.string(),
-    detail: v.optional(v.string()),
-    errors: v.nullish(v.array(v.object({ message: v.string() }))),
-  }),
-  v.transform(({ title, detail, errors }) =>
-    [detail ?? title, ...(errors ?? []).map((e) => e.message)].join(': '),
-  ),
-);
+    detail: v.string().optional(),
+    errors: v
+      .array(v.object({ message: v.string() }))
+      .nullable()
+      .optional(),
+  })
+  .map(({ title, detail, errors }) => [detail ?? title, ...(errors ?? []).map((e) => e.message)].join(': '));
 
-const headscaleError = v.union([gatewayError, problemError]);
+const headscaleError = v.union(gatewayError, problemError);
 
 function parseJson(body: string): unknown {
   try {
@@ -69,18 +67,18 @@ function failureKind({ status, body }: Reply, isWrite: boolean, fromHeadscale: b
 /** Gives the reply's data, or throws what the reply means. */
 export function readReply<T>(
   reply: Reply,
-  schema: v.GenericSchema<unknown, T>,
+  schema: v.Type<T>,
   isWrite: boolean,
   blankSecrets: (text: string) => string,
 ): T {
   const json = parseJson(reply.body);
   if (json === undefined && isCutShort(reply)) throw new HeadscaleError('unreachable', { cut: true });
   if (reply.status === 200) {
-    const decoded = v.safeParse(schema, json, { abortEarly: true });
-    if (decoded.success) return decoded.output;
+    const decoded = schema.try(json, WITHOUT_OTHER_FIELDS);
+    if (decoded.ok) return decoded.value;
   }
-  const refusal = v.safeParse(headscaleError, json);
-  const reason = reply.status >= 400 && refusal.success ? refusal.output : undefined;
+  const refusal = headscaleError.try(json, WITHOUT_OTHER_FIELDS);
+  const reason = reply.status >= 400 && refusal.ok ? refusal.value : undefined;
   const header = (name: string): string | undefined => {
     const value = reply.header(name);
     return value && blankSecrets(value);

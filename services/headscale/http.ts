@@ -6,7 +6,7 @@ import {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import type { GenericSchema } from 'valibot';
+import type { Type } from '@badrap/valita';
 import { MAX_REPLY_BYTES } from '@/constants/limits';
 import type { Credentials } from '@/types/server';
 import { readReply } from './classify';
@@ -23,7 +23,7 @@ export interface Endpoint {
 
 /** What a request carries for the interceptors that read its outcome. */
 interface Carried {
-  expects: { schema: GenericSchema; isWrite: boolean };
+  expects: { schema: Type; isWrite: boolean };
   blankSecrets: (text: string) => string;
 }
 

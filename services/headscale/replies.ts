@@ -1,14 +1,14 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { DeviceKeys, JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
 
 /** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
 export const TAGGED_DEVICES_ID = '2147455555';
 
 // Id 0 is refused: up to 0.26 the server reads it as "the first node".
-const id = v.pipe(v.string(), v.regex(/^[1-9]\d*$/));
-const text = v.nullish(v.string());
-const texts = v.nullish(v.array(v.string()));
-const time = v.optional(v.unknown());
+const id = v.string().assert((digits) => /^[1-9]\d*$/.test(digits));
+const text = v.string().nullable().optional();
+const texts = v.array(v.string()).nullable().optional();
+const time = v.unknown().optional();
 
 /** Year 1 is Go's "unset". Fractions are cut to the milliseconds that every engine parses. */
 export function toMoment(value: unknown): Moment {
@@ -30,9 +30,12 @@ const wireUser = v.object({
 // Only the fields named here get past this point, which drops the key's secret.
 const wirePreAuthKey = v.object({
   id: text,
-  user: v.nullish(v.union([v.string(), v.object({ id: v.string() })])),
-  reusable: v.nullish(v.boolean()),
-  ephemeral: v.nullish(v.boolean()),
+  user: v
+    .union(v.string(), v.object({ id: v.string() }))
+    .nullable()
+    .optional(),
+  reusable: v.boolean().nullable().optional(),
+  ephemeral: v.boolean().nullable().optional(),
   expiration: time,
 });
 
@@ -43,11 +46,11 @@ const wireNode = v.object({
   id,
   name: text,
   givenName: text,
-  user: v.nullish(v.object({ id: v.string() })),
+  user: v.object({ id: v.string() }).nullable().optional(),
   ipAddresses: texts,
   machineKey: text,
   nodeKey: text,
-  online: v.nullish(v.boolean()),
+  online: v.boolean().nullable().optional(),
   lastSeen: time,
   expiry: time,
   createdAt: time,
@@ -58,21 +61,21 @@ const wireNode = v.object({
   approvedRoutes: texts,
   subnetRoutes: texts,
   registerMethod: text,
-  preAuthKey: v.nullish(wirePreAuthKey),
+  preAuthKey: wirePreAuthKey.nullable().optional(),
 });
 
 const wireRoute = v.object({
   id,
-  node: v.nullish(v.object({ id: v.string() })),
+  node: v.object({ id: v.string() }).nullable().optional(),
   prefix: v.string(),
   advertised: v.boolean(),
   enabled: v.boolean(),
-  isPrimary: v.nullish(v.boolean()),
+  isPrimary: v.boolean().nullable().optional(),
 });
 
-export type WireUser = v.InferOutput<typeof wireUser>;
-export type WireNode = v.InferOutput<typeof wireNode>;
-export type WireRoute = v.InferOutput<typeof wireRoute>;
+export type WireUser = v.Infer<typeof wireUser>;
+export type WireNode = v.Infer<typeof wireNode>;
+export type WireRoute = v.Infer<typeof wireRoute>;
 
 export const usersReply = v.object({ users: v.array(wireUser) });
 export const userReply = v.object({ user: wireUser });
@@ -81,10 +84,7 @@ export const nodeReply = v.object({ node: wireNode });
 export const routesReply = v.object({ routes: v.array(wireRoute) });
 export const policyReply = v.object({ policy: v.string(), updatedAt: time });
 export const versionReply = v.object({ version: v.string() });
-// The library's own object schema takes a list too.
-export const anyObjectReply = v.custom<object>(
-  (reply) => typeof reply === 'object' && reply !== null && !Array.isArray(reply),
-);
+export const anyObjectReply = v.object({});
 
 export function toUser(user: WireUser): TailnetUser {
   return {
@@ -110,7 +110,7 @@ const JOINED_BY: Partial<Record<string, TailnetNode['joinedBy']>> = {
 const keyOwnerName = ({ email, name, providerId, id }: TailnetUser): string =>
   email || name || providerId || id;
 
-function toJoinKey(key: v.InferOutput<typeof wirePreAuthKey>, userIds: Map<string, string>): JoinKey {
+function toJoinKey(key: v.Infer<typeof wirePreAuthKey>, userIds: Map<string, string>): JoinKey {
   return {
     id: key.id ?? '',
     ownerId: (typeof key.user === 'string' ? userIds.get(key.user) : key.user?.id) ?? null,

@@ -1,4 +1,4 @@
-import type { GenericSchema } from 'valibot';
+import type { Type } from '@badrap/valita';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { t } from '@/localization';
 import { HeadscaleError } from './errors';
@@ -14,8 +14,8 @@ interface Call {
 }
 
 export interface Transport {
-  <T>(call: Call, schema: GenericSchema<unknown, T>): Promise<T>;
-  unread: <T>(call: Call, schema: GenericSchema<unknown, T>) => Promise<Unread<T>>;
+  <T>(call: Call, schema: Type<T>): Promise<T>;
+  unread: <T>(call: Call, schema: Type<T>) => Promise<Unread<T>>;
 }
 
 /** Builds a path under `/api/v1` in which each value stays one segment. */
@@ -61,7 +61,7 @@ export function createTransport(endpoint: Endpoint): Transport {
 
   async function unread<T>(
     { method = 'GET', path, body, signal, preparesWrite = false }: Call,
-    schema: GenericSchema<unknown, T>,
+    schema: Type<T>,
   ): Promise<Unread<T>> {
     const request = {
       method,
@@ -78,7 +78,6 @@ export function createTransport(endpoint: Endpoint): Transport {
     return data;
   }
 
-  const read = async <T>(call: Call, schema: GenericSchema<unknown, T>): Promise<T> =>
-    (await unread(call, schema)).read();
+  const read = async <T>(call: Call, schema: Type<T>): Promise<T> => (await unread(call, schema)).read();
   return Object.assign(read, { unread });
 }

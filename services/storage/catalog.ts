@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { PolicyDraft, StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
 import { REFRESH_CHOICES, THEME_CHOICES, type Settings } from '@/types/settings';
@@ -10,12 +10,14 @@ import type { Migration, StoredRecord } from './records';
 
 export const text = v.string();
 export const texts = v.array(text);
-export const moment = v.nullable(v.number());
+export const moment = v.number().nullable();
+export const oneOf = <const Choice extends string | number>(choices: readonly Choice[]): v.Type<Choice> =>
+  v.unknown().assert<Choice>((value) => choices.includes(value as Choice));
 
 const server = v.object({
   id: text,
   label: text,
-  baseUrl: v.pipe(text, v.url()),
+  baseUrl: text.assert((url) => /^https?:\/\/./.test(url)),
   keyRef: text,
   keyAddedAt: v.number(),
   keyExpiresAt: moment,
@@ -24,14 +26,14 @@ const server = v.object({
     oldest: v.number(),
     newest: v.number(),
     version: text,
-    source: v.picklist(['reported', 'shape', 'probe']),
+    source: oneOf(['reported', 'shape', 'probe']),
   }),
-  policyMode: v.picklist(['database', 'file', 'unknown']),
-  status: v.picklist(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
+  policyMode: oneOf(['database', 'file', 'unknown']),
+  status: oneOf(['unknown', 'ok', 'unauthorized', 'unreachable', 'incompatible']),
   lastSyncAt: moment,
   policyReadAt: moment,
-  onlineCount: v.nullable(v.number()),
-  responseMs: v.nullable(v.number()),
+  onlineCount: v.number().nullable(),
+  responseMs: v.number().nullable(),
   createdAt: v.number(),
   isDemo: v.boolean(),
 });
@@ -50,7 +52,7 @@ const node = v.object({
   id: text,
   givenName: text,
   hostname: text,
-  userId: v.nullable(text),
+  userId: text.nullable(),
   ipAddresses: texts,
   machineKey: text,
   nodeKey: text,
@@ -63,16 +65,16 @@ const node = v.object({
   availableRoutes: texts,
   approvedRoutes: texts,
   servedRoutes: texts,
-  joinedBy: v.picklist(['key', 'approval', 'oidc', 'unknown']),
-  preAuthKey: v.nullable(
-    v.object({
+  joinedBy: oneOf(['key', 'approval', 'oidc', 'unknown']),
+  preAuthKey: v
+    .object({
       id: text,
-      ownerId: v.nullable(text),
+      ownerId: text.nullable(),
       isReusable: v.boolean(),
       isEphemeral: v.boolean(),
       expiry: moment,
-    }),
-  ),
+    })
+    .nullable(),
 });
 
 export const serversRecord: StoredRecord<Server[]> = {
@@ -86,9 +88,9 @@ export const serversRecord: StoredRecord<Server[]> = {
 export const settingsRecord: StoredRecord<Settings> = {
   key: 'settings',
   schema: v.object({
-    theme: v.picklist(THEME_CHOICES),
+    theme: oneOf(THEME_CHOICES),
     haptics: v.boolean(),
-    refreshSeconds: v.picklist(REFRESH_CHOICES),
+    refreshSeconds: oneOf(REFRESH_CHOICES),
     appLock: v.boolean(),
   }),
 };
@@ -96,7 +98,7 @@ export const settingsRecord: StoredRecord<Settings> = {
 export type PerServer<T> = (serverId: string) => StoredRecord<T>;
 
 export const perServer =
-  <T>(name: string, schema: v.GenericSchema<unknown, T>, ...migrations: Migration[]): PerServer<T> =>
+  <T>(name: string, schema: v.Type<T>, ...migrations: Migration[]): PerServer<T> =>
   (serverId) => ({ key: `server/${serverId}/${name}`, schema, migrations });
 
 /** The server that a storage key belongs to, if it belongs to one. */
@@ -126,7 +128,7 @@ export const tailnetCache = perServer<Tailnet>(
 
 export const policyCache = perServer<StoredPolicy>(
   'cache/policy',
-  v.object({ mode: v.picklist(['database', 'file']), text, updatedAt: moment, unreadable: v.nullable(text) }),
+  v.object({ mode: oneOf(['database', 'file']), text, updatedAt: moment, unreadable: text.nullable() }),
 );
 
 /** When the copy of the tailnet that was read at `copiedAt` was last found to hold. */

@@ -1,25 +1,25 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { JournalEntry, PolicyDoubt, Revocation } from '@/types/change';
-import { moment, perServer, text, texts, user } from './catalog';
+import { moment, oneOf, perServer, text, texts, user } from './catalog';
 
 // What the app keeps of its own writes.
 
 const target = v.object({
   id: text,
   name: text,
-  machineKey: v.nullable(text),
-  ownerId: v.nullable(text),
+  machineKey: text.nullable(),
+  ownerId: text.nullable(),
   isTagged: v.boolean(),
 });
 const nodes = v.array(target);
 
-const change = v.variant('kind', [
+const change = v.union(
   v.object({
     kind: v.literal('add'),
-    user: v.object({ name: text, displayName: v.optional(text), email: v.optional(text) }),
+    user: v.object({ name: text, displayName: text.optional(), email: text.optional() }),
     groups: texts,
     newestUserAt: moment,
-    created: v.nullable(user),
+    created: user.nullable(),
   }),
   v.object({
     kind: v.literal('rename'),
@@ -27,21 +27,21 @@ const change = v.variant('kind', [
     newName: text,
     sharedWith: texts,
     updatePolicy: v.boolean(),
-    isUnmarked: v.optional(v.boolean()),
+    isUnmarked: v.boolean().optional(),
   }),
   v.object({
     kind: v.literal('remove'),
     user,
     nodes,
-    moveTo: v.nullable(user),
+    moveTo: user.nullable(),
     expireMoved: v.boolean(),
     deleteUser: v.boolean(),
     updatePolicy: v.boolean(),
   }),
-  v.object({ kind: v.literal('expire'), nodes, user: v.nullable(user) }),
+  v.object({ kind: v.literal('expire'), nodes, user: user.nullable() }),
   v.object({ kind: v.literal('move'), nodes, moveTo: user, expireMoved: v.boolean() }),
   v.object({ kind: v.literal('delete'), nodes }),
-]);
+);
 
 interface Format1Change {
   kind: 'add' | 'rename' | 'remove' | 'expire';
@@ -77,10 +77,10 @@ export const journalRecord = perServer<JournalEntry[]>(
 
 export const revocationsRecord = perServer<Revocation[]>(
   'revocations',
-  v.array(v.object({ node: target, nodeKey: text, prefixes: v.nullable(texts) })),
+  v.array(v.object({ node: target, nodeKey: text, prefixes: texts.nullable() })),
 );
 
 export const policyDoubtRecord = perServer<PolicyDoubt>(
   'policy-doubt',
-  v.object({ cause: v.picklist(['refused', 'unanswered']), updatedAt: moment }),
+  v.object({ cause: oneOf(['refused', 'unanswered']), updatedAt: moment }),
 );

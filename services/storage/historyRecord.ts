@@ -1,12 +1,12 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { VERSION_ORIGINS, type PolicyHistory } from '@/types/history';
-import { moment, perServer, text } from './catalog';
+import { moment, oneOf, perServer, text } from './catalog';
 
 const version = v.object({
   id: v.number(),
   updatedAt: moment,
   seenAt: v.number(),
-  origin: v.picklist(VERSION_ORIGINS),
+  origin: oneOf(VERSION_ORIGINS),
   headline: text,
   patch: v.array(v.object({ offset: v.number(), length: v.number(), content: text })),
 });

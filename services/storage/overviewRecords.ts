@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { Look, OwnWrite, PolicyCheck } from '@/types/overview';
 import { moment, perServer, text, texts } from './catalog';
 
@@ -23,7 +23,7 @@ export const policyCheckRecord = perServer<PolicyCheck>(
   v.object({
     basis: text,
     textDigest: text,
-    findings: v.nullable(v.object({ refusals: v.number(), advice: v.number(), first: text, digest: text })),
+    findings: v.object({ refusals: v.number(), advice: v.number(), first: text, digest: text }).nullable(),
     hosts: v.array(v.tuple([text, text])),
   }),
 );

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit, { type LimitFunction } from 'p-limit';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 
 /** Android cannot read back an entry over about 2 MB, and a character takes up to three bytes. */
 const PART_LENGTH = 500_000;
 
 export interface StoredRecord<T> {
   key: string;
-  schema: v.GenericSchema<unknown, T>;
+  schema: v.Type<T>;
   /** The first turns format 1 into format 2, and so on. The schema checks what comes out of the last. */
   migrations?: Migration[];
 }
@@ -20,9 +20,9 @@ export type Reading<T> = { state: 'found'; data: T } | { state: 'missing' | 'unr
 
 /** A small record is its own head. A large one is in parts, which a new head switches to in one write. */
 const head = v.object({
-  format: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  data: v.optional(v.unknown()),
-  parts: v.optional(v.array(v.string())),
+  format: v.number().assert((format) => Number.isInteger(format) && format >= 1),
+  data: v.unknown().optional(),
+  parts: v.array(v.string()).optional(),
 });
 
 export const isCacheKey = (key: string): boolean => key.includes('/cache/');
@@ -58,13 +58,13 @@ export const readRecord = <T>(record: StoredRecord<T>): Promise<Reading<T>> =>
     try {
       const stored = await AsyncStorage.getItem(key);
       if (stored === null) return { state: 'missing' };
-      const { format, data, parts } = v.parse(head, JSON.parse(stored));
+      const { format, data, parts } = head.parse(JSON.parse(stored));
       const texts = await Promise.all((parts ?? []).map((part) => AsyncStorage.getItem(part)));
       if (texts.includes(null) || format > formatOf(record)) return { state: 'unreadable' };
       const current = migrations
         .slice(format - 1)
         .reduce((older, migrate) => migrate(older as never), parts ? JSON.parse(texts.join('')) : data);
-      return { state: 'found', data: v.parse(schema, current) };
+      return { state: 'found', data: schema.parse(current, { mode: 'strip' }) };
     } catch {
       return { state: 'unreadable' };
     }

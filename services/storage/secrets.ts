@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { originOf } from '@/services/connection/address';
 import type { Credentials, Server } from '@/types/server';
 import { keystore } from './keystore';
@@ -40,9 +40,9 @@ export async function readCredentials({
 }: Owner & Pick<Server, 'keyRef'>): Promise<Credentials | null> {
   const [key, headers] = await Promise.all([keystore.get(keyRef), keystore.get(headersName(keyRef))]);
   try {
-    const { serverId, origin, apiKey } = v.parse(keyEntry, JSON.parse(key ?? ''));
+    const { serverId, origin, apiKey } = keyEntry.parse(JSON.parse(key ?? ''));
     if (serverId !== id || origin !== originOf(baseUrl)) return null;
-    return { apiKey, headers: v.parse(headersEntry, JSON.parse(headers ?? '')) };
+    return { apiKey, headers: headersEntry.parse(JSON.parse(headers ?? '')) };
   } catch {
     // The parser's error would quote the entry.
     return null;

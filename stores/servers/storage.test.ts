@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import { draftRecord, settingsRecord, tailnetCache } from '@/services/storage/catalog';
 import { readRecord, writeRecord } from '@/services/storage/records';
 import { readCredentials } from '@/services/storage/secrets';
@@ -49,7 +49,7 @@ test('what format 1 stored opens whole', async () => {
 test('a record that gains a field is migrated by itself, and the others stay as they are', async () => {
   const grown = {
     ...settingsRecord,
-    schema: v.object({ ...settingsRecord.schema.entries, sounds: v.boolean() }),
+    schema: settingsRecord.schema.extend({ sounds: v.boolean() }),
     migrations: [...(settingsRecord.migrations ?? []), (settings) => ({ ...settings, sounds: true })],
   };
   const expected = { theme: 'dark', haptics: false, refreshSeconds: 300, appLock: true, sounds: true };
