@@ -7,7 +7,7 @@ const policyOf = ({ fake }) => fake.state.policy.text;
 test('the list searches, sorts and filters, and a row opens that user’s nodes', async ({ app, open }) => {
   const oidc = { name: '', email: 'cy@corp.test', provider: 'oidc', providerId: 'https://id/77' };
   await open(27, seedFor(27, { users: [...threeUsers.users, oidc] }), 'Users');
-  await app.pick('Sort: Name', 'Most nodes');
+  await app.pick('Sorted by Name', 'Most nodes');
   await expect(app.rows('user').filter({ hasText: 'bo' })).toContainText('1 node, 0 online');
   await app.press('No nodes');
   await expect(app.rows('user')).toHaveCount(2);
@@ -185,7 +185,7 @@ test('removal on 0.28 shows tagged nodes unchosen, needs the name typed, and ret
   );
   await app.openUser('ana');
   await app.press('Delete');
-  await app.sees('This erases every pre-auth key on the server');
+  await app.sees('Deleting a user erases every pre-auth key on the server');
   await expect(app.checkbox('web')).not.toBeChecked();
   await expect(app.button('Delete 2 nodes')).toBeEnabled();
   await app.checkbox('web').click();

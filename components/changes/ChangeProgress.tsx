@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { AccessEffects } from '@/components/access/AccessEffects';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
+import { Notices } from '@/components/ui/Notices';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Footer } from '@/components/ui/Screen';
@@ -13,7 +14,7 @@ import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import type { TailnetView } from '@/hooks/servers/useServer';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
 import { t } from '@/localization';
-import { changeKey } from '@/services/changes/kinds';
+import { changeKey, dependsOnPolicy } from '@/services/changes/kinds';
 import { reviewChange } from '@/services/changes/review';
 import type { StepReport } from '@/services/changes/steps';
 import { wordsFor } from '@/services/changes/wording';
@@ -38,6 +39,9 @@ const STAGE_TONES: Record<keyof typeof t.change.stages, Tone> = {
 };
 
 const isStepDone = ({ state }: StepReport): boolean => state === 'done';
+
+const hintFor = (change: Change): string =>
+  change.kind === 'rename' && change.updatePolicy ? t.change.halfRenamedHint : t.change.unfinishedHint;
 
 /** Each write of a change with its result, and the ways on from there. */
 export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeProgressProps): ReactElement {
@@ -77,23 +81,22 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
           )}
         </Wrap>
       </Card>
-      {!!result?.caveat && <Notice tone="warning" title={result.caveat} />}
-      {!!problem && <Notice tone="danger" title={problem} />}
-      {entry && !problem && (
-        <Notice
-          tone="accent"
-          title={
-            change.kind === 'rename' && change.updatePolicy
-              ? t.change.halfRenamedHint
-              : t.change.unfinishedHint
-          }
-        />
-      )}
+      <Notices
+        items={[
+          !!result?.caveat && { tone: 'warning', title: result.caveat },
+          !!problem && { tone: 'danger', title: problem },
+          !!entry && !problem && { tone: 'accent', title: hintFor(change) },
+        ]}
+      />
     </>
+  );
+  // The policy may have changed since the admin last saw what this change does.
+  const footer = entry && situation && review?.canFinish && dependsOnPolicy(change) && (
+    <AccessEffects change={entry.change} situation={situation} />
   );
   return (
     <>
-      <StepList header={header} reports={reports} />
+      <StepList header={header} reports={reports} footer={footer} />
       <Footer overTabs={overTabs}>
         {isOver ? (
           <Button grows kind="main" label={t.action.done} onPress={onClose} />

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { List } from '@/components/ui/List';
 import { Pinned, ScrollBody } from '@/components/ui/Screen';
 import { StepLine, type StepLook } from '@/components/ui/StepLine';
@@ -25,12 +26,19 @@ function lineFor({ id, label, state, note }: StepReport): ReactElement {
   return <StepLine key={id} label={label} look={LOOKS[state]} state={stateText} note={note ?? stateText} />;
 }
 
-export function StepList({ header, reports }: { header: ReactElement; reports: StepReport[] }): ReactElement {
+interface StepListProps {
+  header: ReactNode;
+  reports: StepReport[];
+  footer: ReactNode;
+}
+
+export function StepList({ header, reports, footer }: StepListProps): ReactElement {
   if (reports.length <= FEW_STEPS)
     return (
       <ScrollBody>
         {header}
-        {reports.map(lineFor)}
+        <View>{reports.map(lineFor)}</View>
+        {footer}
       </ScrollBody>
     );
   return (
@@ -38,6 +46,7 @@ export function StepList({ header, reports }: { header: ReactElement; reports: S
       items={reports}
       keyExtractor={({ id }) => id}
       ListHeaderComponent={<Pinned>{header}</Pinned>}
+      ListFooterComponent={<Pinned>{footer}</Pinned>}
       renderItem={lineFor}
     />
   );

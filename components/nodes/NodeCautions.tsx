@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -53,12 +53,13 @@ function OpenKey({ id, commands }: { id: string; commands: Revoking | null }): R
   );
 }
 
-/** What to know before nodes are expired or deleted. It takes props only, and so works in a dialog. */
-export function NodeCautions({ lines, openKeys }: CutOffCautions): ReactElement {
+/** What to know before nodes are expired or deleted. The children, which list them, come before the keys. */
+export function NodeCautions({ lines, openKeys, children }: PropsWithChildren<CutOffCautions>): ReactElement {
   const otherIds = openKeys.slice(MOST_KEYS).map(({ id }) => id);
   return (
     <>
       <Notices items={asWarnings(lines)} />
+      {children}
       {openKeys.slice(0, MOST_KEYS).map((key) => (
         <OpenKey key={key.id} {...key} />
       ))}

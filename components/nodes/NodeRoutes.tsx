@@ -32,15 +32,14 @@ const MOST_PREVIEWS = 2;
 interface NodeRouteProps {
   router: Router;
   context: RouteContext;
-  isFresh: boolean;
   /** Whether the screen says who gains access by this route. */
   preview: 'none' | 'coming' | 'shown';
 }
 
 /** Shows only what the server holds: the switch moves once the server says so. */
-function NodeRoute({ router, context, isFresh, preview }: NodeRouteProps): ReactElement {
+function NodeRoute({ router, context, preview }: NodeRouteProps): ReactElement {
   const { route } = router;
-  const { situation } = context;
+  const { situation, isFresh } = context;
   const routeSwitch = useRouteSwitch(router, context, preview === 'shown');
   // A copy cannot say who serves a route now.
   const state = !isFresh && ['serving', 'standby'].includes(router.state) ? 'checking' : router.state;
@@ -102,8 +101,8 @@ export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetVie
             <NodeRoute
               key={routeKey(router.route)}
               router={router}
-              context={{ table, situation }}
-              isFresh={isFresh}
+              context={{ table, situation, isFresh }}
+
               preview={situation && previewed.includes(router) ? preview : 'none'}
             />
           )}

@@ -1,9 +1,11 @@
 import { Checkbox } from '@/components/ui/Field';
 import type { NoticeItem } from '@/components/ui/Notices';
 import { t } from '@/localization';
+import { routerCautions } from '@/services/nodes/cautions';
 import { moveEffect, tagsLostByMove } from '@/services/nodes/moves';
 import type { Situation } from '@/services/users/impact';
 import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import { asWarnings } from './warnings';
 
 interface Move {
   nodes: TailnetNode[];
@@ -35,5 +37,6 @@ export function moveNotices(move: Move): (NoticeItem | false)[] {
         />
       ),
     },
+    ...asWarnings(expireMoved && !deletesOwner ? routerCautions('expire', nodes, situation) : []),
   ];
 }

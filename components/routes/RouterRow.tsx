@@ -17,7 +17,6 @@ import { SwitchOutcome } from './SwitchOutcome';
 
 export interface RoutesView extends RouteContext {
   now: number;
-  isFresh: boolean;
 }
 
 function absenceOf({ node: { lastSeen }, status }: Router, now: number): string | null {

@@ -74,6 +74,13 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
         others={users}
         clash={clash}
       />
+      <Notices
+        items={[
+          obstacle !== null && { tone: 'warning', title: obstacle },
+          unread !== null && { tone: 'warning', title: t.users.addUnread, body: unread },
+          inherited.length > 0 && { tone: 'warning', title: t.users.inheritsTitle },
+        ]}
+      />
       {abilities.userProfiles && (
         <>
           <Field
@@ -112,13 +119,6 @@ export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
           )}
         />
       )}
-      <Notices
-        items={[
-          obstacle !== null && { tone: 'warning', title: obstacle },
-          unread !== null && { tone: 'warning', title: t.users.addUnread, body: unread },
-          inherited.length > 0 && { tone: 'warning', title: t.users.inheritsTitle },
-        ]}
-      />
       {isPreviewDue && situation && unread === null && (
         <AccessEffects
           change={{ ...change, user: previewedUser }}

@@ -28,7 +28,7 @@ export function ExpireAllDialog({
   const { situation } = useSituation(view);
   const choice = useNodeChoice(({ tags }) => tags.length === 0);
   const chosen = nodes.filter(choice.isChosen);
-  const cautions = situation && cutOffCautions('expire', chosen, situation, release);
+  const { lines, openKeys } = cutOffCautions('expire', chosen, situation, release);
   const aboutTagged = nodes.some(({ tags }) => tags.length > 0) ? [t.users.expireTagged] : [];
   return (
     <Dialog
@@ -38,15 +38,12 @@ export function ExpireAllDialog({
       confirm={{
         label: t.nodes.expireConfirm,
         kind: 'danger',
-        disabled: chosen.length === 0,
+        disabled: chosen.length === 0 || !situation,
         onPress: () => onConfirm(chosen),
       }}
     >
       <NodeChecklist nodes={nodes} now={view.now} {...choice} />
-      <NodeCautions
-        openKeys={cautions?.openKeys ?? []}
-        lines={[...aboutTagged, ...(cautions?.lines ?? [])]}
-      />
+      <NodeCautions openKeys={openKeys} lines={[...aboutTagged, ...lines]} />
     </Dialog>
   );
 }

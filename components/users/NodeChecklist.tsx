@@ -40,7 +40,7 @@ export function NodeChecklist({ title, nodes, now, isChosen, onChoose }: NodeChe
       {nodes.length > 1 && (
         <Button
           kind="link"
-          label={hasAll ? t.users.selectNone : t.users.selectAll}
+          label={hasAll ? t.nodes.selection.none : t.users.selectAll}
           onPress={() => onChoose(nodes, !hasAll)}
         />
       )}

@@ -20,6 +20,7 @@ import type { TailnetUser } from '@/types/tailnet';
 import { gainNotice, PolicyChoice, policyNotices } from './PolicyChoice';
 import { PolicyPlaces } from './PolicyPlaces';
 import { nodeNotices, RemovalNodes } from './RemovalNodes';
+import { UserGone } from './UserScreen';
 
 function submitLabel({ nodes: { length }, deleteUser }: RemoveUser, moves: boolean): string {
   if (!deleteUser) return (moves ? t.users.moveOnly : t.users.deleteOnly)(length);
@@ -36,6 +37,7 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const [confirming, setConfirming] = useState<RemoveUser | null>(null);
   const isDecided = (!moves || change.moveTo !== null) && (change.deleteUser || change.nodes.length > 0);
   const consent = useGainConsent(isDecided && !isSent(run) ? change : null, removal.situation);
+  if (!isSent(run) && !view.directory.user(user.id)) return <UserGone />;
 
   const places = change.deleteUser ? (policy.impact?.places ?? []) : [];
   const label = view.directory.labelOf(user);
@@ -91,15 +93,13 @@ export function RemoveUserForm({ user, view }: { user: TailnetUser; view: Tailne
       {confirming && (
         <Dialog
           title={t.users.deleteNodesTitle(confirming.nodes.length, confirming.deleteUser ? label : null)}
-          body={t.users.deleteNodesBody(confirming.nodes.map(({ name }) => name))}
+          body={t.nodes.deleteManyBody(confirming.nodes.map(({ name }) => name))}
           typedName={nameOf(user)}
           action={{ ...run, error: null }}
           onClose={() => setConfirming(null)}
           confirm={{ label: t.action.delete, kind: 'danger', onPress: () => start(confirming) }}
         >
-          {removal.situation && (
-            <NodeCautions {...cutOffCautions('delete', removal.chosen, removal.situation, release)} />
-          )}
+          <NodeCautions {...cutOffCautions('delete', removal.chosen, removal.situation, release)} />
         </Dialog>
       )}
     </ChangeForm>

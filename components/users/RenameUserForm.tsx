@@ -37,7 +37,9 @@ export function RenameUserForm({ user, view }: { user: TailnetUser; view: Tailne
   const clash = known.situation && hostClash(newName, known.situation);
   const isValid = userNameProblem(newName, users, abilities) === null && !clash;
   const inherited =
-    known.situation && isValid ? inheritedPlaces({ name: newName }, user, known.situation) : [];
+    known.situation && isValid && !isSent(run)
+      ? inheritedPlaces({ name: newName }, user, known.situation)
+      : [];
   const isInherited = inherited.length > 0;
   const shown = isInherited ? change : { ...change, newName: UNMENTIONED_NAME };
   const consent = useGainConsent(isSent(run) ? null : shown, known.situation, isInherited ? newName : '');

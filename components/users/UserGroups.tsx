@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AccessEffects } from '@/components/access/AccessEffects';
-import { ConflictDialog } from '@/components/policy/ConflictDialog';
 import { openDefinition } from '@/components/policy/links';
+import { ConflictDialog } from '@/components/policy/saving/ConflictDialog';
 import { IconButton } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Dialog } from '@/components/ui/Dialog';
@@ -59,13 +59,11 @@ export function UserGroups({ user, view, groups, situation, document }: UserGrou
     }));
   const isFile = policy.mode === 'file';
   const isOff = saving.blockedBy !== null || heldBack !== null;
-  const whyNoJoin = isFile
-    ? t.policy.readOnly
-    : spelling === null
-      ? t.users.cannotSpell
-      : options.length === 0
-        ? t.users.noOtherGroups
-        : null;
+  const whyNoJoin = (): string | null => {
+    if (isFile) return t.policy.readOnly;
+    if (spelling === null) return t.users.cannotSpell;
+    return options.length === 0 ? t.users.noOtherGroups : null;
+  };
 
   const ask = (verb: 'join' | 'leave', group: string): void => {
     const text =
@@ -77,6 +75,11 @@ export function UserGroups({ user, view, groups, situation, document }: UserGrou
   const close = (): void => {
     saving.reset();
     setAsking(null);
+  };
+  // Over another admin's save, the same edit can give other access than was shown.
+  const askAgain = (change: SavePolicy): void => {
+    saving.reset();
+    setAsking(asking && { ...asking, change });
   };
 
   return (
@@ -109,8 +112,8 @@ export function UserGroups({ user, view, groups, situation, document }: UserGrou
         <Row
           icon="add"
           label={t.users.addToGroup}
-          detail={heldBack ?? whyNoJoin}
-          disabled={isOff || whyNoJoin !== null}
+          detail={heldBack ?? whyNoJoin()}
+          disabled={isOff || whyNoJoin() !== null}
           onPress={() => setPicking(true)}
         />
       </Capped>
@@ -136,7 +139,13 @@ export function UserGroups({ user, view, groups, situation, document }: UserGrou
           <AccessEffects change={asking.change} situation={situation} />
         </Dialog>
       )}
-      <ConflictDialog saving={saving} onClose={close} onReload={close} />
+      <ConflictDialog
+        saving={saving}
+        onClose={close}
+        onReload={close}
+        onMerge={askAgain}
+        onOverwrite={askAgain}
+      />
     </>
   );
 }

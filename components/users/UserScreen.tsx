@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactElement } from 'react';
 import { ServerScreen } from '@/components/servers/ServerScreen';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/Hero';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
+import { goBack } from '@/hooks/ui/useLeaveGuard';
 import { useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { TailnetUser } from '@/types/tailnet';
@@ -15,6 +17,14 @@ interface UserScreenProps {
   outlivesUser?: boolean;
 }
 
+export function UserGone(): ReactElement {
+  return (
+    <EmptyState icon="trash-outline" tone="quiet" title={t.users.gone} hint={t.users.goneHint}>
+      <Button label={t.action.close} onPress={goBack} />
+    </EmptyState>
+  );
+}
+
 /** A screen about the user in the route. */
 export function UserScreen({ title, content: Content, outlivesUser }: UserScreenProps): ReactElement {
   const { userId } = useLocalSearchParams<{ userId: string }>();
@@ -24,13 +34,7 @@ export function UserScreen({ title, content: Content, outlivesUser }: UserScreen
   const user = outlivesUser ? last : current;
   return (
     <ServerScreen title={title(user && directory?.labelOf(user))}>
-      {(view) =>
-        user ? (
-          <Content user={user} view={view} />
-        ) : (
-          <EmptyState icon="trash-outline" tone="quiet" title={t.users.gone} hint={t.users.goneHint} />
-        )
-      }
+      {(view) => (user ? <Content user={user} view={view} /> : <UserGone />)}
     </ServerScreen>
   );
 }

@@ -11,6 +11,7 @@ export interface RouteContext {
   table: RouteEntry[];
   /** Null until the policy is known. */
   situation: Situation | null;
+  isFresh: boolean;
 }
 
 export interface RouteSwitch {
@@ -25,7 +26,7 @@ export interface RouteSwitch {
 /** Approves or withdraws a route, at once unless it matters. `isPreviewed` says that who gains access is on screen. */
 export function useRouteSwitch(
   router: Router,
-  { table, situation }: RouteContext,
+  { table, situation, isFresh }: RouteContext,
   isPreviewed = false,
 ): RouteSwitch {
   const run = useChange();
@@ -35,9 +36,9 @@ export function useRouteSwitch(
     question,
     flip() {
       const change = switchOf(router);
-      const cautions = switchCautions(router, table, hostNamesIn(situation?.policy.text ?? ''));
+      const cautions = switchCautions(router, table, hostNamesIn(situation?.policy.text ?? ''), isFresh);
       const needsPreview = (): boolean =>
-        change.approved && (situation === null || (!isPreviewed && altersAccess(change, situation)));
+        situation ? !isPreviewed && altersAccess(change, situation) : change.approved;
       if (cautions.length === 0 && !needsPreview()) return run.start(change);
       run.reset();
       setQuestion({ change, cautions });

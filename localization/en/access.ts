@@ -15,7 +15,6 @@ export const access = {
     capital,
     /** Names at the start of a line. Only the app's own words get a capital. */
     leading: (names: string) => names.replace(/^(everyone|everything|all|the|their)(?=[ ’]|$)/, capital),
-    names: listed,
     except: (whole: string, missing: string[]) => `${whole} except ${listed(missing)}`,
     sources: {
       any: 'everyone',

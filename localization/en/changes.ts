@@ -56,7 +56,7 @@ export const changes = {
       add: (name: string) => words(`Adding ${name}`, `Added ${name}`),
       rename: (from: string, to: string) => words(`Renaming ${from}`, `Renamed to ${to}`),
       undoRename: (name: string) => words(`Undoing the rename of ${name}`, `Undid the rename of ${name}`),
-      remove: (name: string) => words(`Removing ${name}`, `Deleted ${name}`),
+      remove: (name: string) => words(`Deleting ${name}`, `Deleted ${name}`),
       expire: (nodes: string) => words(`Expiring ${nodes}`, `Expired ${nodes}`),
       move: (nodes: string, owner: string) =>
         words(`Moving ${nodes} to ${owner}`, `Moved ${nodes} to ${owner}`),

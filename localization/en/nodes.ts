@@ -96,8 +96,12 @@ export const nodes = {
       routers: (names: string[]) => `${are(names, 'is a router', 'are routers')}.`,
       tagged: (names: string[]) => `${are(names, 'is', 'are')} tagged, and may serve others.`,
       online: (names: string[]) => `${are(names, 'is', 'are')} online now.`,
-      withdrawnFirst: (routes: string[]) =>
-        `${are(routes, 'is', 'are')} withdrawn first, or the standby would not take over. Approve again after the next login.`,
+      withdrawnFirst: {
+        expire: (routes: string[]) =>
+          `${are(routes, 'is', 'are')} withdrawn first, or the standby would not take over. Approve again after the next login.`,
+        delete: (routes: string[]) =>
+          `${are(routes, 'is', 'are')} withdrawn first, or this release would let no other router take over until it restarts.`,
+      },
       namedAs: (node: string, name: string) => `${node} (as ${name})`,
       namedByAddress: (named: string[]) =>
         `The policy names ${listed(named)} by address. Those rules will apply to whichever device gets the address next.`,
@@ -110,7 +114,7 @@ export const nodes = {
       serving: 'Advertised, approved and serving',
       standby: 'Advertised and approved, on standby',
       checking: 'Advertised and approved',
-      offline: 'Approved, but carries nothing while this node is offline',
+      offline: 'Approved, but carries nothing while this node is offline or expired',
       pending: 'Advertised, pending approval',
       unadvertised: 'Approved, but not advertised',
     },
@@ -126,7 +130,8 @@ export const nodes = {
     expireTitle: (name: string) => `Expire the key of ${name}?`,
     expireBody: 'The device is logged out at once, and has to log in again to rejoin.',
     expireManyTitle: (count: number) => `Expire the keys of ${counted(count, 'node')}?`,
-    expireManyBody: 'The devices are logged out at once, and have to log in again to rejoin.',
+    expireManyBody: (names: string[]) =>
+      `${listed(names)} are logged out at once, and have to log in again to rejoin.`,
     expiryNotKept:
       'This release forgets an expiry when the server restarts. To lock a device out for good, delete it.',
     alreadyExpired: 'The key has already expired.',
@@ -147,7 +152,7 @@ export const nodes = {
     nobodyToMoveTo: 'There is no other user.',
     deleteTitle: (name: string) => `Delete ${name}?`,
     deleteBody: 'The device leaves the tailnet and loses its addresses. This cannot be undone.',
-    deleteManyBody: 'The devices leave the tailnet and lose their addresses. This cannot be undone.',
+    deleteManyBody: (names: string[]) => `${listed(names)} will leave the tailnet. This cannot be undone.`,
     deleteManyPhrase: (count: number) => `delete ${count}`,
   },
 };

@@ -35,7 +35,7 @@ export const overview = {
     subnetDown: (name: string) => `${name} is down`,
     exitDown: 'No exit node is online',
     lastRouter: (name: string) => `${name} is on its last router`,
-    withSubnet: (subnet: string, text: string) => `${subnet} · ${text}`,
+    at: (place: string, text: string) => `${place} · ${text}`,
     notHandedOver: (live: string[], holder: string | undefined) =>
       holder
         ? `The server still sends its traffic to ${holder}. Withdraw it there, so that ${listed(live)} can take over.`

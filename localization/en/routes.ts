@@ -45,6 +45,7 @@ export const routes = {
     caution: {
       noRouterLeft: (lost: string[]) =>
         `This takes away the last router for ${listed(lost)}. No other is online to take over.`,
+      othersUnchecked: 'This may be its last router: the others were last checked a while ago.',
       shared: (routers: string[], node: string) =>
         `${listed(routers)} already ${routeVerb(routers)} this subnet. The server can hand its traffic to ${node}, so they have to be on the same network.`,
       inside: (subnet: string, routers: string[], node: string) =>

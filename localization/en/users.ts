@@ -18,7 +18,7 @@ export const users = {
     filterLabel: 'Filter users',
     filters: { all: 'All', oidc: 'OIDC', empty: 'No nodes' },
     sortBy: 'Sort by',
-    sortedBy: (order: string) => `Sort: ${order}`,
+    sortedBy: (order: string) => `Sorted by ${order}`,
     sorts: { name: 'Name', nodes: 'Most nodes', age: 'Newest' },
     nodeSummary: (total: number, online: number) =>
       total === 0 ? 'No nodes' : `${counted(total, 'node')}, ${figure(online)} online`,
@@ -71,18 +71,7 @@ export const users = {
       nodeAttrs: inEntry('node attribute'),
       tests: inEntry('test'),
       sshTests: inEntry('SSH test'),
-    } as Record<
-      | 'groups'
-      | 'tagOwners'
-      | 'autoApprovers'
-      | 'acls'
-      | 'ssh'
-      | 'grants'
-      | 'nodeAttrs'
-      | 'tests'
-      | 'sshTests',
-      (under: string, place: number) => string
-    >,
+    },
     actions: 'Actions',
 
     add: 'Add user',
@@ -144,15 +133,14 @@ export const users = {
     newOwner: 'New owner',
     choose: 'Choose',
     selectAll: 'Select all',
-    selectNone: 'Select none',
     taggedTitle: 'Tagged nodes made by this user',
     taggedBody:
       'They are listed under Tagged devices, but this release will not delete the user while they exist. They may be servers that others rely on.',
     taggedUnknown: 'Could not check for tagged nodes that block the deletion',
     takeOutOfPolicy: 'Take them out of the policy',
     removeLeftBehind: 'The policy keeps the name, and the next user who takes it gets its access.',
-    erasesKeysTitle: 'This erases every pre-auth key on the server',
-    erasesKeysBody: 'Headscale 0.28 does that when any user is deleted. Devices already on the tailnet stay.',
+    erasesKeysTitle: 'Deleting a user erases every pre-auth key on the server',
+    erasesKeysBody: 'That is a fault of Headscale 0.28. Devices already on the tailnet stay.',
     oidcReturns: 'This user comes back at their next sign-in, unless the identity provider blocks them.',
     userStays: 'The user stays until no node holds them back.',
     moveOnly: (count: number) => `Move ${counted(count, 'node')}`,
@@ -161,7 +149,6 @@ export const users = {
     deleteAll: (count: number) => `Delete ${counted(count, 'node')} and user`,
     deleteNodesTitle: (count: number, user: string | null) =>
       `Delete ${counted(count, 'node')}${user === null ? '' : ` and the user ${user}`}?`,
-    deleteNodesBody: (names: string[]) => `${listed(names)} will leave the tailnet. This cannot be undone.`,
     keysInUse: (nodes: string[]) =>
       `${listed(nodes)} joined with this user’s pre-auth key, so this release cannot delete the user while ${nodes.length === 1 ? 'that node exists' : 'those nodes exist'}.`,
     keysInUseHint: 'Moving does not help. Until the user is deleted, their reusable keys go on working.',

@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { perObject } from '@/services/collections';
 import { directoryOf, nameOf } from '@/services/directory';
 import type { NodeTarget } from '@/types/change';
 import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
@@ -11,14 +12,11 @@ export const targetOf = ({ id, givenName, machineKey, userId, tags }: TailnetNod
   isTagged: tags.length > 0,
 });
 
-const nodesById = new WeakMap<TailnetNode[], Map<string, TailnetNode>>();
+const byId = perObject((nodes: TailnetNode[]) => new Map(nodes.map((node) => [node.id, node])));
 
 /** Whichever node has the target's id now. */
-export function nodeAt({ id }: NodeTarget, { nodes }: Tailnet): TailnetNode | undefined {
-  const byId = nodesById.get(nodes) ?? new Map(nodes.map((node) => [node.id, node]));
-  nodesById.set(nodes, byId);
-  return byId.get(id);
-}
+export const nodeAt = ({ id }: NodeTarget, { nodes }: Tailnet): TailnetNode | undefined =>
+  byId(nodes).get(id);
 
 export const isSameDevice = ({ machineKey, name }: NodeTarget, node: TailnetNode): boolean =>
   machineKey === null ? node.givenName === name : node.machineKey === machineKey;

@@ -32,12 +32,16 @@ export interface AccessDialect {
   exitNodesShowByAnyRule: boolean;
   /** A rule for the internet shows exit nodes to its sources only if it has no other destination. */
   exitNodesNeedOwnRule: boolean;
+  /** A grant with `via` does not, by itself, show its router to its sources. */
+  viaHidesRouter: boolean;
+  /** Nor does it steer a group that has an unknown member. */
+  viaSkipsBrokenGroups: boolean;
 }
 
-/** `within` says whether the release lies between two minor versions, both included. */
+/** `within` says whether the release lies between two minor versions, both included, and `hasPatch` that it has a fix. */
 export function accessDialect(
   within: (first: number, last?: number) => boolean,
-  _hasPatch?: (minor: number, patch: number) => boolean,
+  hasPatch: (minor: number, patch: number) => boolean,
 ): AccessDialect {
   return {
     isKnown: within(24, 25) || within(29) || [23, 26, 27, 28].some((minor) => within(minor, minor)),
@@ -50,7 +54,7 @@ export function accessDialect(
     selfClosesOpenPolicy: within(27, 28),
     sendsIcmpByDefault: !within(27, 28),
     icmpCoversIpv6: within(0, 28),
-    exitNodesSkipMixedRanges: within(29),
+    exitNodesSkipMixedRanges: within(29) && !hasPatch(29, 5),
     sshSourcesGoByLogin: within(24, 25),
     sshSkipsNeighbours: within(0, 23),
     sshStarIsAnyLogin: within(0, 26),
@@ -58,5 +62,7 @@ export function accessDialect(
     routersSpeakForSubnets: within(29),
     exitNodesShowByAnyRule: within(26, 26),
     exitNodesNeedOwnRule: within(27, 28),
+    viaHidesRouter: !hasPatch(29, 4),
+    viaSkipsBrokenGroups: !hasPatch(29, 5),
   };
 }

@@ -36,11 +36,24 @@ function namedByAddress(nodes: TailnetNode[], policyText: string): string[] {
   return named.length > 0 ? [words.namedByAddress(named)] : [];
 }
 
-function withdrawnFirst(nodes: TailnetNode[], situation: Situation): string[] {
-  const routes = handOversBefore('expire', nodes, situation).flatMap(({ node, subnets }) =>
+function withdrawnFirst(act: CutOff, nodes: TailnetNode[], situation: Situation): string[] {
+  const routes = handOversBefore(act, nodes, situation).flatMap(({ node, subnets }) =>
     subnets.map((subnet) => t.routes.on(subnet, node.givenName)),
   );
-  return routes.length > 0 ? [words.withdrawnFirst(routes)] : [];
+  return routes.length > 0 ? [words.withdrawnFirst[act](routes)] : [];
+}
+
+/** What cutting these nodes off does to the subnets that they route. */
+export function routerCautions(act: CutOff, nodes: TailnetNode[], situation: Situation): string[] {
+  const { tailnet, policy } = situation;
+  const ids = new Set(nodes.map(({ id }) => id));
+  const lost = routesLostWith(routeTableOf(tailnet, tailnet.serverTime), ({ node }) => ids.has(node.id));
+  const hostNameOf = hostNamesIn(policy.text);
+  const names = lost.map((entry) => entryName(entry, hostNameOf));
+  return [
+    ...(lost.length > 0 ? [t.routes.caution.noRouterLeft(names)] : []),
+    ...withdrawnFirst(act, nodes, situation),
+  ];
 }
 
 export interface CutOffCautions {
@@ -53,21 +66,15 @@ export interface CutOffCautions {
 export function cutOffCautions(
   act: CutOff,
   nodes: TailnetNode[],
-  situation: Situation,
+  situation: Situation | null,
   release: Release,
 ): CutOffCautions {
+  if (!situation) return { lines: [], openKeys: [] };
   const { tailnet, policy, abilities } = situation;
-  const now = tailnet.serverTime;
-  const ids = new Set(nodes.map(({ id }) => id));
-  const lost = routesLostWith(routeTableOf(tailnet, now), ({ node }) => ids.has(node.id));
-  const lines = [];
-  if (lost.length > 0) {
-    const hostNameOf = hostNamesIn(policy.text);
-    lines.push(t.routes.caution.noRouterLeft(lost.map((entry) => entryName(entry, hostNameOf))));
-  }
-  lines.push(...(act === 'delete' ? namedByAddress(nodes, policy.text) : withdrawnFirst(nodes, situation)));
-  if (act === 'expire' && abilities.restartUndoesRevoking) lines.push(t.nodes.expiryNotKept);
-  const openKeys = openKeysOf(nodes, now).map((key) => ({
+  const lines = routerCautions(act, nodes, situation);
+  if (act === 'delete') lines.push(...namedByAddress(nodes, policy.text));
+  else if (abilities.restartUndoesRevoking) lines.push(t.nodes.expiryNotKept);
+  const openKeys = openKeysOf(nodes, tailnet.serverTime).map((key) => ({
     id: key.id,
     commands: commandsToRevoke(key, tailnet.users, release),
   }));

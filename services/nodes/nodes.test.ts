@@ -152,6 +152,10 @@ describe('before nodes are cut off', () => {
     expect((await cautionsFor('expire', /gate-a/)).lines).toEqual([
       expect.stringContaining('10.0.0.0/24 on gate-a is withdrawn first'),
     ]);
+    expect((await cautionsFor('delete', /gate-a/)).lines).toEqual([]);
+    expect((await cautionsFor('delete', /gate-a/, 28)).lines.join()).toContain(
+      'on gate-a is withdrawn first',
+    );
     expect((await cautionsFor('expire', /gate/)).lines.join()).toContain('last router for lan (10.0.0.0/24)');
   });
 

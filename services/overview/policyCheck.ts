@@ -1,7 +1,10 @@
+import { t } from '@/localization';
 import { digestOf } from '@/services/digest';
 import type { Abilities } from '@/services/headscale/releases';
 import { findingsOf } from '@/services/policy/checks/findings';
+import { ruleName } from '@/services/policy/text/rules';
 import { hostsIn } from '@/services/routes/hostNames';
+import type { Finding } from '@/types/findings';
 import type { PolicyCheck } from '@/types/overview';
 import type { Tailnet } from '@/types/tailnet';
 
@@ -17,6 +20,11 @@ export function basisOf({ nodes, users }: Network): string {
   return digestOf([...nodeFacts, ...userFacts].join('\n'));
 }
 
+const withPlace = ({ rule, definition, message }: Finding): string => {
+  const place = rule ? ruleName(rule) : definition?.name;
+  return place === undefined || message.includes(place) ? message : t.attention.at(place, message);
+};
+
 export function checkPolicy(
   text: string,
   abilities: Abilities,
@@ -25,7 +33,7 @@ export function checkPolicy(
   const all = findingsOf(text, abilities, network);
   const messages = all.map(({ message }) => message);
   const refusals = all.filter(({ severity }) => severity === 'refusal').length;
-  const [first] = messages;
+  const first = all[0] && withPlace(all[0]);
   return {
     textDigest: digestOf(text),
     findings:

@@ -49,7 +49,7 @@ function routeWords(entry: RouteEntry, { now, hostNameOf }: WordingContext): Con
   const host = hostNameOf(key);
   return {
     title: (state === 'lastRouter' ? words.lastRouter : words.subnetDown)(host ?? key),
-    detail: host ? words.withSubnet(key, routers) : routers,
+    detail: host ? words.at(key, routers) : routers,
   };
 }
 

@@ -44,11 +44,16 @@ export const switchOf = ({ node, route }: Router): SwitchRoute => ({
 });
 
 /** Why the admin is asked before this router's switch is flipped. Empty when there is no need to ask. */
-export function switchCautions(router: Router, table: RouteEntry[], hostNameOf: HostNames): string[] {
+export function switchCautions(
+  router: Router,
+  table: RouteEntry[],
+  hostNameOf: HostNames,
+  isFresh: boolean,
+): string[] {
   const { node, route } = router;
   if (!route.approved) return approvalCautions(router, table, hostNameOf);
   const entries = table.filter(({ key }) => key === routeKey(route));
-  return routesLostWith(entries, (other) => other.node.id === node.id).map((entry) =>
-    words.noRouterLeft([entryName(entry, hostNameOf)]),
-  );
+  const [lost] = routesLostWith(entries, (other) => other.node.id === node.id);
+  if (lost) return [words.noRouterLeft([entryName(lost, hostNameOf)])];
+  return !isFresh && isInEffect(router) ? [words.othersUnchecked] : [];
 }

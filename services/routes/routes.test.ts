@@ -77,6 +77,7 @@ test.each([
 
 test.each([
   ['a', '10.10.0.0/16', []],
+  ['a', '10.10.0.0/16', ['last checked a while ago'], { isFresh: false }],
   ['c', '10.9.0.0/24', []],
   ['d', '10.9.0.0/24', ['last router for 10.9.0.0/24']],
   ['cabin', 'fd00:1::/64', ['last router for woods (fd00:1::/64)']],
@@ -86,12 +87,12 @@ test.each([
   ['new', '10.10.0.0/16', ['a and b already route this subnet']],
   ['new', '10.10.5.0/24', ['inside office (10.10.0.0/16), which a and b route']],
   ['new', '10.0.0.0/8', ['overlaps 10.9.0.0/24', 'overlaps office']],
-])('switching %s for %s asks about %j', async (name, key, cautions) => {
+])('switching %s for %s asks about %j', async (...[name, key, cautions, { isFresh = true } = {}]) => {
   const table = await readTable();
   const flipped = table
     .find((entry) => entry.key === key)
     .routers.find(({ node }) => node.givenName === name);
-  expect(switchCautions(flipped, table, hostNameOf)).toEqual(
+  expect(switchCautions(flipped, table, hostNameOf, isFresh)).toEqual(
     cautions.map((text) => expect.stringContaining(text)),
   );
 });

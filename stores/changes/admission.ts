@@ -1,7 +1,9 @@
 import { t } from '@/localization';
 import { accessLeakIn } from '@/services/access/changes/planCheck';
 import { editsNames, standsInTheWay } from '@/services/changes/kinds';
+import { currentUser } from '@/services/changes/targets';
 import { wordsFor } from '@/services/changes/wording';
+import { nameOf } from '@/services/directory';
 import { hasBridge } from '@/services/policy/edits/userEdits';
 import type { Situation } from '@/services/users/impact';
 import type { Change, JournalEntry } from '@/types/change';
@@ -25,6 +27,9 @@ export function whyNotStart(
   // Seen from a form, a user who is already there is someone else's, and must not be given the groups.
   if (change.kind === 'add' && tailnet.users.some(({ name }) => name === change.user.name))
     return t.users.nameTaken(change.user.name);
+  // Its plan would find nothing left to do, and report as done a policy that still names them.
+  if (change.kind === 'remove' && !currentUser(change.user, tailnet))
+    return t.changed.userGone(nameOf(change.user));
   const meetsOtherRename = editsNames(change) && hasBridge(policy.text);
   return (
     heldBackBy(unfinished, change) ??

@@ -93,7 +93,8 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
 
   const wasAllWritten = steps.every((step, index) => !step.isDone && sent[index]?.state === 'done');
   const proven = wasAllWritten ? await showIfProven(id, change, proofs, acknowledged) : null;
-  const after = proven ?? (await readSituation(id, change));
+  const conflict = errors.find((error) => error instanceof PolicyConflict)?.current ?? null;
+  const after = proven ?? (conflict ? shownSituation(id, change) : await readSituation(id, change));
   // Without that read, the replies are all there is to go by.
   if (!after)
     await noteRevocations(
@@ -112,7 +113,7 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
     reports,
     isUnfinished: await close({ change: pinned(change, after), isDone, hasWritten, hasLostWrite }),
     caveat: isDone ? caveatOf(change, before) : null,
-    conflict: errors.find((error) => error instanceof PolicyConflict)?.current ?? null,
+    conflict,
     awaitsRead: proven !== null,
   };
 }

@@ -75,7 +75,9 @@ export async function openTrace(
   };
 
   const first = entryOf(change, true);
-  if (first) {
+  // A full device must not keep a stolen one logged in, and half an expiry harms nothing.
+  if (first?.change.kind === 'expire') await noteEntry(serverId, key, first);
+  else if (first) {
     await putEntry(serverId, key, first).catch(async (error: unknown) => {
       await noteEntry(serverId, key, earlier);
       throw error;

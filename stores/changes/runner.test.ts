@@ -56,7 +56,7 @@ test('one node’s refusal lets the other nodes go on, and keeps the user', asyn
   fake.fault = { kind: 'refusal', on: /^DELETE .*node\/1/ };
   const result = await app.run(removalOf(app.user('ana'), app.nodes('laptop', 'phone')));
   expect(states(result)).toEqual(['done', 'refused', 'done', 'skipped']);
-  expect(toasts()).toEqual(['Removing ana did not succeed. Delete node laptop: database is locked']);
+  expect(toasts()).toEqual(['Deleting ana did not succeed. Delete node laptop: database is locked']);
 });
 
 describe('a moved node', () => {
@@ -211,19 +211,20 @@ test('a change whose turn is late is given up before the one ahead of it times o
   expect([(await behind).outcome, writes()]).toEqual(['notSent', []]);
 });
 
-test('a change of several writes is stored before the first, and a full device stops no single write', async () => {
+test('a change of several writes is stored before the first, and a full device stops no expiry', async () => {
   const { app, fake, writes } = await office(27);
   const restore = interceptWrites(() => {
     throw new Error('disk is full');
   });
   const outcomes = [
     await app.run(renameOf(app.user('ana'), 'bea')),
-    await app.run(expiryOf(app.nodes('laptop'))),
+    await app.run(expiryOf(app.nodes('laptop', 'phone'))),
+    await app.run({ kind: 'delete', nodes: app.nodes('desktop') }),
   ];
   restore();
   expect([outcomes.map(({ problem }) => problem), writes().length]).toEqual([
-    [expect.stringContaining('disk is full'), null],
-    1,
+    [expect.stringContaining('disk is full'), null, null],
+    3,
   ]);
 
   let stored;

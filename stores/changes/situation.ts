@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { dependsOnPolicy } from '@/services/changes/kinds';
+import { dependsOnPolicy, editsNames, isLong } from '@/services/changes/kinds';
 import { withProofs } from '@/services/changes/proofs';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { unreadPolicy, type Situation } from '@/services/users/impact';
@@ -47,17 +47,18 @@ export async function readSituation(serverId: string, change: Change): Promise<S
   return situationOf(serverId, tailnet, policy);
 }
 
-/** What the screens show, with what the replies have proved since, and the policy read afresh if it matters. */
+/** What the screens show, with what the replies have proved since. An upload's reply is already among it. */
 export async function provenSituation(
   serverId: string,
   change: Change,
   proofs: Proof[],
 ): Promise<Situation | null> {
-  const policy = dependsOnPolicy(change) ? await rereadPolicy(serverId) : null;
+  // Another admin's save can have crossed the edit, which would leave the user and the policy at odds.
+  if (isLong(change) && editsNames(change)) await rereadPolicy(serverId);
   // A read under way may predate the writes.
   await queryClient.cancelQueries(tailnetQuery(serverId));
-  const shown = shownTailnet(serverId);
-  return situationOf(serverId, shown && withProofs(shown, proofs), policy);
+  const shown = shownSituation(serverId, change);
+  return shown && { ...shown, tailnet: withProofs(shown.tailnet, proofs) };
 }
 
 export const showTailnet = (serverId: string, tailnet: Tailnet): void =>

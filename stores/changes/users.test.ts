@@ -248,3 +248,10 @@ describe('what format 1 left unfinished', () => {
     expect(await stateNow()).toBe('waiting');
   });
 });
+
+test('a user whom someone else has deleted is not reported as taken out of the policy', async () => {
+  const { app, fake } = await office(27, { nodes: [] });
+  const change = removalOf(app.user('bo'));
+  fake.state.users.splice(1, 1);
+  expect(await app.run(change)).toMatchObject({ outcome: 'notSent', problem: 'bo has been deleted since.' });
+});

@@ -57,5 +57,8 @@ test('the policy is checked again when a user goes, and not when a device wakes'
   fake.state.nodes[0].online = true;
   expect(await check()).toBe(first);
   await server.client.renameUser(app.user('bo'), 'robert');
-  expect((await check()).findings).toMatchObject({ refusals: 0, first: expect.stringContaining('bo@') });
+  expect((await check()).findings).toMatchObject({
+    refusals: 0,
+    first: expect.stringMatching(/^Rule 2 · .*bo@/),
+  });
 });

@@ -30,19 +30,17 @@ function nearestFirst(entry) {
   return [...new Set([...RECORDINGS.filter(isAtChange).reverse(), ...RECORDINGS])];
 }
 
-const { isKnown: _, askedTagsFollowPolicy: __, ...ENTRIES } = serverOf(RECORDINGS[0]).abilities.access;
-
-test.each(Object.keys(ENTRIES))(
-  'the recordings need %s to be true for some releases and false for others',
-  (entry) => {
-    const isNeededAs = (value) =>
-      nearestFirst(entry).some((recording) => {
-        const { tailnet, abilities } = serverOf(recording);
-        const flipped = { ...abilities, access: { ...abilities.access, [entry]: !value } };
-        return (
-          abilities.access[entry] === value && firstDifference(recording, { tailnet, abilities: flipped })
-        );
-      });
-    expect([isNeededAs(true), isNeededAs(false)]).toEqual([true, true]);
-  },
+const TESTED_APART = ['isKnown', 'askedTagsFollowPolicy', 'viaHidesRouter', 'viaSkipsBrokenGroups'];
+const ENTRIES = Object.keys(serverOf(RECORDINGS[0]).abilities.access).filter(
+  (entry) => !TESTED_APART.includes(entry),
 );
+
+test.each(ENTRIES)('the recordings need %s to be true for some releases and false for others', (entry) => {
+  const isNeededAs = (value) =>
+    nearestFirst(entry).some((recording) => {
+      const { tailnet, abilities } = serverOf(recording);
+      const flipped = { ...abilities, access: { ...abilities.access, [entry]: !value } };
+      return abilities.access[entry] === value && firstDifference(recording, { tailnet, abilities: flipped });
+    });
+  expect([isNeededAs(true), isNeededAs(false)]).toEqual([true, true]);
+});

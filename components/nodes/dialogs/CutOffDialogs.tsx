@@ -6,7 +6,7 @@ import { useSituation } from '@/hooks/changes/useSituation';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { targetOf } from '@/services/changes/targets';
-import { cutOffCautions, selectionCautions, type CutOffCautions } from '@/services/nodes/cautions';
+import { cutOffCautions, selectionCautions } from '@/services/nodes/cautions';
 import type { CutOff } from '@/services/nodes/handOver';
 import type { Change } from '@/types/change';
 import type { TailnetNode } from '@/types/tailnet';
@@ -18,8 +18,6 @@ interface CutOffDialogProps extends ManyNodesProps {
   label: string;
   words: { title: string; body: string; typedName?: string };
 }
-
-const NONE_YET: CutOffCautions = { lines: [], openKeys: [] };
 
 function CutOffDialog({
   change,
@@ -33,7 +31,7 @@ function CutOffDialog({
 }: CutOffDialogProps): ReactElement {
   const { release } = useServer();
   const { situation } = useSituation(view, isSent(run));
-  const { lines, openKeys } = situation ? cutOffCautions(change.kind, nodes, situation, release) : NONE_YET;
+  const { lines, openKeys } = cutOffCautions(change.kind, nodes, situation, release);
   const hasMoreToRead = nodes.length > 1 || lines.length > 0 || openKeys.length > 0;
   return (
     <Dialog
@@ -43,14 +41,15 @@ function CutOffDialog({
       confirm={{ label, kind: 'danger', disabled: !situation, onPress: () => onConfirm(change) }}
     >
       {hasMoreToRead && (
-        <>
-          <NodeCautions lines={[...selectionCautions(nodes, view.now), ...lines]} openKeys={openKeys} />
+        <NodeCautions lines={[...selectionCautions(nodes, view.now), ...lines]} openKeys={openKeys}>
           <NodeRoll nodes={nodes} view={view} />
-        </>
+        </NodeCautions>
       )}
     </Dialog>
   );
 }
+
+const namesOf = (nodes: TailnetNode[]): string[] => nodes.map(({ givenName }) => givenName);
 
 const onlyName = ([first, second]: TailnetNode[]): string | undefined =>
   second ? undefined : first?.givenName;
@@ -60,7 +59,7 @@ export function ExpireDialog(props: ManyNodesProps): ReactElement {
   const name = onlyName(nodes);
   const words = name
     ? { title: t.nodes.expireTitle(name), body: t.nodes.expireBody }
-    : { title: t.nodes.expireManyTitle(nodes.length), body: t.nodes.expireManyBody };
+    : { title: t.nodes.expireManyTitle(nodes.length), body: t.nodes.expireManyBody(namesOf(nodes)) };
   const change = { kind: 'expire', nodes: nodes.map(targetOf), user: null } satisfies Change;
   return <CutOffDialog {...props} change={change} label={t.nodes.expireConfirm} words={words} />;
 }
@@ -70,7 +69,7 @@ export function DeleteDialog(props: ManyNodesProps): ReactElement {
   const name = onlyName(nodes);
   const words = {
     title: t.nodes.deleteTitle(name ?? t.nodes.count(nodes.length)),
-    body: name ? t.nodes.deleteBody : t.nodes.deleteManyBody,
+    body: name ? t.nodes.deleteBody : t.nodes.deleteManyBody(namesOf(nodes)),
     typedName: name ?? t.nodes.deleteManyPhrase(nodes.length),
   };
   const change = { kind: 'delete', nodes: nodes.map(targetOf) } satisfies Change;

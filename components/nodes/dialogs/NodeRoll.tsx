@@ -9,9 +9,11 @@ import { t } from '@/localization';
 import { statusOf } from '@/services/nodes/status';
 import type { TailnetNode } from '@/types/tailnet';
 
+const FIRST_LINES = 25;
+
 function Line({ node, view }: { node: TailnetNode; view: TailnetView }): ReactElement {
   const status = statusOf(node, view.now);
-  const isOnline = status === 'online';
+  const isOnline = status === 'online' && !view.isStale;
   return (
     <View style={styles.line}>
       <Text variant="label" style={styles.name}>
@@ -35,8 +37,6 @@ export function NodeRoll({ nodes, view }: { nodes: TailnetNode[]; view: TailnetV
     />
   );
 }
-
-const FIRST_LINES = 25;
 
 const styles = StyleSheet.create({
   line: {

@@ -22,8 +22,9 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
-import { HIGHEST_PORT, portCount, worthNaming, type Traffic } from '@/services/access/sets/traffic';
+import { portCount, worthNaming, type Traffic } from '@/services/access/sets/traffic';
 import { perObject } from '@/services/collections';
+import { HIGHEST_PORT } from '@/services/policy/names/ports';
 
 /** Access that one model has and others lack. */
 export interface Surplus extends Permit {

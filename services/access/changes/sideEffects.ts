@@ -1,14 +1,9 @@
 import { t } from '@/localization';
 import type { AccessModel } from '@/services/access/model/model';
-import { rangeOf } from '@/services/access/sets/addresses';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { parsePolicy } from '@/services/policy/text/document';
 import { fieldOf, membersOf, textsOf } from '@/services/policy/text/tree';
-
-function liesWithin(route: string, prefix: string): boolean {
-  const [inner, outer] = [rangeOf(route), rangeOf(prefix)];
-  return inner !== null && outer !== null && outer.first <= inner.first && inner.end <= outer.end;
-}
+import { liesInside, subnetBits } from '@/services/routes/addresses';
 
 /** The nodes with a pending route that the policy's `autoApprovers` cover. */
 function awaitingAutoApproval(text: string, model: AccessModel): string[] {
@@ -18,7 +13,7 @@ function awaitingAutoApproval(text: string, model: AccessModel): string[] {
     { approvers: textsOf(fieldOf(section, 'exitNode')), fits: isExit },
     ...membersOf(fieldOf(section, 'routes')).map(({ key, value }) => ({
       approvers: textsOf(value),
-      fits: (route: string) => !isExit(route) && liesWithin(route, key),
+      fits: (route: string) => !isExit(route) && liesInside(subnetBits(route), subnetBits(key)),
     })),
   ];
   const waiting = entries.flatMap(({ approvers, fits }) =>

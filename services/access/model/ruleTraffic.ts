@@ -2,7 +2,6 @@ import { joinSpans, type Span } from '@/services/access/sets/spans';
 import {
   ALL_PORTS,
   ANY_LOGIN,
-  HIGHEST_PORT,
   HIGHEST_PROTOCOL,
   ICMP_PROTOCOLS,
   loginTraffic,
@@ -12,6 +11,7 @@ import {
   type Traffic,
 } from '@/services/access/sets/traffic';
 import type { AccessDialect } from '@/services/headscale/accessDialect';
+import { HIGHEST_PORT } from '@/services/policy/names/ports';
 
 const PROTOCOL_NUMBERS = new Map<string, number>(Object.entries(PROTOCOLS));
 const TCP_AND_UDP = [PROTOCOLS.tcp, PROTOCOLS.udp];

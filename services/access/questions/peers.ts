@@ -63,7 +63,8 @@ function unfiltered(permits: Permit[], model: AccessModel): PointSet {
 /** The permits that make peers. A grant with `via` is worked out for its routers alone, so few of its sources see it. */
 const introductions = perObject((model: AccessModel): Permit[] => {
   const permits = [...model.permits, ...model.unsure].filter(({ rule }) => rule.place?.section !== 'ssh');
-  if (permits.every(({ rule }) => rule.via.length === 0)) return permits;
+  if (!model.abilities.access.viaHidesRouter || permits.every(({ rule }) => rule.via.length === 0))
+    return permits;
   const seeAll = unfiltered(permits, model);
   return permits.map((permit) =>
     permit.rule.via.length > 0 ? { ...permit, from: intersect(permit.from, seeAll) } : permit,

@@ -1,6 +1,7 @@
 import { t } from '@/localization';
-import { HIGHEST_PORT, PROTOCOLS } from '@/services/access/sets/traffic';
+import { PROTOCOLS } from '@/services/access/sets/traffic';
 import { protocolName } from '@/services/access/words/traffic';
+import { HIGHEST_PORT } from '@/services/policy/names/ports';
 import { cleanTyped } from '@/services/typedText';
 import type { Service } from '@/types/access';
 

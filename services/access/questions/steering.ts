@@ -12,11 +12,10 @@ import {
 } from '@/services/access/sets/pointSets';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 
-/** In steering, the server skips a whole group for one member whom it does not know. */
-function sourcesOf(permits: Permit[], { owners, sideOf }: AccessModel): PointSet {
+function sourcesOf(permits: Permit[], { owners, sideOf, abilities }: AccessModel): PointSet {
   const aliases = permits
     .flatMap(({ rule }) => rule.sources)
-    .filter((alias) => owners.strayIn(alias) === undefined);
+    .filter((alias) => !abilities.access.viaSkipsBrokenGroups || owners.strayIn(alias) === undefined);
   return union(aliases.map((alias) => sideOf(alias).points));
 }
 

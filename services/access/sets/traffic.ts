@@ -1,3 +1,4 @@
+import { HIGHEST_PORT } from '@/services/policy/names/ports';
 import type { Service } from '@/types/access';
 import { joinSpans, sharedSpans, spansCover, spansWithout, type Span, type Spans } from './spans';
 
@@ -26,7 +27,6 @@ export const PROTOCOLS = {
 export const PORTED_PROTOCOLS: number[] = [PROTOCOLS.tcp, PROTOCOLS.udp, PROTOCOLS.sctp];
 export const ICMP_PROTOCOLS: number[] = [PROTOCOLS.icmp, PROTOCOLS['ipv6-icmp']];
 export const HIGHEST_PROTOCOL = 255;
-export const HIGHEST_PORT = 65535;
 export const ALL_PORTS: Spans = [[0, HIGHEST_PORT]];
 
 const [PING_LANE, LOGIN_LANE, APP_LANE] = [256, 257, 258];

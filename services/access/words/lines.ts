@@ -5,12 +5,12 @@ import { SELF, type AccessRule } from '@/services/access/model/rules';
 import { sshPortFor } from '@/services/access/questions/obstacles';
 import type { Reach, ReachLine } from '@/services/access/questions/reach';
 import { covers, isEmpty } from '@/services/access/sets/pointSets';
+import { ruleName as nameOfPlace } from '@/services/policy/text/rules';
 import type { Tailnet } from '@/types/tailnet';
 import { FEW, namerFor } from './names';
 import { describeFlow } from './traffic';
 
-export const ruleName = ({ place }: AccessRule): string =>
-  place ? t.policy.ruleName[place.section](place.index + 1) : t.access.noRules;
+export const ruleName = ({ place }: AccessRule): string => (place ? nameOfPlace(place) : t.access.noRules);
 
 export interface LineWords {
   title: string;
@@ -19,7 +19,7 @@ export interface LineWords {
 }
 
 const detailOf = (traffic: string, rules: AccessRule[]): string =>
-  `${t.access.capital(traffic)} · ${t.access.names(rules.map(ruleName))}`;
+  `${t.access.capital(traffic)} · ${t.listed(rules.map(ruleName))}`;
 
 /** Who it is that gains or loses. */
 export function describeEffect(

@@ -85,7 +85,7 @@ export function namerFor(model: AccessModel, tailnet: Tailnet): Namer {
       else continue;
       rest = minus(rest, whole);
     }
-    return t.access.names([...names, ...oneByOne(rest, end)]);
+    return t.listed([...names, ...oneByOne(rest, end)]);
   };
   return { sources: describe('sources'), targets: describe('targets') };
 }

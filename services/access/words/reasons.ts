@@ -96,7 +96,7 @@ function chainThrough(
   const kind = sourceParty?.kind === 'group' || sourceParty?.kind === 'tag' ? sourceParty.kind : 'other';
   const through = {
     lead: words.source[kind],
-    name: source ?? t.access.names(rule.sources),
+    name: source ?? t.listed(rule.sources),
     party: sourceParty,
   };
 
