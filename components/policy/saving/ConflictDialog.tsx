@@ -14,19 +14,19 @@ interface ConflictDialogProps {
   saving: PolicySave;
   onReload: () => void;
   onClose: () => void;
-  /** Each gets the save that the admin chose. Without them, it is sent at once. */
-  onOverwrite?: (change: SavePolicy) => void;
-  onMerge?: (change: SavePolicy) => void;
+  /** Each gets the save that the admin chose. */
+  onOverwrite: (change: SavePolicy) => void;
+  onMerge: (change: SavePolicy) => void;
 }
 
-function Choices({
+function Conflict({
   change,
   current,
   saving,
   onReload,
   onClose,
-  onOverwrite = saving.save,
-  onMerge = saving.save,
+  onOverwrite,
+  onMerge,
 }: ConflictDialogProps & NonNullable<PolicySave['conflict']>): ReactElement {
   const dialect = useAbilities().policy;
   const [base, mine, theirs] = [change.base.text, change.text, current.text];
@@ -67,5 +67,5 @@ function Choices({
 
 export function ConflictDialog(props: ConflictDialogProps): ReactElement | null {
   const { conflict } = props.saving;
-  return conflict && <Choices {...props} {...conflict} />;
+  return conflict && <Conflict {...props} {...conflict} />;
 }
