@@ -107,5 +107,3 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
     </>
   );
 }
-
-export { changeInProgress } from '@/hooks/changes/useChange';

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { changeInProgress, ChangeProgress } from '@/components/changes/ChangeProgress';
+import { ChangeProgress } from '@/components/changes/ChangeProgress';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { Button, LinkButton } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
 import { Pinned } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/layout';
-import { useChange } from '@/hooks/changes/useChange';
+import { changeInProgress, useChange } from '@/hooks/changes/useChange';
 import { useListedNodes } from '@/hooks/nodes/useListedNodes';
 import { useSelection } from '@/hooks/nodes/useSelection';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';

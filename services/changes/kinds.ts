@@ -1,4 +1,5 @@
 import { digestOf } from '@/services/digest';
+import type { Abilities } from '@/services/headscale/releases';
 import type { Change, LongChange, NodeTarget } from '@/types/change';
 
 const LONG_KINDS = ['add', 'rename', 'remove', 'expire', 'move', 'delete'] satisfies LongChange['kind'][];
@@ -45,6 +46,10 @@ export function standsInTheWay(unfinished: Change, next: Change): boolean {
 const APART_FROM_POLICY: Change['kind'][] = ['expire', 'delete', 'renameNode', 'setExpiry', 'route'];
 
 export const dependsOnPolicy = ({ kind }: Change): boolean => !APART_FROM_POLICY.includes(kind);
+
+/** Where a bare name can also be a host, what a rename does depends on whether the user has a node. */
+export const dependsOnNodes = ({ kind }: Change, { policy }: Abilities): boolean =>
+  kind === 'rename' ? !policy.strictNames : kind !== 'add';
 
 /** It is about one node, or the policy, which is on the screen. The others start from a fresh read. */
 export const isAboutOneThing = (change: Change): boolean =>

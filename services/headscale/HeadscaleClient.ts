@@ -23,6 +23,7 @@ export interface HeadscaleClient {
   /** Approves or withdraws these prefixes and leaves the node's other routes as they are. */
   setRouteApproval(nodeId: string, prefixes: string[], approved: boolean): Promise<Proof | undefined>;
 
+  readUsers(): Promise<TailnetUser[]>;
   createUser(user: NewUser): Promise<Proof>;
   renameUser(user: TailnetUser, name: string): Promise<Proof>;
   deleteUser(user: TailnetUser): Promise<Proof>;

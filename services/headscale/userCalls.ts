@@ -20,7 +20,7 @@ import { api, type Transport } from './transport';
 
 type UserCalls = Pick<
   HeadscaleClient,
-  'createUser' | 'renameUser' | 'deleteUser' | 'deleteUserNamed' | 'findHiddenNodes'
+  'readUsers' | 'createUser' | 'renameUser' | 'deleteUser' | 'deleteUserNamed' | 'findHiddenNodes'
 >;
 
 /** Rereads the user, who must still be who the admin saw, and gives what addresses them in a path. */
@@ -53,6 +53,8 @@ export function userCalls(
   };
 
   const calls: UserCalls = {
+    readUsers: async () => (await listUsers()).map(toUser),
+
     async createUser({ name, displayName, email }) {
       const body = { name, ...(displayName && { displayName }), ...(email && { email }) };
       return proofOf(await call({ method: 'POST', path: api`/user`, body }, userReply));

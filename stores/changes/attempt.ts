@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { changeKey, isAboutOneThing, isLong } from '@/services/changes/kinds';
+import { changeKey, isLong } from '@/services/changes/kinds';
 import { planChange, tryPlan } from '@/services/changes/plans';
 import { runSteps, type PlanContext, type StepReport } from '@/services/changes/steps';
 import { asHeld, verdictOn, type Verdict } from '@/services/changes/verdict';
@@ -15,7 +15,7 @@ import type { Server } from '@/types/server';
 import type { Proof } from '@/types/tailnet';
 import { whyNotResume, whyNotStart } from './admission';
 import { entryAt, openTrace, unfinishedIn } from './journal';
-import { provenSituation, readSituation, showTailnet, shownSituation } from './situation';
+import { provenSituation, readSituation, showTailnet, shownSituation, startingSituation } from './situation';
 
 export interface AttemptOptions {
   /** Goes on with the stored change of the same name. */
@@ -71,8 +71,7 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
   const { id } = server;
   const { previewed, onProgress = () => undefined } = options;
   const resumed = options.resumes ? entryAt(id, changeKey(asked)) : undefined;
-  const before =
-    (!resumed && isAboutOneThing(asked) && shownSituation(id, asked)) || (await readSituation(id, asked));
+  const before = await (resumed ? readSituation(id, asked) : startingSituation(server, asked));
   if (!before) throw new Error(t.failure.notSent(t.failure.unreachable));
   const change = pinned(resumed && isLong(asked) ? resumed.change : asked, before);
   const objection = resumed

@@ -75,3 +75,15 @@ test('a route that is approved and withdrawn at once raises no alarm', async () 
     ['10.0.0.0/24'],
   ]);
 });
+
+test('a new user waits for the nodes to be read only if the users are not as shown', async () => {
+  const { app, server, fake } = await office(27);
+  const listsNodesFirst = async (name) => {
+    server.requests.length = 0;
+    await app.run(additionOf(name));
+    return server.requests.indexOf('GET /api/v1/node') < server.requests.indexOf('POST /api/v1/user');
+  };
+  expect(await listsNodesFirst('dee')).toBe(false);
+  fake.state.users[2].name = 'cyrus';
+  expect(await listsNodesFirst('eve')).toBe(true);
+});

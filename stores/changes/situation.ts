@@ -1,8 +1,16 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { t } from '@/localization';
-import { dependsOnPolicy, editsNames, isLong } from '@/services/changes/kinds';
+import {
+  dependsOnNodes,
+  dependsOnPolicy,
+  editsNames,
+  isAboutOneThing,
+  isLong,
+} from '@/services/changes/kinds';
 import { withProofs } from '@/services/changes/proofs';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { unreadPolicy, type Situation } from '@/services/users/impact';
+import { clientOf } from '@/stores/servers/clients';
 import {
   policyQuery,
   queryClient,
@@ -13,6 +21,7 @@ import {
 import { serverById } from '@/stores/servers/servers';
 import type { Change } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
+import type { Server } from '@/types/server';
 import type { Proof, Tailnet } from '@/types/tailnet';
 
 export function situationOf(
@@ -45,6 +54,26 @@ export async function readSituation(serverId: string, change: Change): Promise<S
     dependsOnPolicy(change) ? rereadPolicy(serverId) : null,
   ]);
   return situationOf(serverId, tailnet, policy);
+}
+
+/** What the screens show, if a fresh read of the users and the policy bears it out. */
+async function confirmedSituation(server: Server, change: Change): Promise<Situation | null> {
+  const readUsers = clientOf(server).readUsers();
+  const [users, policy] = await Promise.all([readUsers.catch(() => null), rereadPolicy(server.id)]);
+  const shown = shownSituation(server.id, change);
+  return shown && policy && replaceEqualDeep(shown.tailnet.users, users) === shown.tailnet.users
+    ? shown
+    : null;
+}
+
+/** What a new change is planned against. Reading every node takes far longer than most writes. */
+export async function startingSituation(server: Server, change: Change): Promise<Situation | null> {
+  const { id, release } = server;
+  if (isAboutOneThing(change)) return shownSituation(id, change) ?? readSituation(id, change);
+  const confirmed = dependsOnNodes(change, abilitiesOf(release))
+    ? null
+    : await confirmedSituation(server, change);
+  return confirmed ?? readSituation(id, change);
 }
 
 /** What the screens show, with what the replies have proved since. An upload's reply is already among it. */

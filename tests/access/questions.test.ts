@@ -183,7 +183,7 @@ test('ports and addresses are read as people type them', () => {
 });
 
 test('what a patch of 0.29 has fixed is no longer said to be in the way', () => {
-  const routes = ['0.0.0.0/0', '::/0', '10.9.0.0/24'];
+  const routes = ['0.0.0.0/0', '::/0', '172.20.0.0/24'];
   const on = (version, more) => ({
     ...office(more, 29, { db: { routes, approved: routes } }),
     abilities: abilitiesOf({ oldest: 29, newest: 29, source: 'reported', version }),
@@ -195,10 +195,10 @@ test('what a patch of 0.29 has fixed is no longer said to be in the way', () => 
   const broken = {
     groups: { 'group:dev': ['chen@', 'gone@'] },
     acls: [allow('chen@', '*:443')],
-    grants: [{ src: ['group:dev'], dst: ['10.9.0.0/24'], ip: ['*'], via: ['tag:other'] }],
+    grants: [{ src: ['group:dev'], dst: ['172.20.0.0/24'], ip: ['*'], via: ['tag:other'] }],
   };
   expect(
-    ['0.29.4', '0.29.5'].map((version) => ask(on(version, broken), CHEN, '10.9.0.1', '443').obstacles),
+    ['0.29.4', '0.29.5'].map((version) => ask(on(version, broken), CHEN, '172.20.0.1', '443').obstacles),
   ).toEqual([[], [['otherRouter', 'db', true]]]);
   const mixed = { acls: [allow('chen@', '8.0.0.0/5:443')] };
   expect(
