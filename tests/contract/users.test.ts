@@ -114,7 +114,8 @@ contract('users', (start) => {
     expect(users.map(({ name }) => name)).toEqual(['bo', 'ana-maria']);
     expect(nodes.map(({ userId }) => userId)).toEqual(moveTo ? ['2', '2', '2'] : ['2']);
     expect(referencesTo(openPolicy(await policyText()), ['ana'], dialectOf(minor))).toEqual([]);
-    expect(await policyText()).toMatch(/\/\/ on call[^]*\/\/ Only ana/);
+    // The comments on her own entries go with them.
+    expect((await policyText()).match(/\/\/.*/g)).toEqual(['// ana wrote this']);
   });
 
   test('have all their nodes expired', async () => {
