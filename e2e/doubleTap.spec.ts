@@ -16,6 +16,8 @@ const seed = {
     { name: 'router', owner: 1, routes: ['10.0.0.0/24', '10.1.0.0/24'] },
     { name: 'laptop', owner: 4 },
     { name: 'phone', owner: 4 },
+    { name: 'old-1', owner: 6 },
+    { name: 'old-2', owner: 6 },
   ],
 };
 
@@ -38,7 +40,9 @@ async function tapTwice(control, gap) {
   tap(4);
 }
 
-for (const gap of [30, 250, 450]) {
+const GAPS = [30, 250, 450];
+
+for (const gap of GAPS) {
   test(`every control that writes, tapped twice ${gap} ms apart, writes once`, async ({ app, serve }) => {
     test.slow();
     const server = await serve(26, seed);
@@ -68,6 +72,15 @@ for (const gap of [30, 250, 450]) {
       await twice(app.row('Home'));
     });
 
+    await test.step('routes', async () => {
+      await twice(app.row('Routes 2 subnets,'));
+      await press('Approve 10.1.0.0/24 on router');
+      await confirm('Approve', 'POST node/1/approve_routes');
+      await press('Withdraw 10.1.0.0/24 on router');
+      await confirm('Withdraw', 'POST node/1/approve_routes');
+      await app.back();
+    });
+
     await test.step('a node', async () => {
       await app.tab('Nodes');
       await twice(app.rows('node').filter({ hasText: /^router/ }));
@@ -87,6 +100,16 @@ for (const gap of [30, 250, 450]) {
       await confirm('Delete', 'DELETE node/1');
     });
 
+    await test.step('many nodes', async () => {
+      await app.field('Search').fill('old');
+      await press('Select');
+      await press('Select all 2');
+      await press('Delete');
+      await app.field('Type delete 2 to confirm').fill('delete 2');
+      await confirm('Delete', 'DELETE node/4', 'DELETE node/5');
+      await press('Done');
+    });
+
     await test.step('a user', async () => {
       await app.tab('Users');
       await press('Add user');
@@ -94,6 +117,9 @@ for (const gap of [30, 250, 450]) {
       await press('Save', 'POST user');
       await press('Details for di');
       await pick('Add to group', 'group:ops');
+      fake.changePolicy(`// earlier\n${policy}`);
+      await confirm('Add');
+      await confirm('Merge');
       await confirm('Add', 'PUT policy');
       await press('Remove from group:ops');
       await confirm('Remove', 'PUT policy');
@@ -135,6 +161,9 @@ for (const gap of [30, 250, 450]) {
       await press('Save');
       await confirm('Upload', 'PUT policy');
       expect(stored().acls.map(({ dst }) => dst[0])).toEqual(['*:3', '*:1']);
+      await press('Undo');
+      await confirm('Upload', 'PUT policy');
+      expect(stored().acls.map(({ dst }) => dst[0])).toEqual(['*:1', '*:3']);
       await pick('More for rule 1', 'Move rule 1 down');
       await press('Discard');
       await confirm('Discard');
@@ -150,3 +179,23 @@ for (const gap of [30, 250, 450]) {
     });
   });
 }
+
+test('an expiry is set once, and a route that needs no question is switched once', async ({ app, open }) => {
+  const server = await open(29, { ...seed, policy: '{"acls": []}' });
+  const twice = async (control, gap) => {
+    await control.click({ trial: true });
+    await control.evaluate(tapTwice, gap);
+  };
+  await app.openNode('router');
+  for (const [at, gap] of GAPS.entries()) {
+    await twice(app.row('Set expiry'), gap);
+    await app.confirm(['In 30 days', 'In 180 days', 'Never'][at]);
+    await twice(app.button('Save', app.dialog), gap);
+    await expect(app.dialog).toBeHidden();
+  }
+  await app.press('Show all routes');
+  await twice(app.button('Approve 10.0.0.0/24 on router'), 450);
+  await twice(app.button('Approve 10.1.0.0/24 on router'), 30);
+  await expect(app.button(/^Withdraw/)).toHaveCount(2);
+  expect(server.writes()).toHaveLength(5);
+});

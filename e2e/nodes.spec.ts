@@ -228,3 +228,54 @@ test('a node leads to its owner and its tag, and on 0.29 takes an expiry', async
   await app.press('Owner ana');
   await expect(app.row('Expire all nodes')).toBeVisible();
 });
+
+test('many nodes are left whole by a full device, and finished after a rejected key', async ({
+  app,
+  page,
+  open,
+}) => {
+  const { fake, apiKey } = await open(28, { ...seed, nodes: longDead(15) }, 'Nodes');
+  await app.press('Select');
+  await app.press('Select all 15');
+  const deleteAll = async () => {
+    await app.press('Delete');
+    await app.field('Type delete 15 to confirm').fill('delete 15');
+    await app.confirm('Delete');
+  };
+  const setItem = await page.evaluateHandle(() => Storage.prototype.setItem);
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('No space left');
+    };
+  });
+  await deleteAll();
+  await app.sees('Deleting 15 nodes did not succeed. Could not save on this device');
+  expect(fake.state.nodes).toHaveLength(15);
+
+  await setItem.evaluate((original) => void (Storage.prototype.setItem = original));
+  fake.onRequest = (line) => line === 'DELETE /api/v1/node/14' && (fake.fault = { kind: 'unauthorized' });
+  await deleteAll();
+  await app.field('API key').fill(apiKey);
+  Object.assign(fake, { fault: null, onRequest: () => {} });
+  await app.confirm('Save');
+  await expect(app.text('Delete node dead-14: Key rejected')).toBeInViewport();
+  await app.press('Finish');
+  await app.sees('15 of 15 steps done');
+});
+
+test('a route is not approved before the screen has said who gains access', async ({ app, page, open }) => {
+  const server = await open(28, seed, 'Nodes');
+  await page.evaluate(() =>
+    new MutationObserver((_, observer) => {
+      const toggle = document.querySelector('[role="switch"]');
+      if (!toggle) return;
+      observer.disconnect();
+      toggle.click();
+    }).observe(document.body, { subtree: true, childList: true }),
+  );
+  await app.openNode('router');
+  await app.sees('If you approve 10.0.0.0/24');
+  await app.toggle('Exit node').click();
+  await expect(app.toggle('Exit node')).toBeChecked();
+  expect(server.fake.state.nodes[0].approved).not.toContain('10.0.0.0/24');
+});

@@ -205,12 +205,34 @@ test('removal on 0.28 shows tagged nodes unchosen, needs the name typed, and ret
 });
 
 test('a user’s nodes are expired at once, and their tagged servers only if ticked', async ({ app, open }) => {
-  await open(23, seedFor(23, { nodes: [...threeUsers.nodes, { name: 'web', owner: 1, tags: ['tag:web'] }] }));
+  const { fake } = await open(
+    23,
+    seedFor(23, { nodes: [...threeUsers.nodes, { name: 'web', owner: 1, tags: ['tag:web'] }] }),
+  );
   await app.openUser('ana');
+  await app.row('Expire all nodes').click();
+  fake.fault = { kind: 'refusal', on: /^POST/, times: 2 };
+  await app.confirm('Expire');
+  await expect(app.text('Expiring 2 nodes did not succeed')).toBeInViewport();
   await app.row('Expire all nodes').click();
   await expect(app.checkbox('web')).not.toBeChecked();
   await app.confirm('Expire');
   await app.sees('2 of 2 steps done');
   await app.press('Done');
   await expect(app.button(/Expired$/)).toHaveCount(2);
+});
+
+test('a user who is deleted elsewhere gets no answer, and no form', async ({ app, open }) => {
+  const { users } = (await open(27, seedFor(27, { nodes: [] }))).fake.state;
+  const [ana] = users;
+  await app.openUser('ana');
+  await app.row('Check access').click();
+  await app.leaveAndReturn(() => users.shift());
+  await app.sees('has been deleted. Choose another.');
+  await app.leaveAndReturn(() => users.unshift(ana));
+  await app.sees('Can reach');
+  await app.back();
+  await app.press('Delete');
+  await app.leaveAndReturn(() => users.shift());
+  await app.sees('This user no longer exists');
 });

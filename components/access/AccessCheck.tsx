@@ -10,6 +10,7 @@ import type { TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { accessModelOf, withPolicyText } from '@/services/access/model/model';
 import { answerTo } from '@/services/access/questions/answer';
+import { isGone } from '@/services/access/questions/parties';
 import type { Situation } from '@/services/users/impact';
 import type { Question, Verdict } from '@/types/access';
 import { AnswerView } from './AnswerView';
@@ -37,7 +38,8 @@ export function AccessCheck({ view, given }: AccessCheckProps): ReactElement {
   const draft = hasDraft && draftText !== saved.policy.text ? withPolicyText(saved, draftText) : null;
   const version = draft ? wanted : 'saved';
   const situation = (version === 'draft' && draft) || saved;
-  const { from, to, service } = asked;
+  const hasLostAnEnd = [asked.from, asked.to].some((party) => party && isGone(party, view.tailnet));
+  const { from, to, service }: Partial<Question> = hasLostAnEnd ? {} : asked;
   const question = from && to && service && { from, to, service };
   const verdictUnder = (under: Situation): Verdict | undefined =>
     question && answerTo(question, accessModelOf(under)).verdict;
@@ -70,7 +72,7 @@ export function AccessCheck({ view, given }: AccessCheckProps): ReactElement {
         />
       )}
       {!question && (from ?? to) && <ReachList {...asked} situation={situation} numbering={version} />}
-      {!from && !to && <Text tone="quiet">{t.access.start}</Text>}
+      {!from && !to && <Text tone="quiet">{hasLostAnEnd ? t.access.chooseAnother : t.access.start}</Text>}
     </ScrollBody>
   );
 }

@@ -19,7 +19,7 @@ import { reviewChange } from '@/services/changes/review';
 import type { StepReport } from '@/services/changes/steps';
 import { wordsFor } from '@/services/changes/wording';
 import type { Change } from '@/types/change';
-import { StepList } from './StepList';
+import { FEW_STEPS, StepList } from './StepList';
 import { WaysOn } from './WaysOn';
 
 interface ChangeProgressProps {
@@ -61,8 +61,9 @@ export function ChangeProgress({ change, view, run, onClose, overTabs }: ChangeP
   const doneCount = reports.filter(isStepDone).length;
   const stage = isBusy ? 'running' : isFinished ? 'finished' : 'stopped';
   const { title, done } = wordsFor(change);
-  // A step's own failure stands beside the step.
-  const problem = undoing.error ?? (result?.reports.length === 0 ? result.problem : null) ?? review?.obstacle;
+  // A step's own failure stands beside the step, which in a long list is out of sight.
+  const isBesideStep = !!result?.reports.length && reports.length <= FEW_STEPS;
+  const problem = undoing.error ?? (isBesideStep || isFinished ? null : run.error) ?? review?.obstacle;
 
   const header = (
     <>

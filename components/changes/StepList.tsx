@@ -19,7 +19,7 @@ const LOOKS: Record<StepReport['state'], StepLook> = {
 };
 
 /** So few are quicker to draw than a recycling list is to set up. */
-const FEW_STEPS = 12;
+export const FEW_STEPS = 12;
 
 function lineFor({ id, label, state, note }: StepReport): ReactElement {
   const stateText = t.steps.states[state];

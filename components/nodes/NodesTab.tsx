@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChangeFailure } from '@/components/changes/ChangeFailure';
 import { ChangeProgress } from '@/components/changes/ChangeProgress';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { Button, LinkButton } from '@/components/ui/Button';
-import { ErrorLine } from '@/components/ui/Field';
 import { Pinned } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/layout';
@@ -83,7 +83,7 @@ export function NodesTab({ view }: { view: TailnetView }): ReactElement {
           tag={tag}
           sort={sort}
         />
-        {run.error !== null && <ErrorLine>{run.error}</ErrorLine>}
+        <ChangeFailure run={run} />
       </Pinned>
       <NodeList nodes={listed} nodeView={nodeView} view={view} selection={selection} />
       {selection.isOn && <SelectionBar selection={selection} listed={listed} view={view} run={run} />}

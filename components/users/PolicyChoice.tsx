@@ -81,7 +81,7 @@ export function PolicyChoice({ change, state }: PolicyChoiceProps): ReactElement
       <SwitchRow
         icon="shield-checkmark-outline"
         label={WORDS[change].update}
-        detail={hazard ?? (updatePolicy ? null : WORDS[change].leftBehind)}
+        detail={updatePolicy ? hazard && t.users.mustUpdate : WORDS[change].leftBehind}
         isOn={updatePolicy}
         disabled={hazard !== null}
         onChange={setUpdatePolicy}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChangeFailure } from '@/components/changes/ChangeFailure';
 import { ChangeProgress } from '@/components/changes/ChangeProgress';
 import { UnfinishedChanges } from '@/components/changes/UnfinishedChanges';
 import { openNode } from '@/components/links';
@@ -8,7 +9,6 @@ import { NodeBadge } from '@/components/nodes/NodeBadge';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Card, Section } from '@/components/ui/Card';
-import { Notice } from '@/components/ui/Notice';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { Fact, Remark, Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
@@ -96,6 +96,8 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
 
   return (
     <ScrollBody pull={pull}>
+      <UnfinishedChanges about={(change) => userIdOf(change) === user.id} />
+      <ChangeFailure run={run} />
       <Profile user={user} view={view} />
       <Capped
         title={t.users.nodes}
@@ -114,8 +116,6 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
       </Capped>
       <UserInPolicy user={user} view={view} />
       <Identity user={user} />
-      <UnfinishedChanges about={(change) => userIdOf(change) === user.id} />
-      {run.error !== null && <Notice tone="danger" title={run.error} />}
       <Section title={t.users.actions}>
         <Row
           icon="phone-portrait-outline"

@@ -105,6 +105,7 @@ export const access = {
     badService: (typed: string) =>
       `“${typed}” is not a port from 1 to 65535. Try 8080, udp 53, or deploy@ for an SSH login.`,
     gone: 'No longer on the server',
+    chooseAnother: 'That user or node has been deleted. Choose another.',
     services: {
       ssh: 'SSH',
       https: 'HTTPS',

@@ -2,6 +2,8 @@ import { counted, listed } from './plural';
 
 const routeVerb = (routers: string[]) => (routers.length === 1 ? 'routes' : 'route');
 
+const CHECKING = 'Checking';
+
 export const routes = {
   routes: {
     title: 'Routes',
@@ -21,19 +23,19 @@ export const routes = {
       lastRouter: 'Last router',
       stalled: 'Not served',
       down: 'Down',
-      checking: 'Checking',
+      checking: CHECKING,
       pending: 'Not approved',
       unused: 'Not in use',
     },
     router: {
       serving: 'Serving',
       standby: 'Standby',
-      checking: 'Checking',
+      checking: CHECKING,
       offline: 'Offline',
       pending: 'Pending',
       unadvertised: 'Not advertised',
     },
-    was: (state: string) => `Was ${state.toLowerCase()}`,
+    was: (state: string) => (state === CHECKING ? 'Not checked' : `Was ${state.toLowerCase()}`),
     keyExpired: 'key expired',
     seen: (when: string) => `seen ${when}`,
     approve: 'Approve',

@@ -100,6 +100,7 @@ export const users = {
     renameTitle: (name = 'user') => `Rename ${name}`,
     oidcRename: 'OIDC users take their name from the identity provider. Rename them there.',
     updatePolicy: 'Update the policy',
+    mustUpdate: 'On this release, a policy that kept the name would stop working for others.',
     inPolicy: (count: number) => `Named in ${counted(count, 'place')}`,
     notInPolicy: 'The policy does not name this user.',
     renameLeftBehind: 'The policy keeps the old name, and the next user who takes it gets its access.',

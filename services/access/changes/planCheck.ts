@@ -39,13 +39,13 @@ function findLeak(change: Change, situation: Situation): string | null {
   return null;
 }
 
-/** The same for all new names that the policy lacks, so that a form's answer still stands when it is sent. */
-function keyOf(change: Change, situation: Situation): string {
+/** All new names that the policy lacks fare alike, so a form's answer still stands when it is sent. */
+function standInFor(change: Change, situation: Situation): Change {
   const isAnyName =
     change.kind === 'rename' &&
     !isRenamed(change, situation.tailnet) &&
     !isMentioned([change.newName], situation);
-  return JSON.stringify(isAnyName ? { ...change, newName: UNMENTIONED_NAME } : change);
+  return isAnyName ? { ...change, newName: UNMENTIONED_NAME } : change;
 }
 
 const remembered = recentResults<string | null>(1);
@@ -56,7 +56,8 @@ const remembered = recentResults<string | null>(1);
  */
 export function accessLeakIn(change: Change, situation: Situation): string | null {
   if (change.kind !== 'rename' && change.kind !== 'remove') return null;
-  return remembered([...previewInputsOf(situation), keyOf(change, situation)], () =>
-    findLeak(change, situation),
+  const checked = standInFor(change, situation);
+  return remembered([...previewInputsOf(situation), JSON.stringify(checked)], () =>
+    findLeak(checked, situation),
   );
 }

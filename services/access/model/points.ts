@@ -74,6 +74,7 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
   const nodePoints = new Map<string, number>();
   const userPoints = new Map(users.map(({ id }, at) => [id, nodes.length + at]));
   const holders: Record<Family, number[]> = { [IPV4]: [], [IPV6]: [] };
+  const firstOctets = new Set<number>();
   const known = new Set([
     ...prefixes,
     ...EXIT_PREFIXES,
@@ -83,7 +84,11 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
   ]);
   nodes.forEach(({ id, ipAddresses, availableRoutes }, point) => {
     nodePoints.set(id, point);
-    for (const address of ipAddresses) holders[familyOf(address)].push(point);
+    for (const address of ipAddresses) {
+      const family = familyOf(address);
+      holders[family].push(point);
+      if (family === IPV4) firstOctets.add(parseInt(address));
+    }
     for (const route of availableRoutes) known.add(route);
   });
 
@@ -99,6 +104,9 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
   });
   const outside = union(EXIT_PREFIXES.map(stretchesOf));
   const bookOf = cached((family: Family) => addressBook(nodes, family));
+  // Most subnets lie far from any node, which is known without reading every address in full.
+  const mayHoldIpv4 = (first: bigint, end: bigint): boolean =>
+    [...firstOctets].some((octet) => first >> 24n <= octet && octet <= (end - 1n) >> 24n);
   const speakersOf = (family: Family, everything: string): PointSet => {
     const isHandedOut = holders[family].length > 0 || nodes.length === 0;
     const newcomers = isHandedOut ? allUsers : NO_POINTS;
@@ -113,6 +121,7 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
     usersIn: (set) =>
       pointsIn(intersect(set, allUsers)).map((point) => users[point - nodes.length] as TailnetUser),
     nodesWithin({ family, first, end }) {
+      if (family === IPV4 && !mayHoldIpv4(first, end)) return NO_POINTS;
       const book = bookOf(family);
       return setOf(book.holders.slice(countBelow(book.values, first), countBelow(book.values, end)));
     },

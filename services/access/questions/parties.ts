@@ -12,6 +12,7 @@ import {
 } from '@/services/access/sets/pointSets';
 import { cleanTyped } from '@/services/typedText';
 import type { Party } from '@/types/access';
+import type { Tailnet } from '@/types/tailnet';
 
 /** One end of a question, in a model's terms. */
 export interface End {
@@ -47,6 +48,11 @@ export function endOf(party: Party, model: AccessModel): End {
     points: minus(named, setOf(equipped.map(({ id }) => points.ofUser(id)))),
     families: BOTH_FAMILIES,
   };
+}
+
+export function isGone({ kind, id }: Party, { nodes, users }: Tailnet): boolean {
+  if (kind !== 'node' && kind !== 'user') return false;
+  return !(kind === 'node' ? nodes : users).some((each) => each.id === id);
 }
 
 const KINDS: Party['kind'][] = ['node', 'user', 'group', 'tag', 'host', 'address', 'internet'];

@@ -16,7 +16,8 @@ function fromWords(words: Int32Array): PointSet {
 const wordAt = (words: Int32Array, at: number): number => (at < words.length ? (words[at] as number) : 0);
 
 export function setOf(points: number[]): PointSet {
-  const highest = points.reduce((most, point) => Math.max(most, point), -1);
+  let highest = -1;
+  for (const point of points) if (point > highest) highest = point;
   const words = new Int32Array((highest >> 5) + 1);
   for (const point of points) words[point >> 5] = wordAt(words, point >> 5) | (1 << (point & 31));
   return fromWords(words);
