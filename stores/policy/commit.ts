@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { t } from '@/localization';
 import type { PolicyEdit, Writer } from '@/services/changes/steps';
 import { HeadscaleError, mayHaveLanded } from '@/services/headscale/errors';
@@ -76,7 +77,10 @@ export function writerFor(server: Server): Writer {
 
   async function read(): Promise<StoredPolicy> {
     const current = await beforeWriting(client.readPolicy());
-    await hold(current);
+    const shown = queryClient.getQueryState(policyQuery(id).queryKey);
+    // Noting what the screens already show would draw them all again ahead of the upload.
+    const isShown = shown?.status === 'success' && replaceEqualDeep(shown.data, current) === shown.data;
+    await (isShown ? followPolicy(id, current) : hold(current));
     return current;
   }
 
