@@ -7,6 +7,7 @@ test('a failure outlasts later messages, once, until it is dismissed', () => {
   showToast('Not renamed', { tone: 'danger' });
   showToast('Not renamed', { tone: 'danger' });
   showToast('Not moved', { tone: 'danger' });
+  expect(messages()).toEqual(['Copied', 'Not renamed', 'Not moved']);
   showToast('Expired');
   showToast('Deleted');
   expect(messages()).toEqual(['Not renamed', 'Not moved', 'Deleted']);

@@ -26,7 +26,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   const id = ++lastId;
   useToast.setState(({ toasts }) => ({
     toasts: [
-      ...toasts.filter((toast) => toast.tone === 'danger' && toast.message !== message),
+      ...toasts.filter((toast) => (toast.tone ?? options.tone) === 'danger' && toast.message !== message),
       { ...options, id, message },
     ],
   }));
