@@ -41,7 +41,19 @@ module.exports = {
       // The phone presets stub fetch, so everything that speaks HTTP is tested here.
       displayName: 'node',
       testEnvironment: 'node',
-      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      // Compiled as for a server, which keeps modern syntax. Both settings make the property tests much quicker.
+      transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { isServer: true } }] },
+      sandboxInjectedGlobals: [
+        'Array',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Set',
+        'String',
+        'Uint32Array',
+      ],
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/setup/storage.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}|expo/src)/)`],
