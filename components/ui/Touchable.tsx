@@ -28,7 +28,7 @@ export function Touchable({
   disabled,
   dimsWhenDisabled = true,
   role = 'button',
-  repeats = role === 'tab',
+  repeats,
   onPress,
   ...props
 }: TouchableProps): ReactElement {
@@ -38,7 +38,7 @@ export function Touchable({
       {...props}
       role={role}
       disabled={disabled}
-      onPress={guarded(onPress, repeats)}
+      onPress={guarded(onPress, repeats ?? role === 'tab')}
       android_ripple={{ color: ripple, foreground: true }}
       style={({ pressed }) => [
         styles.target,

@@ -8,6 +8,7 @@ import { tailnetQuery } from '@/stores/servers/queries';
 import { useServers } from '@/stores/servers/servers';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
+import { useLateWhenHidden } from '@/hooks/ui/useLateWhenHidden';
 import { useNow } from '@/hooks/ui/useNow';
 
 /** The open server. It comes from the route, so a screen can only ever show its own server's data. */
@@ -48,7 +49,8 @@ const viewOf = (tailnet: Tailnet, now: number): TailnetView => ({
 
 /** Null while there is neither a cached copy nor an answer. */
 export function useTailnet(): TailnetView | null {
-  const { data: tailnet } = useQuery({ ...tailnetQuery(useServer().id), enabled: false });
+  const { data } = useQuery({ ...tailnetQuery(useServer().id), enabled: false });
+  const tailnet = useLateWhenHidden(data);
   const now = useNow(tailnet?.fetchedAt);
   return tailnet ? viewOf(tailnet, tailnet.serverTime + (now - tailnet.fetchedAt)) : null;
 }
