@@ -21,7 +21,7 @@ const ICONS: Record<TabName, { active: IconName; idle: IconName }> = {
 };
 
 /** After the first tab has drawn, the others are drawn one by one behind it, so that they open at once. */
-const PRELOAD_EVERY_MS = 350;
+const PRELOAD_EVERY_MS = 1000;
 
 interface TabProps {
   name: TabName;
