@@ -39,6 +39,13 @@ const keyOfTraffic = perObject<Traffic, string>(String);
 const spellingOf = ({ rule, target, families, traffic }: Permit): string =>
   `${rule.sources} ${target} ${rule.via} ${families} ${keyOfTraffic(traffic)}`;
 
+const bySpelling = perObject((permits: Permit[]) => new Map(permits.map((each) => [spellingOf(each), each])));
+
+const SPELLED_FIELDS = ['rule', 'target', 'families', 'traffic'] as const;
+
+const isOfSameRule = (permit: Permit, other: Permit | undefined): boolean =>
+  SPELLED_FIELDS.every((field) => permit[field] === other?.[field]);
+
 /** The devices of every user who has one in `model` that is not theirs in `other`. */
 function regrouped(model: AccessModel, other: AccessModel): PointSet {
   if (model.nodes === other.nodes) return NO_POINTS;
@@ -51,10 +58,9 @@ function regrouped(model: AccessModel, other: AccessModel): PointSet {
 /** Sets each permit against the one that is written alike in the other model, which settles nearly all of them. */
 function unmatched(permits: Permit[], others: Permit[], model: AccessModel, other: AccessModel): Permit[] {
   const { speakers } = model.points;
-  const alike = new Map(others.map((permit) => [spellingOf(permit), permit]));
   const moved = permits.some(({ target }) => target === SELF) ? regrouped(model, other) : NO_POINTS;
-  return permits.flatMap((whole) => {
-    const twin = alike.get(spellingOf(whole));
+  return permits.flatMap((whole, at) => {
+    const twin = isOfSameRule(whole, others[at]) ? others[at] : bySpelling(others).get(spellingOf(whole));
     const isOwn = whole.target === SELF;
     if (twin && !isOwn && flowCovers(twin, whole)) return [];
     const permit = { ...whole, traffic: worthNaming(whole.traffic) };

@@ -1,7 +1,8 @@
-import { cached } from '@/services/memo';
 import { BOTH_FAMILIES, FAMILIES, IPV4, IPV6, type Family } from '@/services/access/sets/addresses';
 import type { Flow } from '@/services/access/sets/flows';
 import { intersect, NO_POINTS, overlaps, union, type PointSet } from '@/services/access/sets/pointSets';
+import { perObject } from '@/services/collections';
+import { cached } from '@/services/memo';
 import type { Ground, Owners } from './owners';
 import { routing, type Router } from './routers';
 import { SELF, usesSelf, type AccessRule, type Target } from './rules';
@@ -49,6 +50,10 @@ function joinSides(sides: Side[]): Side {
   return joined;
 }
 
+const sourceSpelling = perObject(({ place, sources }: AccessRule) =>
+  JSON.stringify([place?.section === 'ssh', sources]),
+);
+
 export function compilePermits(resolved: Resolved): Permit[] {
   const { policy, users, owners, routers, inside, sideOf } = resolved;
   const routed = routing(routers, inside, resolved);
@@ -83,7 +88,7 @@ export function compilePermits(resolved: Resolved): Permit[] {
   const joined = new Map<string, Side>();
   for (const rule of policy.rules) {
     const isSsh = rule.place?.section === 'ssh';
-    const spelling = JSON.stringify([isSsh, rule.sources]);
+    const spelling = sourceSpelling(rule);
     const source = joined.get(spelling) ?? joinSides(rule.sources.map(isSsh ? sshSource : packetSide));
     joined.set(spelling, source);
     for (const target of rule.targets) addPermits(rule, source, target);

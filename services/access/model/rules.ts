@@ -1,6 +1,6 @@
 import { getNodeValue, type Node } from 'jsonc-parser';
 import { t } from '@/localization';
-import { cached } from '@/services/memo';
+import { cached, recentResults } from '@/services/memo';
 import { PREFIX_FORM } from '@/services/access/sets/addresses';
 import { joinSpans } from '@/services/access/sets/spans';
 import { ANY_LOGIN, ANY_TRAFFIC, appTraffic, type Traffic } from '@/services/access/sets/traffic';
@@ -9,8 +9,14 @@ import type { Abilities } from '@/services/headscale/releases';
 import { aliasAsRead } from '@/services/policy/names/aliases';
 import { splitPorts } from '@/services/policy/names/mentions';
 import { describeProblem, parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
-import { fieldId, itemsOf, membersOf, textOf, textsOf } from '@/services/policy/text/tree';
-import type { PolicyModel, RulePlace, RuleSection, StoredPolicy } from '@/types/policy';
+import { endOf, fieldId, itemsOf, membersOf, textOf, textsOf } from '@/services/policy/text/tree';
+import {
+  NAMED_SECTIONS,
+  type PolicyModel,
+  type RulePlace,
+  type RuleSection,
+  type StoredPolicy,
+} from '@/types/policy';
 import { OPEN_TRAFFIC, readLogins, readTraffic } from './ruleTraffic';
 
 export const SELF = 'autogroup:self';
@@ -122,6 +128,16 @@ function readRules({ root }: PolicyDocument, { policy: dialect, access }: Abilit
   return usesSelf(rules) && access.selfClosesOpenPolicy ? rules : [...OPEN_RULES, ...rules];
 }
 
+/** All that the rules are read from. Most changes to a user leave it as it is. */
+function withoutDefinitions({ text, root }: PolicyDocument): string {
+  const isNamed = (key: string): boolean => NAMED_SECTIONS.some((section) => section === key);
+  return membersOf(root)
+    .map(({ key, property }) => (isNamed(key) ? key : text.slice(property.offset, endOf(property))))
+    .join();
+}
+
+const knownRules = recentResults<AccessRule[]>(3);
+
 export const usesSelf = (rules: AccessRule[]): boolean => rules.some(({ namesSelf }) => namesSelf);
 
 /** What cannot be read becomes one rule that may allow anything, so that every answer says why it is unknown. */
@@ -148,7 +164,7 @@ export function readPolicy(
     groups,
     tagOwners,
     hosts: new Map([...hosts].map(([name, address]) => [name, asRead(address)])),
-    rules: readRules(document, abilities),
+    rules: knownRules([withoutDefinitions(document), abilities], () => readRules(document, abilities)),
   };
 }
 

@@ -53,7 +53,7 @@ export function covers(whole: PointSet, part: PointSet): boolean {
 export function union(sets: PointSet[]): PointSet {
   if (sets.length <= 1) return sets[0] ?? NO_POINTS;
   const words = new Int32Array(sets.reduce((longest, set) => Math.max(longest, set.words.length), 0));
-  for (const set of new Set(sets)) {
+  for (const set of sets) {
     for (const at of set.used) words[at] = wordAt(words, at) | wordAt(set.words, at);
   }
   return fromWords(words);
