@@ -42,7 +42,7 @@ const floorRules = FLOORS.map((floor, index) => {
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'build', '.expo', 'ios', 'android', 'expo-env.d.ts'] },
+  { ignores: ['dist', 'build', 'test-results', '.expo', 'ios', 'android', 'expo-env.d.ts'] },
   expo,
   ...floorRules,
   // The root hands the query cache to the hooks.

@@ -26,6 +26,7 @@ const seed = {
  * to whatever is then under the finger, and as on a phone there is no shield to catch it.
  */
 async function tapTwice(control, gap) {
+  control.scrollIntoView({ block: 'nearest' });
   const { x, y, width, height } = control.getBoundingClientRect();
   const tap = (slip) => {
     const at = { bubbles: true, clientX: x + width / 2 + slip, clientY: y + height / 2 + slip };

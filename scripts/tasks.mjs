@@ -109,7 +109,8 @@ const TASKS = {
   },
 
   async 'test:access'([folder]) {
-    if (!existsSync(folder ?? '')) throw new Error('Name a folder of recordings: npm run test:access -- FOLDER');
+    if (!existsSync(folder ?? ''))
+      throw new Error('Name a folder of recordings: npm run test:access -- FOLDER');
     await runScript('tests/access/replay.ts', [folder]);
   },
 

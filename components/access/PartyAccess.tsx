@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
-import { useAfterPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 import { useServer } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Situation } from '@/services/users/impact';

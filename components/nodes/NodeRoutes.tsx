@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/ui/Row';
 import { Steady } from '@/components/ui/TapGuard';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useAfterPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useIsFresh } from '@/hooks/overview/useIsFresh';

@@ -8,7 +8,7 @@ import { Figures } from '@/components/ui/Figures';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { useAttention } from '@/hooks/overview/useAttention';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';

@@ -5,7 +5,7 @@ import { Capped } from '@/components/ui/Capped';
 import { Checkbox, Field } from '@/components/ui/Field';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import { usePolicyDoubt } from '@/hooks/policy/usePolicyDoubt';
 import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
 import { concernsIn, type Concern } from '@/services/overview/concerns';
 import type { WordingContext } from '@/services/overview/wording';
 import { hostNamesOf } from '@/services/routes/hostNames';
@@ -60,7 +61,9 @@ export function useAttention(view: TailnetView): Attention {
   const isPolicyAwaited = isFresh && !policy && error === null;
   const isComplete = muting !== undefined && !isPolicyAwaited && check.isCurrent;
 
-  const isCertain = isComplete && isFresh && !tailnet.isProvisional;
+  // Out of view, the tailnet can be older than a mute.
+  const isOutOfView = use(OutOfViewContext);
+  const isCertain = isComplete && isFresh && !isOutOfView && !tailnet.isProvisional;
   useEffect(() => {
     if (isCertain)
       void endMutesExcept(

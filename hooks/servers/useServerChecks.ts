@@ -10,7 +10,7 @@ import { sessionOf } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
 import type { Server } from '@/types/server';
 import { useOnReturn } from '@/hooks/device/useOnReturn';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 
 const CHECKS_AT_ONCE = 4;
 /** A check that takes longer gives up its place and goes on by itself, so a hanging server delays no other. */

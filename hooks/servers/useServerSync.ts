@@ -8,7 +8,7 @@ import { useSession } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
 import type { Server } from '@/types/server';
 import { useOnReturn } from '@/hooks/device/useOnReturn';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 
 /** Keeps the open server's data coming: the cached copy first, then the server's, then auto-refresh. */
 export function useServerSync({ id, status }: Server): void {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAfterFirstPaint } from '@/hooks/ui/useAfterFirstPaint';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { effectsOf, signatureOf } from '@/services/access/changes/effects';
 import { accessLeakIn } from '@/services/access/changes/planCheck';
 import type { Situation } from '@/services/users/impact';

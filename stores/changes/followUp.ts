@@ -4,7 +4,7 @@ import { verdictOn } from '@/services/changes/verdict';
 import { caveatOf, wordsFor } from '@/services/changes/wording';
 import type { Situation } from '@/services/users/impact';
 import { isNameRetaken, isRenamed } from '@/services/users/renamePlan';
-import { showToast } from '@/stores/device/toast';
+import { hidePassingToast, showToast } from '@/stores/device/toast';
 import { noteRevocations, pruneRevocations } from '@/stores/nodes/revocations';
 import { followPolicy } from '@/stores/policy/commit';
 import { policyQuery, queryClient, refreshPolicy, tailnetQuery } from '@/stores/servers/queries';
@@ -32,6 +32,7 @@ async function confirm(run: Run, earlier: ChangeResult, situation: Situation): P
   const isDone = verdict.outcome === 'done';
   if (isDone && earlier.awaitsRead) return;
   if (isDone && entry) await noteEntry(serverId, key, onceDone(entry));
+  if (earlier.awaitsRead) hidePassingToast();
   // Its screen has moved on from a change that it was told is done.
   announce(earlier.awaitsRead ? { ...run, options: {} } : run, {
     ...earlier,
