@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The browser build has app.json inlined in a cached module, which would keep the last release's version.
+config.cacheVersion = require('./app.json').expo.version;
+
 /** Icon sets that Paper and the router import and the app never draws: 2.3 MB of fonts. */
 const UNUSED_ICONS = /vector-icons\/MaterialCommunityIcons$|^@expo-google-fonts\/material-symbols\//;
 
