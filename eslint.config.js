@@ -15,7 +15,8 @@ const SERVER_ACCESS = [
 
 /** Node and browsers have these, so no test would notice that a phone's Hermes does not. */
 const NOT_IN_HERMES = [
-  'CallExpression[callee.property.name=/^(toSorted|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|isWellFormed|toWellFormed)$/]',
+  // `v.union` is the schema library's.
+  'CallExpression[callee.object.name!="v"][callee.property.name=/^(toSorted|union|intersection|difference|symmetricDifference|isSubsetOf|isSupersetOf|isDisjointFrom|isWellFormed|toWellFormed)$/]',
   'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
   'MemberExpression[object.name=/^(Array|Promise|RegExp|Math)$/][property.name=/^(fromAsync|try|escape|sumPrecise)$/]',
   'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',

@@ -2,7 +2,6 @@ import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type TextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { radius, space } from '@/constants/layout';
-import { font } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { useTypedValue } from '@/hooks/ui/useTypedValue';
