@@ -43,17 +43,7 @@ module.exports = {
       testEnvironment: 'node',
       // Compiled as for a server, which keeps modern syntax. Both settings make the property tests much quicker.
       transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { isServer: true } }] },
-      sandboxInjectedGlobals: [
-        'Array',
-        'JSON',
-        'Map',
-        'Math',
-        'Number',
-        'Object',
-        'Set',
-        'String',
-        'Uint32Array',
-      ],
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'Uint32Array'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       setupFiles: ['<rootDir>/tests/setup/storage.ts'],
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES}|expo/src)/)`],

@@ -9,7 +9,7 @@ const WAIT = { timeout: 10_000 };
 const sees = async (text) => expect((await screen.findAllByText(text, {}, WAIT))[0]).toBeOnTheScreen();
 
 async function press(name) {
-  const buttons = await screen.findAllByRole('button', { name }, WAIT);
+  const buttons = await screen.findAllByRole('button', { name, disabled: false }, WAIT);
   await act(async () => fireEvent.press(buttons.at(-1)));
 }
 

@@ -32,7 +32,8 @@ async function confirm(run: Run, earlier: ChangeResult, situation: Situation): P
   const isDone = verdict.outcome === 'done';
   if (isDone && earlier.awaitsRead) return;
   if (isDone && entry) await noteEntry(serverId, key, onceDone(entry));
-  if (earlier.awaitsRead) hidePassingToast();
+  // What was said of it before no longer holds.
+  hidePassingToast();
   // Its screen has moved on from a change that it was told is done.
   announce(earlier.awaitsRead ? { ...run, options: {} } : run, {
     ...earlier,

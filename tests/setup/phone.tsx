@@ -17,6 +17,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
 }));
 
+// The preset's mock lacks the commands that Android's ripple sends.
+jest.requireMock('react-native/Libraries/Components/View/ViewNativeComponent').Commands = {
+  hotspotUpdate: () => {},
+  setPressed: () => {},
+};
+
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: { NONE: 0, SECRET: 1 },
   getEnrolledLevelAsync: jest.fn(async () => 1),
