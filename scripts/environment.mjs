@@ -17,15 +17,18 @@ export function run(command, env = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Runs commands side by side, prints what each said when it ends, and fails if any did. */
-export function runTogether(commands, env = {}) {
+/** Runs commands side by side and prints what each said when it ends. Throws if any failed. */
+export async function runTogether(commands, env = {}) {
   const options = { env: { ...process.env, ...QUIET_EXPO, ...env }, maxBuffer: Infinity };
-  for (const command of commands) {
-    exec(command, options, (error, output, errors) => {
-      console.log(`\n> ${command}\n${output}${errors}`);
-      if (error) process.exitCode = 1;
+  const start = (command) =>
+    new Promise((resolve) => {
+      exec(command, options, (error, output, errors) => {
+        console.log(`\n> ${command}\n${output}${errors}`);
+        resolve(!error);
+      });
     });
-  }
+  const passes = await Promise.all(commands.map(start));
+  if (passes.includes(false)) throw new Error('A check above failed.');
 }
 
 export function findChromium() {

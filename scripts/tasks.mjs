@@ -70,7 +70,7 @@ const TASKS = {
   },
 
   check() {
-    runTogether(
+    return runTogether(
       [
         'npx expo customize tsconfig.json && npx tsc --incremental --tsBuildInfoFile build/cache/types',
         'npx eslint . --max-warnings 0 --cache --cache-location build/cache/lint',
@@ -81,12 +81,9 @@ const TASKS = {
     );
   },
 
-  test() {
+  async test() {
     run('npx expo customize tsconfig.json');
-    run('npx tsc');
-    run('npx eslint . --max-warnings 0');
-    run('npx prettier --check .');
-    run('npx knip');
+    await runTogether(['npx tsc', 'npx eslint . --max-warnings 0', 'npx prettier --check .', 'npx knip']);
     run('npx jest', { HEADSCALE_BIN: '' });
     run(
       `npx expo export --platform ios --platform android --source-maps --no-bytecode --no-minify --output-dir build/native ${EVERY_CORE}`,
