@@ -1,8 +1,8 @@
 import { AxiosError, CanceledError, type AxiosAdapter } from 'axios';
-import type { FakeHeadscale } from './FakeHeadscale';
+import type { FakeApi } from './FakeApi';
 
 /** Lets the real client talk to a fake in the same process. */
-export function adapterFor(fake: FakeHeadscale): AxiosAdapter {
+export function adapterFor(fake: FakeApi): AxiosAdapter {
   return async (config) => {
     const outcome = fake.handle({
       method: (config.method ?? 'get').toUpperCase(),

@@ -2,7 +2,7 @@ import type { Endpoint } from '@/services/headscale/http';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
 import { adapterFor } from './adapter';
 import { DEMO_POLICY } from './demoPolicy';
-import { FakeHeadscale } from './FakeHeadscale';
+import { FakeApi } from './FakeApi';
 import type { Seed, SeedNode } from './state';
 
 function demoSeed(): Seed {
@@ -89,6 +89,6 @@ export function createDemoEndpoint(): Endpoint {
   return {
     baseUrl: 'https://demo.example',
     credentials: async () => credentials,
-    adapter: adapterFor(new FakeHeadscale(27, credentials.apiKey, demoSeed())),
+    adapter: adapterFor(new FakeApi(27, credentials.apiKey, demoSeed())),
   };
 }

@@ -1,5 +1,3 @@
-import { policyAllows } from './access';
-import { policyInForce } from './matching';
 import { objectionTo } from './policyChecks';
 import { loadedOwners, loadedUsers, Refusal, type FakeNode, type FakeState } from './state';
 
@@ -20,7 +18,7 @@ const RELOADS: Record<EngineEvent, Record<'users' | 'owners', (minor: number) =>
 };
 
 /** Why the policy in memory does not compile. Until it does, no device can join. */
-function engineFault(state: FakeState): string | null {
+export function engineFault(state: FakeState): string | null {
   const { policy } = state.inForce;
   const objection = policy === '' ? null : objectionTo(state, policy, []);
   return objection?.stage === 'compile' ? objection.reason : null;
@@ -39,24 +37,4 @@ export function tellEngine(state: FakeState, event: EngineEvent): void {
 /** Keeps what 0.27 and 0.28 fail to save, to bring it back at a restart. */
 export function restoreAtRestart({ onDisk }: FakeState, node: FakeNode, saved: Partial<FakeNode>): void {
   onDisk[node.id] = { ...saved, ...onDisk[node.id] };
-}
-
-export function restart(state: FakeState): void {
-  const { users, nodes, onDisk, policy } = state;
-  const names = new Map(users.map(({ id, name }) => [id, name]));
-  for (const node of nodes) Object.assign(node, onDisk[node.id], { ownerName: names.get(node.owner) ?? '' });
-  state.onDisk = {};
-  state.deletedRouters = [];
-  state.inForce = { policy: policy?.text ?? '', users: loadedUsers(users), owners: loadedOwners(nodes) };
-  const objection = policy?.text && objectionTo(state, policy.text, []);
-  if (objection) throw new Error(`Headscale did not start: ${objection.reason}`);
-}
-
-/** Whether the filter that devices hold now lets one open a TCP port on another. */
-export function reaches(state: FakeState, from: FakeNode, to: FakeNode, port: number): boolean {
-  // Rules that do not compile leave the last filter in place.
-  const inForce = engineFault(state) ? { ...state.inForce, policy: state.policy?.text ?? '' } : state.inForce;
-  const compiled = { ...state, inForce };
-  const policy = policyInForce(compiled);
-  return !policy || policyAllows(compiled, policy, from, to, port);
 }
