@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
@@ -12,34 +11,41 @@ import { hideToast, useToast, type ToastMessage } from '@/stores/device/toast';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 
+const FADE_MS = 150;
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 8000;
 
 function Bar({ id, message, tone, action }: ToastMessage): ReactElement {
   const isFailure = tone === 'danger';
   const hide = (): void => hideToast(id);
+  const [opacity] = useState(() => new Animated.Value(0));
   useAnnouncement(message);
+  useEffect(() => {
+    Animated.timing(opacity, {
+      toValue: 1,
+      duration: FADE_MS,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+    if (isFailure) return;
+    const timer = setTimeout(hideToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS, id);
+    return () => clearTimeout(timer);
+  }, [id, isFailure, action, opacity]);
+
   return (
-    <Snackbar
+    <Animated.View
       testID="toast"
-      visible
       role={isFailure ? 'alert' : 'status'}
-      duration={isFailure ? Infinity : action ? SHOWN_WITH_ACTION_MS : SHOWN_MS}
-      onDismiss={hide}
+      aria-live="polite"
       // A tap goes through a passing message, and stops at one that has buttons.
       pointerEvents={isFailure || action ? 'auto' : 'none'}
-      wrapperStyle={styles.slot}
-      style={[styles.bar, usePaints().tint[tone ?? 'quiet']]}
-      contentStyle={styles.content}
+      style={[styles.bar, usePaints().tint[tone ?? 'quiet'], { opacity }]}
     >
-      <View style={styles.line}>
-        <Text variant="label" numberOfLines={8} style={styles.message}>
-          {message}
-        </Text>
-        {action && <Button kind="link" label={action.label} onPress={() => (hide(), action.onPress())} />}
-        {isFailure && <IconButton icon="close" label={t.action.dismiss} onPress={hide} />}
-      </View>
-    </Snackbar>
+      <Text variant="label" numberOfLines={8} style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button kind="link" label={action.label} onPress={() => (hide(), action.onPress())} />}
+      {isFailure && <IconButton icon="close" label={t.action.dismiss} onPress={hide} />}
+    </Animated.View>
   );
 }
 
@@ -66,9 +72,17 @@ export function Toast(): ReactElement | null {
 
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  slot: { position: 'relative', paddingBottom: 0 },
-  bar: { marginHorizontal: space.edge, marginTop: 0, borderWidth: 1, borderRadius: radius.field },
-  content: { marginVertical: 0, marginRight: space.sm, justifyContent: 'center' },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 48,
+    marginHorizontal: space.edge,
+    marginBottom: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
   message: { flex: 1, paddingVertical: space.md },
 });
