@@ -2,8 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The browser build has app.json inlined in a cached module, which would keep the last release's version.
-config.cacheVersion = require('./app.json').expo.version;
+// Every checkout on a machine shares Metro's cache, whose keys miss two things that modules have
+// inlined: the absolute path of a DOM component, and the version in the browser build's app.json.
+config.cacheVersion = `${__dirname} ${require('./app.json').expo.version}`;
 
 /** Icon sets that Paper and the router import and the app never draws: 2.3 MB of fonts. */
 const UNUSED_ICONS = /vector-icons\/MaterialCommunityIcons$|^@expo-google-fonts\/material-symbols\//;
