@@ -6,19 +6,23 @@ function usersWith(users: TailnetUser[], userId: string, proven: TailnetUser | n
   return users.map((user) => (user.id === userId ? proven : user));
 }
 
-function nodesWith(nodes: TailnetNode[], nodeId: string, fields: Partial<TailnetNode> | null): TailnetNode[] {
-  if (!fields) return nodes.filter(({ id }) => id !== nodeId);
-  return nodes.map((node) => (node.id === nodeId ? { ...node, ...fields } : node));
-}
-
-function withProof(tailnet: Tailnet, proof: Proof): Tailnet {
-  if ('userId' in proof) return { ...tailnet, users: usersWith(tailnet.users, proof.userId, proof.user) };
-  if ('fields' in proof) return { ...tailnet, nodes: nodesWith(tailnet.nodes, proof.nodeId, proof.fields) };
-  // A tailnet is judged as of the moment that it was read, so the expiry has to lie before that.
-  const fields = { ...proof.expired, expiry: tailnet.serverTime - 1 };
-  return withProof(tailnet, { nodeId: proof.nodeId, fields });
-}
-
 /** The tailnet with what the replies to some writes have shown. It stands until the next read. */
-export const withProofs = (tailnet: Tailnet, proofs: Proof[]): Tailnet =>
-  proofs.length === 0 ? tailnet : { ...proofs.reduce(withProof, tailnet), isProvisional: true };
+export function withProofs(tailnet: Tailnet, proofs: Proof[]): Tailnet {
+  if (proofs.length === 0) return tailnet;
+  let { users, nodes } = tailnet;
+  const proven = new Map<string, Partial<TailnetNode> | null>();
+  for (const proof of proofs) {
+    if ('userId' in proof) users = usersWith(users, proof.userId, proof.user);
+    else {
+      // A tailnet is judged as of the moment that it was read, so an expiry has to lie before that.
+      const fields = 'fields' in proof ? proof.fields : { ...proof.expired, expiry: tailnet.serverTime - 1 };
+      proven.set(proof.nodeId, fields && { ...proven.get(proof.nodeId), ...fields });
+    }
+  }
+  if (proven.size > 0) {
+    nodes = nodes
+      .filter(({ id }) => proven.get(id) !== null)
+      .map((node) => (proven.has(node.id) ? { ...node, ...proven.get(node.id) } : node));
+  }
+  return { ...tailnet, users, nodes, isProvisional: true };
+}

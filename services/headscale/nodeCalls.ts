@@ -1,4 +1,5 @@
 import { t } from '@/localization';
+import { isExitPrefix } from '@/services/nodes/routes';
 import type { Release } from '@/types/server';
 import type { Proof, TailnetNode } from '@/types/tailnet';
 import type { HeadscaleClient } from './HeadscaleClient';
@@ -7,7 +8,6 @@ import { abilitiesOf } from './releases';
 import {
   addRouteRow,
   anyObjectReply,
-  isExitPrefix,
   nodeReply,
   routesReply,
   toDeviceKeys,

@@ -1,4 +1,5 @@
 import * as v from '@badrap/valita';
+import { isExitPrefix } from '@/services/nodes/routes';
 import type { DeviceKeys, JoinKey, Moment, TailnetNode, TailnetUser } from '@/types/tailnet';
 
 /** The owner that 0.28 and later report for tagged nodes. It is not in the user list. */
@@ -160,8 +161,6 @@ export function addRouteRow(routes: NodeRoutes, { prefix, advertised, enabled, i
   // Exit routes are never primary, and disabling a route can leave it so.
   if (enabled && (isPrimary || isExitPrefix(prefix))) routes.servedRoutes.push(prefix);
 }
-
-export const isExitPrefix = (prefix: string): boolean => prefix.endsWith('/0');
 
 /** Puts the separate routes resource of 0.23-0.25 into the nodes, where later releases keep it. */
 export function toNodes(wireNodes: WireNode[], routes: WireRoute[], users: TailnetUser[]): TailnetNode[] {

@@ -4,6 +4,8 @@ import type { TailnetNode } from '@/types/tailnet';
 
 export const EXIT_PREFIXES = ['0.0.0.0/0', '::/0'];
 
+export const isExitPrefix = (prefix: string): boolean => EXIT_PREFIXES.includes(prefix);
+
 /** One toggle: a subnet, or the pair of prefixes that make an exit node. */
 export interface NodeRoute {
   prefixes: string[];
@@ -17,12 +19,12 @@ export const isApproved = ({ approvedRoutes }: TailnetNode, prefixes: string[]):
 
 /** For use within a sentence. */
 export const routeName = (prefixes: string[]): string =>
-  prefixes.some((prefix) => EXIT_PREFIXES.includes(prefix)) ? t.nodes.exitRoute : prefixes.join();
+  prefixes.some(isExitPrefix) ? t.nodes.exitRoute : prefixes.join();
 
 function readRoutes(node: TailnetNode): NodeRoute[] {
   const { availableRoutes, approvedRoutes } = node;
   const all = [...new Set([...availableRoutes, ...approvedRoutes])].sort();
-  const subnets = all.filter((prefix) => !EXIT_PREFIXES.includes(prefix));
+  const subnets = all.filter((prefix) => !isExitPrefix(prefix));
   const toggles = [
     ...subnets.map((prefix) => [prefix]),
     ...(subnets.length < all.length ? [EXIT_PREFIXES] : []),

@@ -1,3 +1,5 @@
+import { perObject } from '@/services/collections';
+import { recentResults } from '@/services/memo';
 import type { NodeStatus, Tailnet, TailnetNode } from '@/types/tailnet';
 import { pendingRouteCount } from './routes';
 
@@ -24,12 +26,24 @@ export const isExpiring = ({ expiry }: TailnetNode, now: number): boolean =>
   expiry !== null && expiry >= now && expiry - now <= EXPIRING_WITHIN_MS;
 
 /** Stays the same while time passes, until one of these nodes expires or comes close to it. */
-export function expiryStageOf(nodes: TailnetNode[], now: number): number {
+function expiryStageOf(nodes: TailnetNode[], now: number): number {
   let stage = 0;
   for (const { expiry } of nodes) {
     if (expiry !== null) stage += Number(expiry < now) + Number(expiry - now <= EXPIRING_WITHIN_MS);
   }
   return stage;
+}
+
+type Judgement<T> = (tailnet: Tailnet, now: number) => T;
+
+/** Remembers what `judge` makes of the nodes until they change, or one of them expires or comes close to it. */
+export function perStateOfNodes<T>(judge: Judgement<T>): Judgement<T> {
+  // Screens read the clock at different moments, and so can be a stage apart.
+  const resultsFor = perObject((_nodes: TailnetNode[]) => recentResults<T>(2));
+  return (tailnet, now) =>
+    resultsFor(tailnet.nodes)([expiryStageOf(tailnet.nodes, now), tailnet.isProvisional], () =>
+      judge(tailnet, now),
+    );
 }
 
 /** A node that has never connected counts from when it was created. */

@@ -4,7 +4,7 @@ import { needsWarning, type KeyExpiry } from '@/services/connection/keyExpiry';
 import { digestOf } from '@/services/digest';
 import { comebacksIn, revocationKey, type Comeback } from '@/services/nodes/revocations';
 import { pendingRouteCount } from '@/services/nodes/routes';
-import { isExpiring, statusOf } from '@/services/nodes/status';
+import { isExpiring, perStateOfNodes, statusOf } from '@/services/nodes/status';
 import { isInEffect, routeTableOf, type RouteEntry, type RouteState } from '@/services/routes/table';
 import { sortedBy } from '@/services/sorting';
 import type { Change, PolicyDoubt, Revocation } from '@/types/change';
@@ -69,10 +69,10 @@ const isServerDown = (node: TailnetNode, now: number): boolean =>
   // An ephemeral node is meant to come and go.
   node.tags.length > 0 && statusOf(node, now) !== 'online' && !node.preAuthKey?.isEphemeral;
 
-function findNetworkConcerns(tailnet: Tailnet, routes: RouteEntry[], now: number): Concern[] {
+function findNetworkConcerns(tailnet: Tailnet, now: number): Concern[] {
   const concerns: Concern[] = [];
   const namedRouters = new Set<TailnetNode>();
-  for (const entry of sortedBy(routes, ({ isExit }) => Number(isExit))) {
+  for (const entry of sortedBy(routeTableOf(tailnet, now), ({ isExit }) => Number(isExit))) {
     const kind = ROUTE_CONCERNS[entry.state];
     if (!kind) continue;
     const routers = entry.routers.filter(isInEffect).map(({ node }) => node);
@@ -91,15 +91,8 @@ function findNetworkConcerns(tailnet: Tailnet, routes: RouteEntry[], now: number
   return concerns;
 }
 
-// A table lasts exactly as long as these do, so the Overview opens on what its card has worked out.
-const foundWith = new WeakMap<RouteEntry[], Concern[]>();
-
-function networkConcerns(tailnet: Tailnet, now: number): Concern[] {
-  const routes = routeTableOf(tailnet, now);
-  const concerns = foundWith.get(routes) ?? findNetworkConcerns(tailnet, routes, now);
-  foundWith.set(routes, concerns);
-  return concerns;
-}
+// The Overview opens on what its card has worked out.
+const networkConcerns = perStateOfNodes(findNetworkConcerns);
 
 /** Everything that this device knows of a server. */
 export interface Evidence {

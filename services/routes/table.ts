@@ -1,6 +1,6 @@
-import { groupBy, perObject } from '@/services/collections';
+import { groupBy } from '@/services/collections';
 import { routesOf, type NodeRoute } from '@/services/nodes/routes';
-import { expiryStageOf, statusOf } from '@/services/nodes/status';
+import { perStateOfNodes, statusOf } from '@/services/nodes/status';
 import type { NodeStatus, Tailnet, TailnetNode } from '@/types/tailnet';
 
 /** `checking` lasts from a write until the read that says who serves the route now. */
@@ -74,16 +74,5 @@ function buildTable({ nodes, isProvisional }: Tailnet, now: number): RouteEntry[
   });
 }
 
-const tablesOf = perObject((_nodes: TailnetNode[]) => new Map<string, RouteEntry[]>());
-
-/**
- * In no order, so that what only counts them parses no address. It is the same array until the nodes
- * change, or one of them expires or comes close to it.
- */
-export function routeTableOf(tailnet: Tailnet, now: number): RouteEntry[] {
-  const tables = tablesOf(tailnet.nodes);
-  const key = `${expiryStageOf(tailnet.nodes, now)} ${tailnet.isProvisional}`;
-  const table = tables.get(key) ?? buildTable(tailnet, now);
-  tables.set(key, table);
-  return table;
-}
+/** In no order, so that what only counts them parses no address. */
+export const routeTableOf = perStateOfNodes(buildTable);

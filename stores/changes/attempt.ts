@@ -1,7 +1,7 @@
 import { t } from '@/localization';
 import { changeKey, isLong } from '@/services/changes/kinds';
 import { planChange, tryPlan } from '@/services/changes/plans';
-import { runSteps, type PlanContext, type StepReport } from '@/services/changes/steps';
+import { runSteps, type Step, type StepReport } from '@/services/changes/steps';
 import { asHeld, verdictOn, type Verdict } from '@/services/changes/verdict';
 import { caveatOf } from '@/services/changes/wording';
 import { mayHaveLanded } from '@/services/headscale/errors';
@@ -9,13 +9,13 @@ import { withUserPinned } from '@/services/users/addPlan';
 import type { Situation } from '@/services/users/impact';
 import { noteRevocations } from '@/stores/nodes/revocations';
 import { PolicyConflict, writerFor } from '@/stores/policy/commit';
+import { showTailnet } from '@/stores/servers/queries';
 import type { Change } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import type { Server } from '@/types/server';
-import type { Proof } from '@/types/tailnet';
 import { whyNotResume, whyNotStart } from './admission';
 import { entryAt, openTrace, unfinishedIn } from './journal';
-import { provenSituation, readSituation, showTailnet, shownSituation, startingSituation } from './situation';
+import { provenSituation, readSituation, shownSituation, startingSituation } from './situation';
 
 export interface AttemptOptions {
   /** Goes on with the stored change of the same name. */
@@ -33,6 +33,8 @@ export interface ChangeResult extends Verdict {
   caveat: string | null;
   /** The policy that the server holds in place of the one that the admin saw. */
   conflict: StoredPolicy | null;
+  /** The steps that were done and that no read can show. */
+  acknowledged: string[];
   /** It is done by the server's replies, and no read has followed yet. */
   awaitsRead: boolean;
 }
@@ -40,30 +42,15 @@ export interface ChangeResult extends Verdict {
 const pinned = (change: Change, situation: Situation | null): Change =>
   change.kind === 'add' && situation ? withUserPinned(change, situation.tailnet) : change;
 
-/** Corrects the reports by what the server holds, if that could be read, and remembers what was revoked. */
+/** Corrects the reports by the steps as the server holds them, if that is known, and remembers what was revoked. */
 export async function judge(
   serverId: string,
-  change: Change,
   sent: StepReport[],
-  context: PlanContext | null,
+  held: Step[] | null,
 ): Promise<StepReport[]> {
-  const held = context && tryPlan(change, context).steps;
-  if (held) await noteRevocations(serverId, held);
-  return held ? asHeld(sent, held) : sent;
-}
-
-/** Shows the result at once, if the replies prove all of it. Reading every node again takes far longer. */
-async function showIfProven(
-  serverId: string,
-  change: Change,
-  proofs: Proof[],
-  acknowledged: string[],
-): Promise<Situation | null> {
-  const proven = await provenSituation(serverId, change, proofs);
-  const held = proven && tryPlan(change, { ...proven, acknowledged }).steps;
-  if (!proven || !held?.every(({ isDone }) => isDone)) return null;
-  showTailnet(serverId, proven.tailnet);
-  return proven;
+  if (!held) return sent;
+  await noteRevocations(serverId, held);
+  return asHeld(sent, held);
 }
 
 /** Plans a change, sends its writes and judges them. Throws only before the first write. */
@@ -91,16 +78,22 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
   });
 
   const wasAllWritten = steps.every((step, index) => !step.isDone && sent[index]?.state === 'done');
-  const proven = wasAllWritten ? await showIfProven(id, change, proofs, acknowledged) : null;
+  const stepsUnder = (situation: Situation | null): Step[] | null =>
+    situation && tryPlan(change, { ...situation, acknowledged }).steps;
+  const proven = wasAllWritten ? await provenSituation(id, change, proofs) : null;
+  const provenSteps = stepsUnder(proven);
+  // The result shows at once if the replies prove all of it. Reading every node again takes far longer.
+  const isProven = proven !== null && provenSteps?.every(({ isDone }) => isDone) === true;
+  if (isProven) showTailnet(id, proven.tailnet);
   const conflict = errors.find((error) => error instanceof PolicyConflict)?.current ?? null;
-  const after = proven ?? (conflict ? shownSituation(id, change) : await readSituation(id, change));
+  const after = isProven ? proven : conflict ? shownSituation(id, change) : await readSituation(id, change);
   // Without that read, the replies are all there is to go by.
   if (!after)
     await noteRevocations(
       id,
       steps.map((step, index) => ({ ...step, isDone: sent[index]?.state === 'done' })),
     );
-  const reports = await judge(id, change, sent, after && { ...after, acknowledged });
+  const reports = await judge(id, sent, isProven ? provenSteps : stepsUnder(after));
   const verdict = verdictOn(reports);
   const isDone = verdict.outcome === 'done';
   const hasLostWrite = errors.some(mayHaveLanded);
@@ -113,6 +106,7 @@ export async function attempt(server: Server, asked: Change, options: AttemptOpt
     isUnfinished: await close({ change: pinned(change, after), isDone, hasWritten, hasLostWrite }),
     caveat: isDone ? caveatOf(change, before) : null,
     conflict,
-    awaitsRead: proven !== null,
+    acknowledged,
+    awaitsRead: isProven,
   };
 }

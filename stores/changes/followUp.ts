@@ -7,14 +7,21 @@ import { isNameRetaken, isRenamed } from '@/services/users/renamePlan';
 import { hidePassingToast, showToast } from '@/stores/device/toast';
 import { noteRevocations, pruneRevocations } from '@/stores/nodes/revocations';
 import { followPolicy } from '@/stores/policy/commit';
-import { policyQuery, queryClient, refreshPolicy, tailnetQuery } from '@/stores/servers/queries';
+import {
+  policyQuery,
+  queryClient,
+  refreshPolicy,
+  shownPolicy,
+  shownTailnet,
+  tailnetQuery,
+} from '@/stores/servers/queries';
 import { useServers } from '@/stores/servers/servers';
 import type { JournalEntry } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import { judge, type ChangeResult } from './attempt';
 import { entryAt, isUnfinished, journal, noteEntry, onceDone } from './journal';
 import { announce, loadRecords, unconfirmed, type Run } from './runner';
-import { shownTailnet, situationOf } from './situation';
+import { situationOf } from './situation';
 import { isWriting } from './turns';
 
 // What a later refresh shows of earlier changes. It only reads: nothing resumes by itself.
@@ -24,10 +31,8 @@ async function confirm(run: Run, earlier: ChangeResult, situation: Situation): P
   const key = changeKey(change);
   const entry = entryAt(serverId, key);
   unconfirmed.delete(run);
-  const reports = await judge(serverId, change, earlier.reports, {
-    ...situation,
-    acknowledged: earlier.awaitsRead ? earlier.reports.map(({ id }) => id) : (entry?.acknowledged ?? []),
-  });
+  const { steps } = tryPlan(change, { ...situation, acknowledged: earlier.acknowledged });
+  const reports = await judge(serverId, earlier.reports, steps);
   const verdict = verdictOn(reports);
   const isDone = verdict.outcome === 'done';
   if (isDone && earlier.awaitsRead) return;
@@ -101,7 +106,7 @@ export const followServers = (): (() => void) =>
     const server = useServers.getState().servers.find(({ id }) => id === event.query.queryKey[0]);
     if (!server) return;
     const isOf = ({ queryKey }: { queryKey: string[] }): boolean => event.query.queryKey[1] === queryKey[1];
-    const policy = isOf(policyQuery(server.id)) && queryClient.getQueryData(policyQuery(server.id).queryKey);
+    const policy = isOf(policyQuery(server.id)) && shownPolicy(server.id);
     if (policy) void followPolicy(server.id, policy);
     if (isOf(tailnetQuery(server.id)) && !event.action.manual) void followUp(server.id);
   });

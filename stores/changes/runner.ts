@@ -9,13 +9,12 @@ import { forgetRevocation, revocations } from '@/stores/nodes/revocations';
 import { noteOwnWrites } from '@/stores/overview/notes';
 import { policyDoubts } from '@/stores/policy/commit';
 import { followUserChange } from '@/stores/policy/userChanges';
-import { rereadTailnet } from '@/stores/servers/queries';
+import { rereadTailnet, shownTailnet } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { Change } from '@/types/change';
 import type { Server } from '@/types/server';
 import { attempt, type AttemptOptions, type ChangeResult } from './attempt';
 import { journal } from './journal';
-import { shownTailnet } from './situation';
 import { inTurn } from './turns';
 
 export interface RunOptions extends AttemptOptions {
@@ -110,6 +109,7 @@ export async function runChange(
       isUnfinished: options.resumes ?? false,
       caveat: null,
       conflict: null,
+      acknowledged: [],
       awaitsRead: false,
     }),
   );

@@ -12,10 +12,11 @@ import { abilitiesOf } from '@/services/headscale/releases';
 import { unreadPolicy, type Situation } from '@/services/users/impact';
 import { clientOf } from '@/stores/servers/clients';
 import {
-  policyQuery,
   queryClient,
   rereadPolicy,
   rereadTailnet,
+  shownPolicy,
+  shownTailnet,
   tailnetQuery,
 } from '@/stores/servers/queries';
 import { serverById } from '@/stores/servers/servers';
@@ -38,12 +39,9 @@ export function situationOf(
   };
 }
 
-export const shownTailnet = (serverId: string): Tailnet | undefined =>
-  queryClient.getQueryData(tailnetQuery(serverId).queryKey);
-
 /** What the screens show. Null when that is not enough for this change. */
 export function shownSituation(serverId: string, change: Change): Situation | null {
-  const policy = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  const policy = shownPolicy(serverId);
   return policy || !dependsOnPolicy(change) ? situationOf(serverId, shownTailnet(serverId), policy) : null;
 }
 
@@ -89,6 +87,3 @@ export async function provenSituation(
   const shown = shownSituation(serverId, change);
   return shown && { ...shown, tailnet: withProofs(shown.tailnet, proofs) };
 }
-
-export const showTailnet = (serverId: string, tailnet: Tailnet): void =>
-  void queryClient.setQueryData(tailnetQuery(serverId).queryKey, tailnet);

@@ -2,7 +2,7 @@ import type { PolicyEdit } from '@/services/changes/steps';
 import { messageOf } from '@/services/headscale/errors';
 import { readyForUpload } from '@/services/policy/text/cleanText';
 import { showToast } from '@/stores/device/toast';
-import { policyQuery, queryClient } from '@/stores/servers/queries';
+import { shownPolicy } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { PolicyBase, PolicyDraft, StoredPolicy } from '@/types/policy';
 
@@ -28,7 +28,7 @@ function keepDraft(serverId: string, draft: PolicyDraft | null, isTyping = false
 }
 
 export function editDraft(serverId: string, change: (text: string) => string, isTyping?: boolean): void {
-  const stored = queryClient.getQueryData(policyQuery(serverId).queryKey);
+  const stored = shownPolicy(serverId);
   const { baseText, baseUpdatedAt, draftText } = drafts.get(serverId) ?? {
     baseText: stored?.text ?? '',
     baseUpdatedAt: stored?.updatedAt ?? null,

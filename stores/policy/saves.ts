@@ -1,7 +1,7 @@
 import { t } from '@/localization';
 import { starterPolicy } from '@/services/policy/edits/edits';
 import { readyForUpload } from '@/services/policy/text/cleanText';
-import { policyQuery, queryClient } from '@/stores/servers/queries';
+import { shownPolicy } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { SavePolicy } from '@/types/change';
 
@@ -17,7 +17,7 @@ export function saveOfDraft(serverId: string): SavePolicy | null {
 
 /** The save that takes another one back. If the server has moved on from that one, it meets a conflict. */
 export function undoOf(serverId: string, saved: SavePolicy): SavePolicy {
-  const updatedAt = queryClient.getQueryData(policyQuery(serverId).queryKey)?.updatedAt ?? null;
+  const updatedAt = shownPolicy(serverId)?.updatedAt ?? null;
   return {
     kind: 'policy',
     base: { text: readyForUpload(saved.text), updatedAt },

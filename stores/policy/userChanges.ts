@@ -4,7 +4,7 @@ import { bridgeRename, finishRename, removeUser } from '@/services/policy/edits/
 import { identitiesOf } from '@/services/policy/names/aliases';
 import { referencesTo } from '@/services/policy/names/references';
 import { parsePolicy } from '@/services/policy/text/document';
-import { shownTailnet } from '@/stores/changes/situation';
+import { shownTailnet } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { Change } from '@/types/change';
 import type { Server } from '@/types/server';

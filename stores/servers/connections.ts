@@ -11,7 +11,15 @@ import type { Credentials, Server } from '@/types/server';
 import { demoEndpoint, endpointOf, forgetClient } from './clients';
 import { forgetCopies } from './copies';
 import { restoreCopies } from './offlineData';
-import { notePolicy, noteTailnet, policyQuery, queryClient, reidentify, tailnetQuery } from './queries';
+import {
+  notePolicy,
+  noteTailnet,
+  policyQuery,
+  queryClient,
+  reidentify,
+  shownTailnet,
+  showTailnet,
+} from './queries';
 import { noteServer, removeServer, saveServer, serverById, storeServerNotes, useServers } from './servers';
 import { noteSession } from './sessions';
 
@@ -38,7 +46,7 @@ export async function doubtAbout(
   { tailnet }: Findings,
 ): Promise<Likeness | null> {
   await restoreCopies(saved.id);
-  const known = queryClient.getQueryData(tailnetQuery(saved.id).queryKey);
+  const known = shownTailnet(saved.id);
   const likeness = likenessOf(known, tailnet);
   if (baseUrl !== saved.baseUrl) return likeness;
   // A key works only on the database that made it.
@@ -63,7 +71,7 @@ export async function adoptServer(
   forgetCopies(id);
   // A read still under way went to the old address, or with the old key.
   await queryClient.cancelQueries({ queryKey: [id] });
-  queryClient.setQueryData(tailnetQuery(id).queryKey, tailnet);
+  showTailnet(id, tailnet);
   noteTailnet(id, { tailnet, release, responseMs });
   if (before && isDifferentRelease(before.release, release)) noteSession(id, { changedFrom: before.release });
 

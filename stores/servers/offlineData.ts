@@ -3,14 +3,14 @@ import { syncTimesCache } from '@/services/storage/catalog';
 import { readRecord, writeRecord } from '@/services/storage/records';
 import type { Tailnet } from '@/types/tailnet';
 import { policyCopies, tailnetCopies } from './copies';
-import { policyQuery, queryClient, tailnetQuery } from './queries';
+import { policyQuery, queryClient, shownTailnet, tailnetQuery } from './queries';
 import { noteServer, serverById, useServers } from './servers';
 
 // A refresh that changes nothing stores nothing. Its time is stored apart, when the app leaves the foreground.
 
 export function storeSyncTimes(): void {
   for (const { id, policyReadAt } of useServers.getState().servers) {
-    const shown = queryClient.getQueryData(tailnetQuery(id).queryKey);
+    const shown = shownTailnet(id);
     const copy = shown && tailnetCopies.matching(id, shown);
     if (!shown || !copy) continue;
     const { fetchedAt, serverTime } = shown;

@@ -53,7 +53,7 @@ async function fetchTailnet(serverId: string, signal: AbortSignal): Promise<Tail
     const { tailnet, release } = await clientOf(server).readTailnet({
       identify: !sessionOf(serverId).isIdentified,
       signal,
-      shown: () => queryClient.getQueryData(tailnetQuery(serverId).queryKey),
+      shown: () => shownTailnet(serverId),
     });
     if (signal.aborted) return tailnet;
     noteTailnet(serverId, { tailnet, release, responseMs: Date.now() - startedAt });
@@ -99,6 +99,15 @@ export const policyQuery = (serverId: string): Query<StoredPolicy> =>
     },
   });
 
+export const shownTailnet = (serverId: string): Tailnet | undefined =>
+  queryClient.getQueryData(tailnetQuery(serverId).queryKey);
+
+export const shownPolicy = (serverId: string): StoredPolicy | undefined =>
+  queryClient.getQueryData(policyQuery(serverId).queryKey);
+
+export const showTailnet = (serverId: string, tailnet: Tailnet): void =>
+  void queryClient.setQueryData(tailnetQuery(serverId).queryKey, tailnet);
+
 export function notePolicy(serverId: string, policy: StoredPolicy): void {
   queryClient.setQueryData(policyQuery(serverId).queryKey, policy);
   noteServer(serverId, { policyMode: policy.mode, policyReadAt: Date.now() });
@@ -130,7 +139,7 @@ export async function rereadTailnet(serverId: string): Promise<Tailnet | null> {
     reread = newestReread.get(serverId);
     await reread;
   }
-  return serverById(serverId)?.status === 'ok' ? (queryClient.getQueryData(queryKey) ?? null) : null;
+  return serverById(serverId)?.status === 'ok' ? (shownTailnet(serverId) ?? null) : null;
 }
 
 export async function rereadPolicy(serverId: string): Promise<StoredPolicy | null> {

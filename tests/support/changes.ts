@@ -4,10 +4,10 @@ import * as clients from '@/services/headscale/client';
 import { followServers, followUp } from '@/stores/changes/followUp';
 import { unfinishedIn } from '@/stores/changes/journal';
 import { loadRecords, runChange } from '@/stores/changes/runner';
-import { readSituation, shownTailnet } from '@/stores/changes/situation';
+import { readSituation } from '@/stores/changes/situation';
 import { useToast } from '@/stores/device/toast';
 import { adoptServer } from '@/stores/servers/connections';
-import { policyQuery, queryClient, rereadTailnet } from '@/stores/servers/queries';
+import { rereadTailnet, shownPolicy, shownTailnet } from '@/stores/servers/queries';
 import { loadServers } from '@/stores/servers/servers';
 import { resetDevice } from './device';
 import { endpointFor } from './headscale';
@@ -41,7 +41,7 @@ export async function manage(server) {
     findings,
   );
   await loadRecords(id);
-  const policy = () => queryClient.getQueryData(policyQuery(id).queryKey);
+  const policy = () => shownPolicy(id);
   /** Also waits for the read that follows a change. */
   async function run(change, options?) {
     const result = await runChange(id, change, options);

@@ -1,6 +1,6 @@
 import { t } from '@/localization';
 import type { AccessModel } from '@/services/access/model/model';
-import { EXIT_PREFIXES } from '@/services/nodes/routes';
+import { isExitPrefix } from '@/services/nodes/routes';
 import { parsePolicy } from '@/services/policy/text/document';
 import { fieldOf, membersOf, textsOf } from '@/services/policy/text/tree';
 import { liesInside, subnetBits } from '@/services/routes/addresses';
@@ -8,12 +8,11 @@ import { liesInside, subnetBits } from '@/services/routes/addresses';
 /** The nodes with a pending route that the policy's `autoApprovers` cover. */
 function awaitingAutoApproval(text: string, model: AccessModel): string[] {
   const section = fieldOf(parsePolicy(text).document?.root, 'autoApprovers');
-  const isExit = (route: string): boolean => EXIT_PREFIXES.includes(route);
   const entries = [
-    { approvers: textsOf(fieldOf(section, 'exitNode')), fits: isExit },
+    { approvers: textsOf(fieldOf(section, 'exitNode')), fits: isExitPrefix },
     ...membersOf(fieldOf(section, 'routes')).map(({ key, value }) => ({
       approvers: textsOf(value),
-      fits: (route: string) => !isExit(route) && liesInside(subnetBits(route), subnetBits(key)),
+      fits: (route: string) => !isExitPrefix(route) && liesInside(subnetBits(route), subnetBits(key)),
     })),
   ];
   const waiting = entries.flatMap(({ approvers, fits }) =>

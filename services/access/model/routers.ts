@@ -9,7 +9,7 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
-import { EXIT_PREFIXES } from '@/services/nodes/routes';
+import { isExitPrefix } from '@/services/nodes/routes';
 import type { TailnetNode } from '@/types/tailnet';
 import type { Ground } from './owners';
 import { TAILNET_RANGES, type Points } from './points';
@@ -26,7 +26,7 @@ export interface Router {
 
 export function routerWith(node: TailnetNode, routes: string[], points: Points): Router {
   const stretches = (isExit: boolean): PointSet =>
-    union(routes.filter((route) => EXIT_PREFIXES.includes(route) === isExit).map(points.stretchesOf));
+    union(routes.filter((route) => isExitPrefix(route) === isExit).map(points.stretchesOf));
   const exits = intersect(stretches(true), points.internet);
   return { node, point: points.ofNode(node.id), routes, subnets: stretches(false), exits };
 }

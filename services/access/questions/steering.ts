@@ -10,7 +10,7 @@ import {
   union,
   type PointSet,
 } from '@/services/access/sets/pointSets';
-import { EXIT_PREFIXES } from '@/services/nodes/routes';
+import { isExitPrefix } from '@/services/nodes/routes';
 
 function sourcesOf(permits: Permit[], { owners, sideOf, abilities }: AccessModel): PointSet {
   const aliases = permits
@@ -51,7 +51,7 @@ export function steeredAway(to: PointSet, carriers: Router[], model: AccessModel
   return carriers
     .flatMap((router) =>
       router.routes
-        .filter((route) => !EXIT_PREFIXES.includes(route) && overlaps(model.points.stretchesOf(route), to))
+        .filter((route) => !isExitPrefix(route) && overlaps(model.points.stretchesOf(route), to))
         .map((route) => deniedRoute(router, route, model)),
     )
     .reduce(intersect, model.inside);

@@ -2,6 +2,7 @@ import { t } from '@/localization';
 import { groupBy } from '@/services/collections';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
 import type { AliasPlace } from '@/services/headscale/policyGrammar';
+import { isExitPrefix } from '@/services/nodes/routes';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import { rulesIn } from '@/services/policy/text/rules';
 import type { TailnetNode } from '@/types/tailnet';
@@ -73,7 +74,7 @@ export function suggestLogins(document: PolicyDocument, dialect: PolicyDialect):
 export function suggestRoutes(nodes: TailnetNode[]): Omit<Suggestion, 'kind'>[] {
   const adverts = nodes
     .flatMap(({ givenName, availableRoutes }) => availableRoutes.map((route) => ({ route, givenName })))
-    .filter(({ route }) => !route.endsWith('/0'));
+    .filter(({ route }) => !isExitPrefix(route));
   return [...groupBy(adverts, ({ route }) => route)].map(([route, own]) => ({
     value: route,
     label: route,

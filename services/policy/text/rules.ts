@@ -1,5 +1,7 @@
 import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
+import { perObject } from '@/services/collections';
+import { cached } from '@/services/memo';
 import type { RuleContent, RulePlace, RuleSection } from '@/types/policy';
 import { commentsOn, entryOf, headingOf, kindOfComments, wordsOf, type Entry } from './comments';
 import { toRule, type PolicyDocument } from './document';
@@ -45,7 +47,10 @@ export function titleComments(text: string, node: Node, { above, leading, traili
   return [openingComments(text, node), leading].find((comments) => comments.length > 0) ?? trailing;
 }
 
-function readRule(text: string, section: RuleSection, list: Node, node: Node, index: number): WrittenRule {
+function readRule({ text, root }: PolicyDocument, { section, index }: RulePlace): WrittenRule | undefined {
+  const list = fieldOf(root, section);
+  const node = itemsOf(list)[index];
+  if (!list || !node) return undefined;
   const entry = entryOf(text, list, index);
   const field = (name: (typeof RULE_FIELDS)[RuleSection][number]): Node | undefined =>
     RULE_FIELDS[section].includes(name) ? fieldOf(node, name) : undefined;
@@ -61,20 +66,13 @@ function readRule(text: string, section: RuleSection, list: Node, node: Node, in
   };
 }
 
-const read = new WeakMap<Node, WrittenRule>();
+const readersOf = perObject((document: PolicyDocument) =>
+  cached((section: RuleSection) => cached((index: number) => readRule(document, { section, index }))),
+);
 
 /** Reads one rule, so that a list pays only for the cards that it draws. */
-export function ruleAt(
-  { text, root }: PolicyDocument,
-  { section, index }: RulePlace,
-): WrittenRule | undefined {
-  const list = fieldOf(root, section);
-  const node = itemsOf(list)[index];
-  if (!list || !node) return undefined;
-  const rule = read.get(node) ?? readRule(text, section, list, node, index);
-  read.set(node, rule);
-  return rule;
-}
+export const ruleAt = (document: PolicyDocument, { section, index }: RulePlace): WrittenRule | undefined =>
+  readersOf(document)(section)(index);
 
 export const rulesIn = (document: PolicyDocument, section: RuleSection): WrittenRule[] =>
   itemsOf(fieldOf(document.root, section)).flatMap((_, index) => ruleAt(document, { section, index }) ?? []);
