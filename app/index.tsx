@@ -6,10 +6,11 @@ import { IconButton } from '@/components/ui/Button';
 import { Header, Screen } from '@/components/ui/Screen';
 import { useServerChecks } from '@/hooks/servers/useServerChecks';
 import { t } from '@/localization';
-import { useServers } from '@/stores/servers/servers';
+import { useFollowed } from '@/stores/device/following';
+import { savedServers } from '@/stores/servers/servers';
 
 export default function ServersRoute(): ReactElement {
-  const { state, servers } = useServers();
+  const { state, servers } = useFollowed(savedServers, (all) => all);
   useServerChecks();
   const hasServers = servers.length > 0;
   return (

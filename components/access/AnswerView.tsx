@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Card, Labelled } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { accessModelOf } from '@/services/access/model/model';
 import type { AccessRule } from '@/services/access/model/rules';
@@ -46,7 +46,7 @@ export function AnswerView({
   numbering,
   offersRule,
 }: AnswerViewProps): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const model = accessModelOf(situation);
   const answer = answerTo(question, model);
   const inquiry = { question, answer, model, tailnet: situation.tailnet };

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { openNode } from '@/components/links';
 import { Capped } from '@/components/ui/Capped';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Obstacle } from '@/types/access';
 import { AccessLine } from './AccessLine';
 
 /** What blocks outside the policy: one line for each node at fault, which opens it. */
 export function Obstacles({ obstacles }: { obstacles: Obstacle[] }): ReactElement | null {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const lines = obstacles.flatMap(({ kind, nodes }) =>
     (nodes.length > 0 ? nodes : [undefined]).map((node) => ({ kind, node })),
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui/Row';
 import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Situation } from '@/services/users/impact';
 import type { Party } from '@/types/access';
@@ -15,7 +15,7 @@ interface PartyAccessProps extends Party {
 
 /** "Can reach" or "Reachable by" on a details screen, with the way on to a question. */
 export function PartyAccess({ kind, id, end, situation }: PartyAccessProps): ReactElement | null {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const due = useAfterPaint(situation);
   const ends = { [end]: { kind, id } };
   if (!due) return null;

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { openPolicy, openRule } from '@/components/policy/links';
 import { Capped } from '@/components/ui/Capped';
 import { Remark } from '@/components/ui/Row';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { accessModelOf } from '@/services/access/model/model';
 import { reachOf } from '@/services/access/questions/reach';
@@ -33,7 +33,7 @@ export function ReachList({
   numbering,
   children,
 }: ReachListProps): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const model = accessModelOf(situation);
   const reach = reachOf({ from, to, service }, model);
   const { title, empty, icon } = LOOKS[from && to ? 'between' : from ? 'outward' : 'inward'];

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import { leaveUnfinished } from '@/stores/changes/journal';
@@ -15,7 +15,7 @@ interface LeaveChangeProps {
 
 /** Gives up on an unfinished change, after asking. */
 export function LeaveChange({ change, disabled, onLeft }: LeaveChangeProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const [isAsking, setAsking] = useState(false);
   const action = useAction();
   const leave = (): void => void action.run(() => leaveUnfinished(id, change).then(onLeft));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LinkButton } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import { changeKey } from '@/services/changes/kinds';
@@ -13,7 +13,7 @@ import { openChange } from './links';
 
 /** Says which changes were cut short, and leads to each. With `about`, only those that it picks. */
 export function UnfinishedChanges({ about }: { about?: (change: Change) => boolean }): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const changes = useUnfinished()
     .map(({ change }) => change)
     .filter((change) => about?.(change) ?? true);

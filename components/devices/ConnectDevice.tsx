@@ -5,7 +5,7 @@ import { Card, Labelled } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerField, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { instructionsFor, whyNotApprovable } from '@/services/devices/joining';
 import { isOidc } from '@/services/users/names';
@@ -24,7 +24,7 @@ function share(message: string): void {
 }
 
 export function ConnectDevice({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
-  const instructions = instructionsFor(useServer().baseUrl, user);
+  const instructions = instructionsFor(useServerField('baseUrl'), user);
   const objection = whyNotApprovable(user, view.tailnet.users);
   return (
     <ScrollBody isForm>

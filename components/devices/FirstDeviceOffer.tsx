@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { forgetJustAdded, useUserView } from '@/stores/users/userViews';
 
@@ -12,7 +12,7 @@ export function FirstDeviceOffer({
 }: {
   view: TailnetView;
 }): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const { justAdded } = useUserView(id);
   const user = justAdded === null ? undefined : tailnet.users.find(({ name }) => name === justAdded);
   if (!user || directory.nodesOf(user).length > 0) return null;

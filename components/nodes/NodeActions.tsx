@@ -4,7 +4,7 @@ import { Button, LinkButton } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useChange } from '@/hooks/changes/useChange';
+import type { ChangeRun } from '@/hooks/changes/useChange';
 import { useAbilities, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { nodesOf } from '@/services/changes/kinds';
@@ -18,18 +18,19 @@ import { RenameDialog } from './dialogs/RenameDialog';
 interface NodeActionsProps {
   node: TailnetNode;
   view: TailnetView;
+  run: ChangeRun;
   onDeleted: () => void;
 }
 
 type Question = NodesQuestion | { act: 'rename' | 'setExpiry'; node: TailnetNode };
 
-export function NodeActions({ node, view, onDeleted }: NodeActionsProps): ReactElement {
+export function NodeActions({ node, view, run, onDeleted }: NodeActionsProps): ReactElement {
   const { moveNodes, keepsChosenExpiry } = useAbilities();
-  const run = useChange();
+  const { reset } = run;
   const [question, setQuestion] = useState<Question | null>(null);
 
   const ask = (next: Question | null): void => {
-    run.reset();
+    reset();
     setQuestion(next);
   };
   const confirm = (change: Change): void =>

@@ -3,8 +3,10 @@ import { NodeAccess } from '@/components/access/NodeAccess';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/Hero';
 import { ScrollBody } from '@/components/ui/Screen';
+import { useChange } from '@/hooks/changes/useChange';
 import { useRefresh } from '@/hooks/servers/useRefresh';
 import type { TailnetView } from '@/hooks/servers/useServer';
+import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { t } from '@/localization';
 import { hasRoutes } from '@/services/routes/table';
@@ -23,6 +25,9 @@ export function NodeDetails({
 }): ReactElement {
   const { close } = useLeaveGuard(false);
   const pull = useRefresh(true);
+  // Held here, since a deleted node is gone before its change ends.
+  const run = useChange();
+  const isDrawn = useAfterFirstPaint();
   if (!node) {
     return (
       <EmptyState icon="trash-outline" tone="quiet" title={t.nodes.gone} hint={t.nodes.goneHint}>
@@ -34,8 +39,8 @@ export function NodeDetails({
     <ScrollBody pull={pull}>
       <NodeSummary node={node} view={view} />
       {hasRoutes(node) && <NodeRoutes node={node} view={view} />}
-      <NodeActions node={node} view={view} onDeleted={close} />
-      <NodeFacts node={node} view={view} />
+      <NodeActions node={node} view={view} run={run} onDeleted={close} />
+      {isDrawn && <NodeFacts node={node} view={view} />}
       <NodeAccess node={node} view={view} />
     </ScrollBody>
   );

@@ -4,7 +4,7 @@ import { EmptyState, NoMatches } from '@/components/ui/Hero';
 import { List } from '@/components/ui/List';
 import type { Selection } from '@/hooks/nodes/useSelection';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { marksOf } from '@/services/nodes/marks';
 import { statusOf } from '@/services/nodes/status';
@@ -36,7 +36,7 @@ function NoNodes({ ownerId, view }: { ownerId: string | null; view: TailnetView 
 export function NodeList({ nodes, nodeView, view, selection }: NodeListProps): ReactElement {
   const { directory, now } = view;
   const { filter, ownerId, tag, query, sort } = nodeView;
-  const { id } = useServer();
+  const id = useServerId();
   const pull = useRefresh();
   const open = useCallback((nodeId: string) => openNode(id, nodeId), [id]);
   return (

@@ -14,7 +14,7 @@ import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
 import { useIsFresh } from '@/hooks/overview/useIsFresh';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { altersAccess } from '@/services/access/changes/effects';
@@ -80,7 +80,7 @@ function ApprovalPreview({ change, situation }: { change: SwitchRoute; situation
 }
 
 export function NodeRoutes({ node, view }: { node: TailnetNode; view: TailnetView }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { situation } = useSituation(view);
   const isFresh = useIsFresh(view);
   const previewedAgainst = useAfterPaint(situation);

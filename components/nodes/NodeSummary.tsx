@@ -6,7 +6,7 @@ import { Wrap } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { marksOf } from '@/services/nodes/marks';
 import { statusOf } from '@/services/nodes/status';
@@ -18,7 +18,7 @@ import { NodeMarks } from './NodeMarks';
 /** How a node is, and whose. */
 export function NodeSummary({ node, view }: { node: TailnetNode; view: TailnetView }): ReactElement {
   const { tailnet, directory, now } = view;
-  const { id } = useServer();
+  const id = useServerId();
   const status = statusOf(node, now);
   const marks = marksOf(node, now);
   const owner = directory.user(node.userId);

@@ -10,7 +10,7 @@ import { space } from '@/constants/layout';
 import { changeInProgress, useChange } from '@/hooks/changes/useChange';
 import { useListedNodes } from '@/hooks/nodes/useListedNodes';
 import { useSelection } from '@/hooks/nodes/useSelection';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { nodesOf } from '@/services/changes/kinds';
 import { changeNodeView, useNodeView } from '@/stores/nodes/nodeViews';
@@ -23,7 +23,7 @@ const isAboutNodes = (change: Change): boolean => nodesOf(change).length > 0;
 
 export function NodesTab({ view }: { view: TailnetView }): ReactElement {
   const { tailnet, directory } = view;
-  const { id } = useServer();
+  const id = useServerId();
   const nodeView = useNodeView(id);
   const { filter, ownerId, tag, query, sort, visit } = nodeView;
   const listed = useListedNodes(view, nodeView);

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ServerScope } from '@/components/servers/ServerScope';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { radius, space } from '@/constants/layout';
 import { useAttention } from '@/hooks/overview/useAttention';
 import { useCopyWhenDown } from '@/hooks/overview/useCopyWhenDown';
-import { OpenServerContext, useTailnet, type TailnetView } from '@/hooks/servers/useServer';
+import { useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { concernWords } from '@/services/overview/wording';
 import type { Server } from '@/types/server';
@@ -41,9 +42,9 @@ function WithData(): ReactElement | null {
 export function CardVerdict({ server }: { server: Server }): ReactElement {
   useCopyWhenDown(server);
   return (
-    <OpenServerContext value={server}>
+    <ServerScope key={server.id} server={server}>
       <WithData />
-    </OpenServerContext>
+    </ServerScope>
   );
 }
 

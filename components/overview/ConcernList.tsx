@@ -6,7 +6,7 @@ import { List } from '@/components/ui/List';
 import { Footer } from '@/components/ui/Screen';
 import { useAttention } from '@/hooks/overview/useAttention';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { goBack } from '@/hooks/ui/useLeaveGuard';
 import { t } from '@/localization';
 import { canMute } from '@/services/overview/concerns';
@@ -16,7 +16,7 @@ import { ConcernRow } from './ConcernRow';
 
 /** Every concern of the kind that `show` names, or every muted one. */
 export function ConcernList({ show, view }: { show: string; view: TailnetView }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { active, muted, context } = useAttention(view);
   const pull = useRefresh(true);
   const isMuted = show === 'muted';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { space, TILE_SIZE } from '@/constants/layout';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { canMute, type Concern } from '@/services/overview/concerns';
 import { concernWords, type WordingContext } from '@/services/overview/wording';
@@ -26,7 +26,7 @@ function mute(serverId: string, ids: string[]): void {
 }
 
 export function ConcernRow({ concern, context, isMuted = false }: ConcernRowProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { icon, tone } = CONCERN_LOOKS[concern.kind];
   const { title, detail } = concernWords(concern, context);
   const remedy = remedyFor(concern);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
 import type { Attention } from '@/hooks/overview/useAttention';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { CONCERN_KINDS, type ConcernKind } from '@/services/overview/concerns';
 import { subjectOf } from '@/services/overview/wording';
@@ -15,7 +15,7 @@ const SEVERAL: Partial<Record<ConcernKind, (count: number) => string>> = t.atten
 /** The Overview's list, which stays short however large the tailnet. */
 export function Concerns({ attention }: { attention: Attention }): ReactElement | null {
   const { active, muted, context } = attention;
-  const { id } = useServer();
+  const id = useServerId();
   if (active.length === 0 && muted.length === 0) return null;
 
   const rowsOf = (kind: ConcernKind): ReactElement[] => {

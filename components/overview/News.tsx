@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/colors';
 import { space } from '@/constants/layout';
 import { useNews } from '@/hooks/overview/useNews';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { NEWS_KINDS, type NewsKind } from '@/services/overview/news';
 import { formatRecent } from '@/services/time';
@@ -60,7 +60,7 @@ function rowsOf(serverId: string, kind: NewsKind, sightings: Sighting[]): ReactE
 }
 
 export function News({ view }: { view: TailnetView }): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const news = useNews(view);
   if (!news) return null;
   const rows = NEWS_KINDS.flatMap((kind) => rowsOf(id, kind, news[kind]));

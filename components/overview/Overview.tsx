@@ -11,7 +11,7 @@ import { ScrollBody } from '@/components/ui/Screen';
 import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { useAttention } from '@/hooks/overview/useAttention';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServer, useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { countTailnet, type NodeFilter } from '@/services/nodes/status';
 import { routeTableOf } from '@/services/routes/table';
@@ -24,7 +24,7 @@ import { Verdict } from './Verdict';
 
 function Counts({ view }: { view: TailnetView }): ReactElement {
   const { tailnet, now, isStale } = view;
-  const { id } = useServer();
+  const id = useServerId();
   const counts = countTailnet(tailnet, now);
   const routes = routeTableOf(tailnet, now);
   const subnets = routes.filter(({ isExit }) => !isExit).length;
@@ -102,7 +102,7 @@ function ServerFacts({ view: { tailnet, now } }: { view: TailnetView }): ReactEl
 }
 
 export function Overview({ view }: { view: TailnetView }): ReactElement {
-  const { failure } = useSession(useServer().id);
+  const { failure } = useSession(useServerId());
   const pull = useRefresh(true);
   const attention = useAttention(view);
   // What is below the fold, or has to be read from storage, waits until the rest is on screen.

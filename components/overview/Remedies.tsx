@@ -5,7 +5,7 @@ import { Button, ButtonRow, LinkButton } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/Field';
 import { openChange } from '@/components/changes/links';
 import { useChange } from '@/hooks/changes/useChange';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServer, useServerId } from '@/hooks/servers/useServer';
 import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import type { Comeback } from '@/services/nodes/revocations';
@@ -41,7 +41,7 @@ function WriteRemedy({ label, change, alternative }: WriteRemedyProps): ReactEle
 }
 
 function ComebackRemedy({ revocation, change }: Comeback): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   return (
     <WriteRemedy
       label={revocation.prefixes ? t.comeback.withdrawAgain : t.comeback.expireAgain}
@@ -52,12 +52,12 @@ function ComebackRemedy({ revocation, change }: Comeback): ReactElement {
 }
 
 function ReviewRemedy({ change }: { change: Change }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   return <LinkButton label={t.change.review} onPress={() => openChange(id, change)} />;
 }
 
 function JournalRemedy(): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { run, error } = useAction();
   return (
     <>

@@ -6,7 +6,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space, TOUCH_SIZE } from '@/constants/layout';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { RouteEntry } from '@/services/routes/table';
 import { ROUTE_TONES } from './looks';
@@ -24,7 +24,7 @@ export function RouteCard({
   host,
   view,
 }: RouteCardProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const stateText = t.routes.state[state];
   return (
     <>

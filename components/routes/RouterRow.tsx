@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/layout';
 import { useRouteSwitch, type RouteContext } from '@/hooks/nodes/useRouteSwitch';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { useIsSteady } from '@/hooks/ui/useIsSteady';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
@@ -28,7 +28,7 @@ function absenceOf({ node: { lastSeen }, status }: Router, now: number): string 
 /** Its name opens the node, and its button approves or withdraws the route. */
 export function RouterRow({ router, view }: { router: Router; view: RoutesView }): ReactElement {
   const { node, route, state } = router;
-  const { id } = useServer();
+  const id = useServerId();
   const { accent, wash } = usePalette();
   const routeSwitch = useRouteSwitch(router, view);
   const { isBusy, blockedBy } = routeSwitch.run;

@@ -2,12 +2,13 @@ import { useIsFocused } from 'expo-router';
 import { createContext, useState, type ReactElement, type ReactNode } from 'react';
 import { IsStaleContext } from '@/hooks/servers/useIsStale';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { OpenServerContext, useServer, useTailnet } from '@/hooks/servers/useServer';
+import { useServer, useTailnet } from '@/hooks/servers/useServer';
 import { useServerSync } from '@/hooks/servers/useServerSync';
 import { t } from '@/localization';
 import { useSession } from '@/stores/servers/sessions';
 import type { Server } from '@/types/server';
 import { ReplaceKeyDialog } from './ReplaceKeyDialog';
+import { ServerScope } from './ServerScope';
 
 export const AskForKeyContext = createContext<() => void>(() => undefined);
 
@@ -48,10 +49,10 @@ function Staleness({ children }: { children: ReactNode }): ReactElement {
 export function OpenServer({ server, children }: { server: Server; children: ReactNode }): ReactElement {
   useServerSync(server);
   return (
-    <OpenServerContext value={server}>
+    <ServerScope key={server.id} server={server}>
       <KeyPrompt>
         <Staleness>{children}</Staleness>
       </KeyPrompt>
-    </OpenServerContext>
+    </ServerScope>
   );
 }

@@ -5,7 +5,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, useTailnet } from '@/hooks/servers/useServer';
+import { useServerField, useServerId, useTailnet } from '@/hooks/servers/useServer';
 import { useNow } from '@/hooks/ui/useNow';
 import { useSettled } from '@/hooks/ui/useSettled';
 import { t } from '@/localization';
@@ -29,7 +29,7 @@ interface DataAge {
 
 /** The policy is read apart from the nodes and users, and can be older. */
 function useDataAge(): DataAge {
-  const { policyReadAt } = useServer();
+  const policyReadAt = useServerField('policyReadAt');
   const fetchedAt = useTailnet()?.tailnet.fetchedAt;
   const now = useNow(null);
   const isOnPolicy = useSegments().at(-1) === 'policy';
@@ -52,7 +52,7 @@ function SlowCheckNotice(): ReactElement {
 }
 
 function FailureNotice({ failure: { cause, headline, step } }: { failure: Diagnosis }): ReactElement {
-  const { status } = useServer();
+  const status = useServerField('status');
   const { since, policyRemark } = useDataAge();
   const { refresh, isRefreshing } = useRefresh();
   const askForKey = use(AskForKeyContext);
@@ -86,7 +86,7 @@ function FailureNotice({ failure: { cause, headline, step } }: { failure: Diagno
 
 /** Says, on every screen of a server, why its data is old and its writes are off. One thing at a time. */
 export function ServerBanner(): ReactElement | null {
-  const { failure, changedFrom, isIdentified } = useSession(useServer().id);
+  const { failure, changedFrom, isIdentified } = useSession(useServerId());
   const isChecking = !isIdentified && !failure;
   const isSlow = useSettled(isChecking, SLOW_CHECK_MS, false) && isChecking;
   const notice =

@@ -9,10 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerField, useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { withoutScheme } from '@/services/connection/address';
-import { useServers } from '@/stores/servers/servers';
+import { useFollowed } from '@/stores/device/following';
+import { savedServers } from '@/stores/servers/servers';
 import { STATUS_TONE } from './ServerPills';
 
 const TABS_WITH_POLICY = ['overview', 'policy'];
@@ -22,22 +23,31 @@ function RefreshButton(): ReactElement {
   return <IconButton framed icon="refresh" label={t.action.refresh} busy={isRefreshing} onPress={refresh} />;
 }
 
-export function ServerHeader(): ReactElement {
-  const { id, label, baseUrl, isDemo } = useServer();
-  const others = useServers(({ servers }) => servers).filter((server) => server.id !== id);
-  const [isPicking, setPicking] = useState(false);
+function switchTo(serverId: string): void {
+  router.dismissTo('/');
+  router.push(`/server/${serverId}/overview`);
+}
 
-  const options = others.map((other): PickerOption => ({
-    value: other.id,
-    label: other.label,
-    detail: `${withoutScheme(other.baseUrl)} · ${t.server.status[other.status]}`,
-    icon: 'server',
-    tone: STATUS_TONE[other.status],
-  }));
-  const switchTo = (serverId: string): void => {
-    router.dismissTo('/');
-    router.push(`/server/${serverId}/overview`);
-  };
+function OtherServers({ onClose }: { onClose: () => void }): ReactElement {
+  const id = useServerId();
+  const options = useFollowed(savedServers, ({ servers }) => servers)
+    .filter((server) => server.id !== id)
+    .map((other): PickerOption => ({
+      value: other.id,
+      label: other.label,
+      detail: `${withoutScheme(other.baseUrl)} · ${t.server.status[other.status]}`,
+      icon: 'server',
+      tone: STATUS_TONE[other.status],
+    }));
+  return <PickerSheet title={t.servers.switch} options={options} onPick={switchTo} onClose={onClose} />;
+}
+
+export function ServerHeader(): ReactElement {
+  const label = useServerField('label');
+  const baseUrl = useServerField('baseUrl');
+  const isDemo = useServerField('isDemo');
+  const hasOthers = useFollowed(savedServers, ({ servers }) => servers.length > 1);
+  const [isPicking, setPicking] = useState(false);
 
   const place = isDemo ? t.server.demoHost : withoutScheme(baseUrl);
   const name = (
@@ -46,37 +56,29 @@ export function ServerHeader(): ReactElement {
         <Text variant="heading" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
-        {others.length > 0 && <Icon name="chevron-down" size={16} />}
+        {hasOthers && <Icon name="chevron-down" size={16} />}
       </View>
       <Text variant="caption" tone={isDemo ? 'tag' : 'faint'} numberOfLines={1}>
         {place}
       </Text>
     </>
   );
-  const title =
-    others.length > 0 ? (
-      <Touchable
-        aria-label={t.servers.switchFrom(`${label} ${place}`)}
-        onPress={() => setPicking(true)}
-        style={styles.title}
-      >
-        {name}
-      </Touchable>
-    ) : (
-      <View style={styles.title}>{name}</View>
-    );
+  const title = hasOthers ? (
+    <Touchable
+      aria-label={t.servers.switchFrom(`${label} ${place}`)}
+      onPress={() => setPicking(true)}
+      style={styles.title}
+    >
+      {name}
+    </Touchable>
+  ) : (
+    <View style={styles.title}>{name}</View>
+  );
 
   return (
     <Header title={title} onBack={() => router.dismissTo('/')}>
       <RefreshButton />
-      {isPicking && (
-        <PickerSheet
-          title={t.servers.switch}
-          options={options}
-          onPick={switchTo}
-          onClose={() => setPicking(false)}
-        />
-      )}
+      {isPicking && <OtherServers onClose={() => setPicking(false)} />}
     </Header>
   );
 }

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState, Loading } from '@/components/ui/Hero';
 import { Header, Screen } from '@/components/ui/Screen';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, useTailnet, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, useTailnet, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { useSession } from '@/stores/servers/sessions';
 import { LocalNetworkNotice } from './CheckResult';
@@ -14,7 +14,7 @@ type Render = (view: TailnetView) => ReactNode;
 /** Renders its children once there is data. A failure shows as a failure, never as an empty list. */
 export function WithTailnet({ children }: { children: Render }): ReactNode {
   const view = useTailnet();
-  const { failure } = useSession(useServer().id);
+  const { failure } = useSession(useServerId());
   const { refresh, isRefreshing } = useRefresh();
   if (view) return children(view);
   if (!failure) return <Loading />;

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
 import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { usePalette } from '@/hooks/ui/usePalette';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { drafts } from '@/stores/servers/serverRecords';
 
@@ -31,7 +31,7 @@ interface TabProps {
 
 function Tab({ name, isActive, navigation }: TabProps): ReactElement {
   const { field, accent, warning } = usePalette();
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const isFlagged = drafts.useState(serverId) === 'found' && name === 'policy';
   const tone = isActive ? 'accent' : 'faint';
   return (
@@ -57,7 +57,7 @@ function Tab({ name, isActive, navigation }: TabProps): ReactElement {
 
 export function ServerTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { field, hairline } = usePalette();
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const preload = useEffectEvent((name: TabName) => {
     const isLoaded = state.history.some(
       ({ key }) => state.routes.find((route) => route.key === key)?.name === name,

@@ -3,7 +3,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerField, useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { releaseNews } from '@/services/headscale/releaseNews';
 import { noteSession } from '@/stores/servers/sessions';
@@ -11,7 +11,8 @@ import type { Release } from '@/types/server';
 
 /** It stands above every screen, so it shows the gravest change and keeps the rest a tap away. */
 export function UpgradeNotice({ from }: { from: Release }): ReactElement {
-  const { id, release } = useServer();
+  const id = useServerId();
+  const release = useServerField('release');
   const [showsAll, setShowsAll] = useState(false);
   const news = releaseNews(from, release);
   const dismiss = { label: t.action.dismiss, onPress: () => noteSession(id, { changedFrom: null }) };

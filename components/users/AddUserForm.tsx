@@ -7,7 +7,7 @@ import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import { useAfterFirstPaint } from '@/hooks/ui/useAfterPaint';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { isSent, useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
@@ -25,7 +25,7 @@ const MAX_DISPLAY_NAME_LENGTH = 200;
 
 export function AddUserForm({ view }: { view: TailnetView }): ReactElement {
   const { users } = view.tailnet;
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const abilities = useAbilities();
   const run = useChange();
   const { situation, previewed, canEditPolicy } = useSituation(view, isSent(run));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
 import { useSituation } from '@/hooks/changes/useSituation';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerField, type TailnetView } from '@/hooks/servers/useServer';
 import { useNodeChoice } from '@/hooks/users/useNodeChoice';
 import { t } from '@/localization';
 import { cutOffCautions } from '@/services/nodes/cautions';
@@ -24,7 +24,7 @@ export function ExpireAllDialog({
   onConfirm,
   onClose,
 }: ExpireAllDialogProps): ReactElement {
-  const { release } = useServer();
+  const release = useServerField('release');
   const { situation } = useSituation(view);
   const choice = useNodeChoice(({ tags }) => tags.length === 0);
   const chosen = nodes.filter(choice.isChosen);

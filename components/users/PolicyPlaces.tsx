@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Fact } from '@/components/ui/Row';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { PolicyPlace } from '@/services/users/places';
 
@@ -25,7 +25,7 @@ interface PolicyPlacesProps {
 }
 
 export function PolicyPlaces({ title, places, marksLostRules }: PolicyPlacesProps): ReactElement | null {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   if (places.length === 0) return null;
   const renderPlace = (place: PolicyPlace): ReactElement => {
     const open = openerOf(serverId, place);

@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notices } from '@/components/ui/Notices';
 import { Text } from '@/components/ui/Text';
 import { isSent, useChange } from '@/hooks/changes/useChange';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServerField, useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { useRemoval } from '@/hooks/users/useRemoval';
@@ -28,7 +28,8 @@ function submitLabel({ nodes: { length }, deleteUser }: RemoveUser, moves: boole
 }
 
 export function RemoveUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
-  const { id: serverId, release } = useServer();
+  const serverId = useServerId();
+  const release = useServerField('release');
   const { userDeleteErasesAllPreAuthKeys } = useAbilities();
   const run = useChange();
   const removal = useRemoval(user, view, isSent(run));

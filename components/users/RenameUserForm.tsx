@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { useGainConsent } from '@/hooks/users/useGainConsent';
 import { usePolicyImpact } from '@/hooks/users/usePolicyImpact';
-import { useAbilities, useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { isSent, useChange } from '@/hooks/changes/useChange';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
@@ -21,7 +21,7 @@ import { gainNotice, PolicyChoice, policyNotices } from './PolicyChoice';
 import { PolicyPlaces } from './PolicyPlaces';
 
 export function RenameUserForm({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const abilities = useAbilities();
   const run = useChange();
   const known = useSituation(view, isSent(run));

@@ -15,7 +15,7 @@ import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { changeInProgress, useChange } from '@/hooks/changes/useChange';
 import { t } from '@/localization';
 import { userIdOf } from '@/services/changes/kinds';
@@ -78,7 +78,7 @@ function Identity({ user }: { user: TailnetUser }): ReactElement {
 
 export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
   const { directory, now } = view;
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const noRename = isOidc(user) ? t.users.oidcRename : null;
   const pull = useRefresh(true);
   const run = useChange();

@@ -11,7 +11,7 @@ import { Remark, Row } from '@/components/ui/Row';
 import { space } from '@/constants/layout';
 import { useHeldBack } from '@/hooks/changes/useUnfinished';
 import { usePolicySave } from '@/hooks/policy/usePolicySave';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { joinGroups, leaveGroup } from '@/services/policy/edits/groups';
 import { identitiesOf, userSpeller } from '@/services/policy/names/aliases';
@@ -30,7 +30,7 @@ interface UserGroupsProps {
 }
 
 export function UserGroups({ user, view, groups, situation, document }: UserGroupsProps): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const { policy, abilities } = situation;
   const dialect = abilities.policy;
   const [isPicking, setPicking] = useState(false);

@@ -5,7 +5,7 @@ import { Capped } from '@/components/ui/Capped';
 import { Loading } from '@/components/ui/Hero';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { useSituation } from '@/hooks/changes/useSituation';
 import { t } from '@/localization';
 import { describeProblem, parsePolicy } from '@/services/policy/text/document';
@@ -16,7 +16,7 @@ import { UserGroups } from './UserGroups';
 
 /** The user's groups, what they can reach, their tags, and every other place where the policy names them. */
 export function UserInPolicy({ user, view }: { user: TailnetUser; view: TailnetView }): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const { situation } = useSituation(view);
   if (!situation) return <Loading />;
   const { policy, abilities } = situation;

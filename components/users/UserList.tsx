@@ -12,7 +12,7 @@ import { Pinned } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { space } from '@/constants/layout';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
 import { t } from '@/localization';
 import { passesFilter } from '@/services/nodes/status';
@@ -29,7 +29,7 @@ import { UserRow } from './UserRow';
 
 function Users({ view }: { view: TailnetView }): ReactElement {
   const { tailnet, directory, now, isStale } = view;
-  const { id } = useServer();
+  const id = useServerId();
   const isReadOnly = useWriteBlock() !== null;
   const pull = useRefresh();
   const [query, setQuery] = useState('');
@@ -126,7 +126,7 @@ function Users({ view }: { view: TailnetView }): ReactElement {
 }
 
 export function UserList({ view }: { view: TailnetView }): ReactElement {
-  return <Users key={useUserView(useServer().id).visit} view={view} />;
+  return <Users key={useUserView(useServerId()).visit} view={view} />;
 }
 
 const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

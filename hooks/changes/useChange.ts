@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
-import { useServer } from '@/hooks/servers/useServer';
+import { startTransition, useEffect, useRef, useState } from 'react';
+import { useServerId } from '@/hooks/servers/useServer';
 import type { StepReport } from '@/services/changes/steps';
 import type { ChangeResult } from '@/stores/changes/attempt';
 import { runChange, type RunOptions } from '@/stores/changes/runner';
@@ -31,7 +31,7 @@ export interface ChangeRun {
 
 /** Sets off changes to the open server, and follows the last one. */
 export function useChange(): ChangeRun {
-  const { id } = useServer();
+  const id = useServerId();
   const navigation = useNavigation();
   const [last, setLast] = useState<RunState | null>(null);
   const followed = useRef<{ isRunning: boolean } | null>(null);
@@ -46,7 +46,10 @@ export function useChange(): ChangeRun {
     setLast({ change, reports: earlierReports, result: null });
     void runChange(id, change, {
       ...options,
-      onProgress: (reports) => followed.current === run && setLast({ change, reports, result: null }),
+      onProgress(reports) {
+        // Drawn while the next write is on its way, and not before it.
+        if (followed.current === run) startTransition(() => setLast({ change, reports, result: null }));
+      },
       onResult(result) {
         if (followed.current !== run) return false;
         run.isRunning = false;
@@ -57,16 +60,19 @@ export function useChange(): ChangeRun {
     });
   }
 
+  function reset(): void {
+    followed.current = null;
+    setLast(null);
+  }
+
+  const blockedBy = useWriteBlock();
   return {
     last,
     isBusy: last?.result === null,
     error: last?.result?.problem ?? null,
-    blockedBy: useWriteBlock(),
+    blockedBy,
     start,
-    reset() {
-      followed.current = null;
-      setLast(null);
-    },
+    reset,
   };
 }
 

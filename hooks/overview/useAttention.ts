@@ -1,9 +1,8 @@
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import { usePolicyDoubt } from '@/hooks/policy/usePolicyDoubt';
 import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
 import { useServer, type TailnetView } from '@/hooks/servers/useServer';
-import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
 import { concernsIn, type Concern } from '@/services/overview/concerns';
 import type { WordingContext } from '@/services/overview/wording';
 import { hostNamesOf } from '@/services/routes/hostNames';
@@ -12,6 +11,7 @@ import { revocations } from '@/stores/nodes/revocations';
 import { endMutesExcept, mutes } from '@/stores/overview/notes';
 import { policyChecks } from '@/stores/overview/policyChecks';
 import { policyDoubts } from '@/stores/policy/commit';
+import { shownTailnet } from '@/stores/servers/queries';
 import { useIsFresh } from './useIsFresh';
 import { usePolicyCheck } from './usePolicyCheck';
 import { usePolicyInStep } from './usePolicyInStep';
@@ -61,16 +61,15 @@ export function useAttention(view: TailnetView): Attention {
   const isPolicyAwaited = isFresh && !policy && error === null;
   const isComplete = muting !== undefined && !isPolicyAwaited && check.isCurrent;
 
-  // Out of view, the tailnet can be older than a mute.
-  const isOutOfView = use(OutOfViewContext);
-  const isCertain = isComplete && isFresh && !isOutOfView && !tailnet.isProvisional;
+  const isCertain = isComplete && isFresh && !tailnet.isProvisional;
   useEffect(() => {
-    if (isCertain)
+    // Behind another screen, the tailnet can be older than a mute.
+    if (isCertain && tailnet === shownTailnet(id))
       void endMutesExcept(
         id,
         concerns.map((concern) => concern.id),
       );
-  }, [id, isCertain, concerns]);
+  }, [id, isCertain, tailnet, concerns]);
 
   const mutedIds = new Set(muting?.data);
   return {

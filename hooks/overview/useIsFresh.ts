@@ -1,4 +1,5 @@
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerField, type TailnetView } from '@/hooks/servers/useServer';
 
 /** The server has just said so. Anything else is a copy, and is told in the past tense. */
-export const useIsFresh = ({ isStale }: TailnetView): boolean => useServer().status === 'ok' && !isStale;
+export const useIsFresh = ({ isStale }: TailnetView): boolean =>
+  useServerField('status') === 'ok' && !isStale;

@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useOnReturn } from '@/hooks/device/useOnReturn';
 import { useVersions } from '@/hooks/policy/useHistory';
-import { useServer, type TailnetView } from '@/hooks/servers/useServer';
+import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { newsSince, sightingsIn, type News } from '@/services/overview/news';
 import { isStale } from '@/services/time';
 import { beginVisit, noteLook, ownWrites } from '@/stores/overview/notes';
@@ -18,7 +18,7 @@ interface NewsReport extends News {
 /** What is different from the admin's last visit. It stays for the whole of this one. Null at the first. */
 export function useNews(view: TailnetView): NewsReport | null {
   const { nodes, users, fetchedAt } = view.tailnet;
-  const { id } = useServer();
+  const id = useServerId();
   const isFresh = useIsFresh(view);
   const versions = useVersions();
   const writes = ownWrites.useReading(id)?.data;

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerField, useServerId } from '@/hooks/servers/useServer';
 import { digestOf } from '@/services/digest';
 import { keepPolicyChecked, policyChecks } from '@/stores/overview/policyChecks';
 import type { PolicyCheck } from '@/types/overview';
@@ -20,7 +20,8 @@ const NOT_YET: LastCheck = { ...NO_POLICY, isCurrent: false };
 
 /** The last check of the saved policy, which is repeated once its outcome could be different. */
 export function usePolicyCheck(text: string, { nodes, users }: Tailnet): LastCheck {
-  const { id, release } = useServer();
+  const id = useServerId();
+  const release = useServerField('release');
   const check = policyChecks.useReading(id)?.data;
   useFocusEffect(
     useCallback(() => {

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import type { Reading } from '@/services/storage/records';
 import { histories } from '@/stores/policy/history';
 import type { PolicyHistory, PolicyVersion } from '@/types/history';
 
 /** The open server's history. Undefined until it has been loaded. */
 export function useHistory(): Reading<PolicyHistory> | undefined {
-  const { id } = useServer();
+  const id = useServerId();
   useEffect(() => void histories.load(id), [id]);
   return histories.useReading(id);
 }
@@ -14,5 +14,4 @@ export function useHistory(): Reading<PolicyHistory> | undefined {
 const NONE: PolicyVersion[] = [];
 
 /** The versions that this device has seen, newest first. Reading the policy loads them. */
-export const useVersions = (): PolicyVersion[] =>
-  histories.useReading(useServer().id)?.data?.versions ?? NONE;
+export const useVersions = (): PolicyVersion[] => histories.useReading(useServerId())?.data?.versions ?? NONE;

@@ -1,17 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { messageOf } from '@/services/headscale/errors';
-import { policyQuery, refreshPolicy } from '@/stores/servers/queries';
+import { useFollowed } from '@/stores/device/following';
+import { answers, policyQuery, refreshPolicy, shownPolicy } from '@/stores/servers/queries';
 import { useSession } from '@/stores/servers/sessions';
 import type { StoredPolicy } from '@/types/policy';
 
 /** The policy as last read, without asking the server. */
 export function useKnownPolicy(): { policy: StoredPolicy | undefined; error: string | null } {
-  const { id } = useServer();
-  const { data, error } = useQuery({ ...policyQuery(id), enabled: false });
+  const id = useServerId();
+  const data = useFollowed(answers, () => shownPolicy(id));
+  const error = useFollowed(answers, (cache) => cache.getQueryState(policyQuery(id).queryKey)?.error ?? null);
   const { failure } = useSession(id);
   // While the server is down its banner explains a cached policy, and the outage explains a missing one.
   if (failure) return { policy: data, error: data ? null : failure.headline };
@@ -20,11 +21,12 @@ export function useKnownPolicy(): { policy: StoredPolicy | undefined; error: str
 
 /** The policy, refetched whenever the screen comes to the front or the server comes back. */
 export function usePolicy(): ReturnType<typeof useKnownPolicy> {
-  const { id } = useServer();
-  const isInFront = useIsFocused();
+  const id = useServerId();
   const isReachable = useWriteBlock() === null;
-  useEffect(() => {
-    if (isInFront && isReachable) void refreshPolicy(id);
-  }, [id, isInFront, isReachable]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isReachable) void refreshPolicy(id);
+    }, [id, isReachable]),
+  );
   return useKnownPolicy();
 }

@@ -1,4 +1,4 @@
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { dropLeftovers } from '@/services/policy/edits/leftovers';
 import { editDraft } from '@/stores/policy/drafts';
 import { drafts } from '@/stores/servers/serverRecords';
@@ -15,7 +15,7 @@ export interface PolicyDraftState {
 }
 
 export function usePolicyDraft(): PolicyDraftState {
-  const { id } = useServer();
+  const id = useServerId();
   const { policy } = useKnownPolicy();
   const state = drafts.useState(id);
   return {
@@ -35,12 +35,12 @@ export function usePolicyDraft(): PolicyDraftState {
 /** The text that the server is known to have accepted. */
 export function usePolicyBase(): string {
   const { policy } = useKnownPolicy();
-  return drafts.useReading(useServer().id)?.data?.baseText ?? policy?.text ?? '';
+  return drafts.useReading(useServerId())?.data?.baseText ?? policy?.text ?? '';
 }
 
 /** The single source of truth for both editors: the draft, or else the server's text. */
 export function usePolicyText(): string {
   const { policy } = useKnownPolicy();
-  const draft = drafts.useReading(useServer().id)?.data;
+  const draft = drafts.useReading(useServerId())?.data;
   return (policy?.mode === 'file' ? undefined : draft?.draftText) ?? policy?.text ?? '';
 }

@@ -1,6 +1,6 @@
 import { refreshPolicy, refreshTailnet } from '@/stores/servers/queries';
 import { useAction } from '@/hooks/ui/useAction';
-import { useServer } from './useServer';
+import { useServerId } from './useServer';
 
 export interface Refresh {
   refresh: () => void;
@@ -9,7 +9,7 @@ export interface Refresh {
 
 /** A refresh that the admin asks for, by button or by pulling. */
 export function useRefresh(withPolicy = false): Refresh {
-  const { id } = useServer();
+  const id = useServerId();
   const { run, isBusy } = useAction();
   return {
     isRefreshing: isBusy,

@@ -1,32 +1,45 @@
-import { useQuery } from '@tanstack/react-query';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { t } from '@/localization';
 import { directoryOf, type Directory } from '@/services/directory';
 import { abilitiesOf, type Abilities } from '@/services/headscale/releases';
 import { isStale } from '@/services/time';
-import { tailnetQuery } from '@/stores/servers/queries';
-import { useServers } from '@/stores/servers/servers';
+import { useFollowed } from '@/stores/device/following';
+import { answers, shownTailnet } from '@/stores/servers/queries';
+import { serverById, savedServers } from '@/stores/servers/servers';
 import type { Server } from '@/types/server';
 import type { Tailnet } from '@/types/tailnet';
-import { useLateWhenHidden } from '@/hooks/ui/useLateWhenHidden';
 import { useNow } from '@/hooks/ui/useNow';
 
-/** The open server. It comes from the route, so a screen can only ever show its own server's data. */
-export const OpenServerContext = createContext<Server | null>(null);
+/**
+ * The open server, as it was when it was opened. It comes from the route, so a screen can only ever
+ * show its own server's data.
+ */
+export const OpenedServerContext = createContext<Server | null>(null);
 
-export function useServer(): Server {
-  const server = use(OpenServerContext);
+function useOpened(): Server {
+  const server = use(OpenedServerContext);
   if (!server) throw new Error(t.general.notFound);
   return server;
 }
 
-export const useSavedServer = (serverId: string | undefined): Server | undefined =>
-  useServers(({ servers }) => servers.find(({ id }) => id === serverId));
+export const useServerId = (): string => useOpened().id;
 
-export function useAbilities(): Abilities {
-  const { release } = useServer();
-  return useMemo(() => abilitiesOf(release), [release]);
+function usePartOfServer<Part>(partOf: (server: Server) => Part): Part {
+  const opened = useOpened();
+  // A screen behind another outlasts its server for a moment.
+  return useFollowed(savedServers, () => partOf(serverById(opened.id) ?? opened));
 }
+
+/** Every refresh changes it. What needs one field asks for that, and is redrawn less. */
+export const useServer = (): Server => usePartOfServer((server) => server);
+
+export const useServerField = <Name extends keyof Server>(name: Name): Server[Name] =>
+  usePartOfServer((server) => server[name]);
+
+export const useSavedServer = (serverId: string | undefined): Server | undefined =>
+  useFollowed(savedServers, ({ servers }) => servers.find(({ id }) => id === serverId));
+
+export const useAbilities = (): Abilities => abilitiesOf(useServerField('release'));
 
 export interface TailnetView {
   tailnet: Tailnet;
@@ -49,8 +62,8 @@ const viewOf = (tailnet: Tailnet, now: number): TailnetView => ({
 
 /** Null while there is neither a cached copy nor an answer. */
 export function useTailnet(): TailnetView | null {
-  const { data } = useQuery({ ...tailnetQuery(useServer().id), enabled: false });
-  const tailnet = useLateWhenHidden(data);
+  const id = useServerId();
+  const tailnet = useFollowed(answers, () => shownTailnet(id));
   const now = useNow(tailnet?.fetchedAt);
   return tailnet ? viewOf(tailnet, tailnet.serverTime + (now - tailnet.fetchedAt)) : null;
 }

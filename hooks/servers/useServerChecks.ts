@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { refreshDelay } from '@/services/connection/refreshDelay';
 import { restoreCopies } from '@/stores/servers/offlineData';
 import { queryClient, refreshTailnet, tailnetQuery } from '@/stores/servers/queries';
-import { useServers } from '@/stores/servers/servers';
+import { savedServers } from '@/stores/servers/servers';
 import { sessionOf } from '@/stores/servers/sessions';
 import { useSettings } from '@/stores/device/settings';
 import type { Server } from '@/types/server';
@@ -29,7 +29,7 @@ function isDue({ id, status }: Server): boolean {
 
 function check(isWanted: (server: Server) => boolean): void {
   checks.clearQueue();
-  for (const { id } of useServers.getState().servers.filter(isWanted)) {
+  for (const { id } of savedServers.getState().servers.filter(isWanted)) {
     void checks(() =>
       Promise.race([refreshTailnet(id), new Promise((resolve) => setTimeout(resolve, PLACE_HELD_MS))]),
     );
@@ -38,7 +38,7 @@ function check(isWanted: (server: Server) => boolean): void {
 
 /** Reads ahead the cached data of the servers at the top of the list, so that a tap shows it at once. */
 async function restoreFirstCopies(): Promise<void> {
-  for (const { id } of useServers.getState().servers.slice(0, COPIES_READ_AHEAD)) await restoreCopies(id);
+  for (const { id } of savedServers.getState().servers.slice(0, COPIES_READ_AHEAD)) await restoreCopies(id);
 }
 
 export const checkEveryServer = (): void => check(() => true);

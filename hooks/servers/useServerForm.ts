@@ -12,8 +12,9 @@ import {
   type ServerForm,
 } from '@/services/connection/serverForm';
 import { parseAddress } from '@/services/connection/address';
+import { useFollowed } from '@/stores/device/following';
 import { adoptServer, credentialsFor, doubtAbout } from '@/stores/servers/connections';
-import { amendServer, serverById, useServers } from '@/stores/servers/servers';
+import { amendServer, serverById, savedServers } from '@/stores/servers/servers';
 import { showToast } from '@/stores/device/toast';
 import type { Server } from '@/types/server';
 import { buzz } from '@/stores/device/feedback';
@@ -73,7 +74,7 @@ export function useServerForm(existingId?: string): ServerFormState {
   // Add server never repoints what it has added: another address there is another server.
   const saved = existing ?? (stored?.baseUrl === parseAddress(form.address).value ? stored : undefined);
   const reading = readForm(form, saved);
-  const duplicate = useServers(({ servers }) =>
+  const duplicate = useFollowed(savedServers, ({ servers }) =>
     servers.find((other) => other.baseUrl === reading.baseUrl && other.id !== saved?.id),
   );
 

@@ -15,7 +15,7 @@ import {
   shownTailnet,
   tailnetQuery,
 } from '@/stores/servers/queries';
-import { useServers } from '@/stores/servers/servers';
+import { savedServers } from '@/stores/servers/servers';
 import type { JournalEntry } from '@/types/change';
 import type { StoredPolicy } from '@/types/policy';
 import { judge, type ChangeResult } from './attempt';
@@ -103,7 +103,7 @@ export async function followUp(serverId: string): Promise<void> {
 export const followServers = (): (() => void) =>
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
-    const server = useServers.getState().servers.find(({ id }) => id === event.query.queryKey[0]);
+    const server = savedServers.getState().servers.find(({ id }) => id === event.query.queryKey[0]);
     if (!server) return;
     const isOf = ({ queryKey }: { queryKey: string[] }): boolean => event.query.queryKey[1] === queryKey[1];
     const policy = isOf(policyQuery(server.id)) && shownPolicy(server.id);

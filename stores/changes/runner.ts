@@ -1,4 +1,4 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { t } from '@/localization';
 import { changeKey } from '@/services/changes/kinds';
 import { wordsFor } from '@/services/changes/wording';
@@ -37,7 +37,7 @@ export interface Run {
 }
 
 /** The change that is running on each server. It lives here so that leaving its screen does not hide it. */
-export const useRunningChanges = create<Record<string, Change | undefined>>(() => ({}));
+export const runningChanges = createStore<Record<string, Change | undefined>>(() => ({}));
 
 /** The runs whose outcome is unknown, or rests on replies alone, until the server is next read. */
 export const unconfirmed = new Map<Run, ChangeResult>();
@@ -63,7 +63,7 @@ export function announce(run: Run, result: ChangeResult): void {
 async function carryOut(server: Server, { change, options }: Run): Promise<ChangeResult> {
   await loadRecords(server.id);
   await noteOwnWrites(server.id, change);
-  useRunningChanges.setState({ [server.id]: change });
+  runningChanges.setState({ [server.id]: change });
   try {
     const result = await attempt(server, change, options);
     if (result.outcome === 'done') followUserChange(server, change);
@@ -76,7 +76,7 @@ async function carryOut(server: Server, { change, options }: Run): Promise<Chang
     );
     return { ...result, isUnfinished: undoing?.outcome !== 'done' };
   } finally {
-    useRunningChanges.setState({ [server.id]: undefined });
+    runningChanges.setState({ [server.id]: undefined });
   }
 }
 

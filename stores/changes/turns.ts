@@ -9,7 +9,7 @@ const LONGEST_WAIT_MS = 8000;
 
 const lanes = new Map<string, LimitFunction>();
 
-export function whyWritesAreOff({ status }: Server, { isIdentified }: Session): string | null {
+export function whyWritesAreOff(status: Server['status'], { isIdentified }: Session): string | null {
   if (status !== 'ok') return t.server.writesOff[status];
   return isIdentified ? null : t.server.writesOff.unknown;
 }
@@ -17,7 +17,7 @@ export function whyWritesAreOff({ status }: Server, { isIdentified }: Session): 
 function writable(serverId: string): Server {
   const server = serverById(serverId);
   if (!server) throw new Error(t.general.notFound);
-  const reason = whyWritesAreOff(server, sessionOf(serverId));
+  const reason = whyWritesAreOff(server.status, sessionOf(serverId));
   if (reason) throw new Error(reason);
   return server;
 }

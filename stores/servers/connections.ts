@@ -20,7 +20,7 @@ import {
   shownTailnet,
   showTailnet,
 } from './queries';
-import { noteServer, removeServer, saveServer, serverById, storeServerNotes, useServers } from './servers';
+import { noteServer, removeServer, saveServer, serverById, storeServerNotes, savedServers } from './servers';
 import { noteSession } from './sessions';
 
 /** What was typed, with anything left empty filled from the secrets of `saved`. */
@@ -118,7 +118,7 @@ export async function deleteServer(server: Server): Promise<void> {
 export async function clearCachedData(): Promise<void> {
   await queryClient.cancelQueries();
   queryClient.clear();
-  for (const { id } of useServers.getState().servers) {
+  for (const { id } of savedServers.getState().servers) {
     noteServer(id, { onlineCount: null, policyReadAt: null });
     forgetCopies(id);
   }

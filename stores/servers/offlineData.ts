@@ -4,12 +4,12 @@ import { readRecord, writeRecord } from '@/services/storage/records';
 import type { Tailnet } from '@/types/tailnet';
 import { policyCopies, tailnetCopies } from './copies';
 import { policyQuery, queryClient, shownTailnet, tailnetQuery } from './queries';
-import { noteServer, serverById, useServers } from './servers';
+import { noteServer, serverById, savedServers } from './servers';
 
 // A refresh that changes nothing stores nothing. Its time is stored apart, when the app leaves the foreground.
 
 export function storeSyncTimes(): void {
-  for (const { id, policyReadAt } of useServers.getState().servers) {
+  for (const { id, policyReadAt } of savedServers.getState().servers) {
     const shown = shownTailnet(id);
     const copy = shown && tailnetCopies.matching(id, shown);
     if (!shown || !copy) continue;

@@ -27,6 +27,12 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** The query cache, as a store for screens to follow. */
+export const answers = {
+  getState: () => queryClient,
+  subscribe: (listener: () => void) => queryClient.getQueryCache().subscribe(listener),
+};
+
 function existing(serverId: string): Server {
   const server = serverById(serverId);
   if (!server) throw new Error(t.general.notFound);

@@ -1,8 +1,9 @@
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { t } from '@/localization';
 import { messageOf } from '@/services/headscale/errors';
 import { draftRecord, type PerServer } from '@/services/storage/catalog';
 import { readRecord, removeRecord, writeRecord, type Reading } from '@/services/storage/records';
+import { useFollowed } from '@/stores/device/following';
 import { serverById } from './servers';
 
 /** A record of the admin's own work, one for each server, held in memory and stored behind it. */
@@ -20,8 +21,8 @@ export interface ServerRecords<T> {
 }
 
 export function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
-  const useReadings = create<Record<string, Reading<T>>>(() => ({}));
-  const readingOf = (serverId: string): Reading<T> | undefined => useReadings.getState()[serverId];
+  const readings = createStore<Record<string, Reading<T>>>(() => ({}));
+  const readingOf = (serverId: string): Reading<T> | undefined => readings.getState()[serverId];
 
   async function store(serverId: string): Promise<void> {
     const reading = readingOf(serverId);
@@ -35,23 +36,23 @@ export function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
   }
 
   return {
-    useReading: (serverId) => useReadings((readings) => readings[serverId]),
-    useState: (serverId) => useReadings((readings) => readings[serverId]?.state),
+    useReading: (serverId) => useFollowed(readings, (all) => all[serverId]),
+    useState: (serverId) => useFollowed(readings, (all) => all[serverId]?.state),
     get: (serverId) => readingOf(serverId)?.data,
     async load(serverId) {
       const isLoaded = (): boolean => (readingOf(serverId)?.state ?? 'unreadable') !== 'unreadable';
       if (isLoaded()) return;
       const reading = await readRecord(recordOf(serverId));
-      if (!isLoaded()) useReadings.setState({ [serverId]: reading });
+      if (!isLoaded()) readings.setState({ [serverId]: reading });
     },
     set(serverId, data) {
       if ((readingOf(serverId)?.state ?? 'unreadable') === 'unreadable')
         throw new Error(t.failure.recordUnreadable);
-      useReadings.setState({ [serverId]: data === null ? { state: 'missing' } : { state: 'found', data } });
+      readings.setState({ [serverId]: data === null ? { state: 'missing' } : { state: 'found', data } });
     },
     store,
     discard(serverId) {
-      useReadings.setState({ [serverId]: { state: 'missing' } });
+      readings.setState({ [serverId]: { state: 'missing' } });
       return store(serverId);
     },
   };

@@ -1,7 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
-import { create } from 'zustand';
+import { createStore } from 'zustand';
 import { t } from '@/localization';
 import { messageOf } from '@/services/headscale/errors';
 import { serverIdIn, serversRecord } from '@/services/storage/catalog';
@@ -19,15 +19,15 @@ export type ServerDetails = Pick<
   'label' | 'baseUrl' | 'release' | 'policyMode' | 'responseMs' | 'isDemo'
 >;
 
-export const useServers = create<ServersState>(() => ({ state: 'loading', servers: [] }));
+export const savedServers = createStore<ServersState>(() => ({ state: 'loading', servers: [] }));
 
 export const serverById = (id: string): Server | undefined =>
-  useServers.getState().servers.find((server) => server.id === id);
+  savedServers.getState().servers.find((server) => server.id === id);
 
 // A sweep that ran between storing a key and listing its server would erase that key.
 const inOrder = pLimit(1);
 
-const refsInUse = (): string[] => useServers.getState().servers.map(({ keyRef }) => keyRef);
+const refsInUse = (): string[] => savedServers.getState().servers.map(({ keyRef }) => keyRef);
 
 const patched =
   (id: string, patch: Partial<Server>) =>
@@ -40,14 +40,14 @@ const failedToStore = (error: unknown): never => {
 
 /** Without the list there is no telling which keys are in use, so nothing may be written or swept. */
 function requireReadableList(): void {
-  if (useServers.getState().state !== 'ready') throw new Error(t.servers.unreadable);
+  if (savedServers.getState().state !== 'ready') throw new Error(t.servers.unreadable);
 }
 
 /** The stored list is the one truth: a change counts once it is written, and not before. */
 async function commit(change: (servers: Server[]) => Server[]): Promise<void> {
   requireReadableList();
-  await writeRecord(serversRecord, change(useServers.getState().servers));
-  useServers.setState(({ servers }) => ({ servers: change(servers) }));
+  await writeRecord(serversRecord, change(savedServers.getState().servers));
+  savedServers.setState(({ servers }) => ({ servers: change(servers) }));
 }
 
 /** Erases what no listed server owns. What fails here, or is cut short by a kill, goes at the next start. */
@@ -62,9 +62,9 @@ async function sweep(): Promise<void> {
 export const loadServers = (): Promise<void> =>
   inOrder(async () => {
     const { state, data = [] } = await readRecord(serversRecord);
-    if (state === 'unreadable') return useServers.setState({ state, servers: [] });
+    if (state === 'unreadable') return savedServers.setState({ state, servers: [] });
     // How a server was last time says nothing of how it is now.
-    useServers.setState({
+    savedServers.setState({
       state: 'ready',
       servers: data.map((server) => ({ ...server, status: 'unknown' })),
     });
@@ -124,7 +124,9 @@ export const removeServer = (id: string): Promise<void> =>
 
 /** Shows what a request found out. */
 export function noteServer(id: string, patch: Partial<Server>): void {
-  useServers.setState(({ servers }) => ({ servers: replaceEqualDeep(servers, patched(id, patch)(servers)) }));
+  savedServers.setState(({ servers }) => ({
+    servers: replaceEqualDeep(servers, patched(id, patch)(servers)),
+  }));
 }
 
 /** What cannot be stored is found out again. */

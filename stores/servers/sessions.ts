@@ -1,5 +1,7 @@
-import { create } from 'zustand';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand';
 import type { Diagnosis } from '@/services/connection/diagnosis';
+import { useFollowed } from '@/stores/device/following';
 import type { Release } from '@/types/server';
 
 /** What is known of a server since the app started. None of it is stored. */
@@ -14,12 +16,14 @@ export interface Session {
 
 const FRESH: Session = { isIdentified: false, failure: null, failuresInARow: 0, changedFrom: null };
 
-const useSessions = create<Record<string, Session>>(() => ({}));
+const sessions = createStore<Record<string, Session>>(() => ({}));
 
 export const useSession = (serverId: string): Session =>
-  useSessions((sessions) => sessions[serverId] ?? FRESH);
+  useFollowed(sessions, (all) => all[serverId] ?? FRESH);
 
-export const sessionOf = (serverId: string): Session => useSessions.getState()[serverId] ?? FRESH;
+export const sessionOf = (serverId: string): Session => sessions.getState()[serverId] ?? FRESH;
 
 export const noteSession = (serverId: string, patch: Partial<Session>): void =>
-  useSessions.setState({ [serverId]: { ...sessionOf(serverId), ...patch } });
+  sessions.setState({
+    [serverId]: replaceEqualDeep(sessionOf(serverId), { ...sessionOf(serverId), ...patch }),
+  });

@@ -10,7 +10,7 @@ import { restoreCopies } from './offlineData';
 import { queryClient } from './queries';
 import { drafts } from './serverRecords';
 import { journal } from '@/stores/changes/journal';
-import { loadServers, removeServer, saveServer, serverById, useServers } from './servers';
+import { loadServers, removeServer, saveServer, serverById, savedServers } from './servers';
 import { loadSettings, useSettings } from '@/stores/device/settings';
 
 async function launch(device) {
@@ -27,7 +27,7 @@ beforeEach(() => launch(sample));
 test('what format 1 stored opens whole', async () => {
   const stored = (key) => JSON.parse(sample.storage[key]).data;
   await Promise.all([restoreCopies('s1'), drafts.load('s1'), journal.load('s1')]);
-  expect(useServers.getState().servers).toEqual([
+  expect(savedServers.getState().servers).toEqual([
     { ...stored('servers')[0], status: 'unknown', keyExpiresAt: null, policyReadAt: null },
   ]);
   expect(useSettings.getState()).toEqual(stored('settings'));
@@ -61,7 +61,7 @@ test('a record that gains a field is migrated by itself, and the others stay as 
 
 test('a key goes to the keystore alone, for this device only, and is not given out for another address', async () => {
   const server = serverById(await saveServer(serverById('s1'), newKey));
-  expect(JSON.stringify([storage(), useServers.getState()])).not.toContain('new-key');
+  expect(JSON.stringify([storage(), savedServers.getState()])).not.toContain('new-key');
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(
     server.keyRef,
     expect.stringContaining('new-key'),
@@ -102,7 +102,7 @@ test.each(['{"format":1,"data":[{', '{"format":99,"data":[]}', '{"format":1,"dat
     const device = { ...sample, storage: { ...sample.storage, servers } };
     const details = serverById('s1');
     await launch(device);
-    expect(useServers.getState().state).toBe('unreadable');
+    expect(savedServers.getState().state).toBe('unreadable');
     await expect(saveServer(details, newKey)).rejects.toThrow('cannot be read');
     expect({ storage: storage(), keystore: keystoreEntries() }).toEqual(device);
   },
@@ -162,7 +162,7 @@ describe('with storage full', () => {
       sample.storage.servers,
       sample.keystore['key.1'],
     ]);
-    expect([useServers.getState().servers.length, (await readRecord(draftRecord('s1'))).state]).toEqual([
+    expect([savedServers.getState().servers.length, (await readRecord(draftRecord('s1'))).state]).toEqual([
       1,
       'found',
     ]);

@@ -3,7 +3,7 @@ import { NodeCautions } from '@/components/nodes/NodeCautions';
 import { Dialog } from '@/components/ui/Dialog';
 import { isSent } from '@/hooks/changes/useChange';
 import { useSituation } from '@/hooks/changes/useSituation';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerField } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { targetOf } from '@/services/changes/targets';
 import { cutOffCautions, selectionCautions } from '@/services/nodes/cautions';
@@ -29,7 +29,7 @@ function CutOffDialog({
   onConfirm,
   onClose,
 }: CutOffDialogProps): ReactElement {
-  const { release } = useServer();
+  const release = useServerField('release');
   const { situation } = useSituation(view, isSent(run));
   const { lines, openKeys } = cutOffCautions(change.kind, nodes, situation, release);
   const hasMoreToRead = nodes.length > 1 || lines.length > 0 || openKeys.length > 0;

@@ -7,7 +7,7 @@ import { space } from '@/constants/layout';
 import { useCheckedText } from '@/hooks/policy/useCheckedText';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { nameOf } from '@/services/directory';
 import type { NameScope } from '@/services/policy/names/meanings';
@@ -39,7 +39,7 @@ interface CardListProps extends Pick<PolicyView, 'card'> {
 }
 
 export function CardList({ document, scope, editor, outline, found, card }: CardListProps): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const pull = useRefresh(true);
   const checked = useCheckedText(document.text, CHECK_AFTER_MS);
   // Those of an earlier text could land on the wrong cards.

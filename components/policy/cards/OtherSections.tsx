@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Row } from '@/components/ui/Row';
 import { space } from '@/constants/layout';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { otherSections } from '@/services/policy/outline/sections';
 import type { PolicyDocument } from '@/services/policy/text/document';
@@ -11,7 +11,7 @@ import { showPolicy } from '@/stores/policy/policyViews';
 
 /** Names the sections that have no cards, and goes to the first of them. */
 export function OtherSections({ document }: { document: PolicyDocument }): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const sections = otherSections(document, useAbilities().policy);
   if (sections.length === 0) return null;
   return (

@@ -14,7 +14,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/layout';
 import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { formatDateTime } from '@/services/time';
@@ -55,7 +55,7 @@ interface PolicyStatusProps {
 
 /** Heads the cards: where the policy is kept, and the ways to examine it. */
 export function PolicyStatus({ findings, children }: PolicyStatusProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { policy } = useKnownPolicy();
   const { hasDraft } = usePolicyDraft();
   return (

@@ -4,7 +4,7 @@ import { DELETE_LOOK, TEXT_LOOK } from '@/components/policy/looks';
 import { DeleteRuleDialog } from '@/components/policy/rules/DeleteRuleDialog';
 import { PickerSheet, type PickerOption } from '@/components/ui/PickerSheet';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { swapRuleWithNext } from '@/services/policy/edits/edits';
 import type { NameScope } from '@/services/policy/names/meanings';
@@ -41,7 +41,7 @@ export function RuleMenu({
   onChange,
   onMoved,
 }: RuleMenuProps): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const close = (): void => onChange(null);
 
   if (chosen.isDeleting) {

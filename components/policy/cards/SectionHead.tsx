@@ -4,7 +4,7 @@ import { openNewCard } from '@/components/policy/links';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { Chapter } from '@/services/policy/outline/outline';
 import { trafficUnder } from '@/services/policy/review/summary';
@@ -21,7 +21,7 @@ export function SectionHead({
   document,
   isEditable,
 }: SectionHeadProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const dialect = useAbilities().policy;
   return (
     <View style={styles.head}>

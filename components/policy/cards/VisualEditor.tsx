@@ -4,7 +4,7 @@ import { EditorBar, EditorSwitch } from '@/components/policy/tab/EditorBar';
 import { NeedsTextView } from '@/components/policy/tab/WithoutCards';
 import { useNameScope } from '@/hooks/policy/useNameScope';
 import { usePolicyText, type PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId } from '@/hooks/servers/useServer';
 import { outlineOf } from '@/services/policy/outline/outline';
 import { parseForCards } from '@/services/policy/outline/parseForCards';
 import { outlineSearcher } from '@/services/policy/outline/search';
@@ -18,7 +18,7 @@ interface VisualEditorProps extends Pick<PolicyView, 'card'> {
 }
 
 function Cards({ document, editor, card }: VisualEditorProps & { document: PolicyDocument }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const abilities = useAbilities();
   const scope = useNameScope(document);
   const [query, setQuery] = useState<string | null>(null);
@@ -65,7 +65,7 @@ function useWhileInFront<T>(value: T): T {
 }
 
 export function VisualEditor(props: VisualEditorProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const text = useWhileInFront(usePolicyText());
   const card = useWhileInFront(props.card);
   const { document, problem } = parseForCards(text);

@@ -9,7 +9,7 @@ import { FormSettingContext, type FormSource } from '@/hooks/policy/useFormSourc
 import { useNameScope } from '@/hooks/policy/useNameScope';
 import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import type { PolicyDocument } from '@/services/policy/text/document';
 
@@ -24,7 +24,7 @@ function WithSetting({
   document,
   children,
 }: Omit<DraftScreenProps, 'title'> & { document: PolicyDocument }): ReactElement {
-  const { id: serverId } = useServer();
+  const serverId = useServerId();
   const scope = useNameScope(document);
   return (
     <FormSettingContext value={{ serverId, document, scope, isEditable, isCurrent: !note, hold }}>
@@ -39,7 +39,7 @@ function WithSetting({
 }
 
 function NothingToShow({ source: { text, problem } }: { source: FormSource }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { policy, error } = useKnownPolicy();
   const editor = usePolicyDraft();
   if (!policy || !problem) return <PolicyNotLoaded error={error} />;

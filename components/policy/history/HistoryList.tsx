@@ -8,7 +8,7 @@ import { ScrollBody } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useHistory } from '@/hooks/policy/useHistory';
 import { usePolicy } from '@/hooks/policy/usePolicy';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import { histories, useHistoryFailures } from '@/stores/policy/history';
@@ -40,7 +40,7 @@ function UnreadableHistory({ serverId }: { serverId: string }): ReactElement {
 }
 
 export function HistoryList(): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { policy } = usePolicy();
   const reading = useHistory();
   const failure = useHistoryFailures((failures) => failures[id]);

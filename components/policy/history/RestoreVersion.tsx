@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Footer } from '@/components/ui/Screen';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { announceSuccess, copyText } from '@/stores/device/feedback';
 import { moveDraft } from '@/stores/policy/drafts';
@@ -18,7 +18,7 @@ interface RestoreVersionProps {
 
 /** Makes a version the draft. Where it cannot be, as with a policy file, its text can still be copied. */
 export function RestoreVersion({ text, policy }: RestoreVersionProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { hasDraft, isEditable } = usePolicyDraft();
   const [isAsking, setAsking] = useState(false);
   const canRestore = isEditable && policy !== undefined && ![text, restorable(text)].includes(policy.text);

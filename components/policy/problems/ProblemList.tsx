@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/layout';
 import { usePolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft, usePolicyText } from '@/hooks/policy/usePolicyDraft';
-import { useAbilities, useServer, useTailnet } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId, useTailnet } from '@/hooks/servers/useServer';
 import { useLastKnown } from '@/hooks/ui/useLastKnown';
 import { t } from '@/localization';
 import { findingsOf } from '@/services/policy/checks/findings';
@@ -19,7 +19,7 @@ import { tallyOf } from './tally';
 
 /** Everything that is wrong with the draft, or else with the server's policy. */
 export function ProblemList({ ofSaved }: { ofSaved: boolean }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const { policy, error } = usePolicy();
   const editor = usePolicyDraft();
   const abilities = useAbilities();

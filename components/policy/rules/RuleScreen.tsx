@@ -3,7 +3,7 @@ import { DraftScreen, Gone } from '@/components/policy/forms/DraftScreen';
 import { useFormSource } from '@/hooks/policy/useFormSource';
 import { useKnownPolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { followRule } from '@/services/policy/review/pairing';
 import { parsePolicy, type PolicyDocument } from '@/services/policy/text/document';
@@ -13,7 +13,7 @@ import type { RulePlace, RuleSection } from '@/types/policy';
 import { RuleForm } from './RuleForm';
 
 export function NewRuleScreen({ section }: { section: RuleSection }): ReactElement {
-  const [filledIn] = useState(usePolicyView(useServer().id).newRule);
+  const [filledIn] = useState(usePolicyView(useServerId()).newRule);
   return (
     <DraftScreen title={t.policy.add[section]} source={useFormSource()}>
       <RuleForm section={section} filledIn={filledIn} />

@@ -3,7 +3,7 @@ import { openPolicyText } from '@/components/policy/links';
 import { remediesFor, type Remedy } from '@/components/policy/problems/remedies';
 import { Dialog } from '@/components/ui/Dialog';
 import { Text } from '@/components/ui/Text';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { describeProblem } from '@/services/policy/text/document';
 import { buzz } from '@/stores/device/feedback';
@@ -20,7 +20,7 @@ interface RefusalDialogProps {
 
 /** Stands in for the summary while the server would refuse the draft. A mend brings up what comes next. */
 export function RefusalDialog({ text, refusal, others, onClose }: RefusalDialogProps): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   useEffect(() => buzz('failure'), []);
   const show: Remedy = {
     label: t.problems.showInText,

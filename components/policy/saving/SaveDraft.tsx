@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { usePolicySave } from '@/hooks/policy/usePolicySave';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { useAction } from '@/hooks/ui/useAction';
 import { t } from '@/localization';
 import { hidePassingToast } from '@/stores/device/toast';
@@ -15,7 +15,7 @@ import { ReviewDialog } from './ReviewDialog';
 
 /** Checks the draft, shows what it changes, and uploads it. An undo goes the same way. */
 export function SaveDraft({ editor }: { editor: PolicyDraftState }): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const [review, setReview] = useState<SavePolicy | null>(null);
   const discarding = useAction();
   const saving = usePolicySave(() => setReview(null));

@@ -3,12 +3,12 @@ import { openNewCard } from '@/components/policy/links';
 import { SECTION_LOOKS } from '@/components/policy/looks';
 import { Button } from '@/components/ui/Button';
 import { PickerSheet } from '@/components/ui/PickerSheet';
-import { useAbilities, useServer } from '@/hooks/servers/useServer';
+import { useAbilities, useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { cardSections, type CardSection } from '@/services/policy/outline/sections';
 
 export function AddToPolicy(): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   const dialect = useAbilities().policy;
   const [isPicking, setPicking] = useState(false);
   const options = cardSections(dialect).map((section) => ({

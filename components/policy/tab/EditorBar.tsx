@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Segments } from '@/components/ui/Segments';
 import { space } from '@/constants/layout';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { showPolicy, type PolicyView } from '@/stores/policy/policyViews';
 
 const EDITORS = ['visual', 'text'] as const;
 
 export function EditorSwitch({ editor }: Pick<PolicyView, 'editor'>): ReactElement {
-  const { id } = useServer();
+  const id = useServerId();
   return (
     <View style={styles.line}>
       <Segments

@@ -7,7 +7,7 @@ import { TextEditor } from '@/components/policy/text/TextEditor';
 import { Footer, Pinned } from '@/components/ui/Screen';
 import { usePolicy } from '@/hooks/policy/usePolicy';
 import { usePolicyDraft } from '@/hooks/policy/usePolicyDraft';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { usePolicyView } from '@/stores/policy/policyViews';
 import { AddToPolicy } from './AddToPolicy';
 import { PolicyNotice } from './PolicyNotice';
@@ -16,7 +16,7 @@ import { NoPolicy, PolicyNotLoaded } from './WithoutCards';
 export function PolicyTab(): ReactElement {
   const { policy, error } = usePolicy();
   const editor = usePolicyDraft();
-  const view = usePolicyView(useServer().id);
+  const view = usePolicyView(useServerId());
   // On a small phone the keyboard leaves room for the editor alone.
   const hasKeyboard = useKeyboardState((keyboard) => keyboard.isVisible);
 

@@ -5,14 +5,14 @@ import { EmptyState, Loading } from '@/components/ui/Hero';
 import { useVersions } from '@/hooks/policy/useHistory';
 import type { PolicyDraftState } from '@/hooks/policy/usePolicyDraft';
 import { useRefresh } from '@/hooks/servers/useRefresh';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
 import { starterPolicy } from '@/services/policy/edits/edits';
 import { describeProblem } from '@/services/policy/text/document';
 import type { PolicyProblem, StoredPolicy } from '@/types/policy';
 
 function HistoryButton(): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   if (useVersions().length === 0) return null;
   return <Button icon="time-outline" label={t.history.title} onPress={() => openHistory(id)} />;
 }

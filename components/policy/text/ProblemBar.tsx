@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, space } from '@/constants/layout';
 import type { CheckedText } from '@/hooks/policy/useCheckedText';
-import { useServer } from '@/hooks/servers/useServer';
+import { useServerId } from '@/hooks/servers/useServer';
 import { usePaints } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { describeProblem } from '@/services/policy/text/document';
@@ -30,7 +30,7 @@ export function ProblemBar({
   isBrief,
   onReveal,
 }: ProblemBarProps): ReactElement | null {
-  const { id } = useServer();
+  const id = useServerId();
   const paints = usePaints();
   const [chosen, setChosen] = useState(0);
   const index = chosen < findings.length ? chosen : 0;
