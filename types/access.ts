@@ -35,7 +35,7 @@ export interface Obstacle {
     | 'exitNodeHidden'
     | 'sshPortClosed';
   /** The nodes to look at. */
-  nodes: TailnetNode[];
+  nodes: Pick<TailnetNode, 'id' | 'givenName'>[];
   /** It stops all that was asked, and not only some devices. */
   isTotal: boolean;
 }
@@ -44,4 +44,9 @@ export interface Clock {
   now: number;
   /** The tailnet was read too long ago to say who is online. */
   isStale: boolean;
+}
+
+/** What changes too often for a model to hold. */
+export interface Present extends Clock {
+  live: (node: Pick<TailnetNode, 'id'>) => TailnetNode;
 }

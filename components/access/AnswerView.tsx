@@ -1,34 +1,13 @@
-import type { ReactElement } from 'react';
-import { openNewRule, openPolicy, openRule } from '@/components/policy/links';
-import { Button } from '@/components/ui/Button';
-import { Capped } from '@/components/ui/Capped';
-import { Card, Labelled } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
-import { t } from '@/localization';
+import { useMemo, type ReactElement } from 'react';
+import { type TailnetView } from '@/hooks/servers/useServer';
+import { useAfterPaint } from '@/hooks/ui/useAfterPaint';
 import { accessModelOf } from '@/services/access/model/model';
-import type { AccessRule } from '@/services/access/model/rules';
 import { answerTo } from '@/services/access/questions/answer';
 import { obstaclesTo } from '@/services/access/questions/obstacles';
-import { proposeRule } from '@/services/access/questions/proposal';
-import { SSH_PORT } from '@/services/access/questions/services';
-import { ruleName } from '@/services/access/words/lines';
-import { nearMisses } from '@/services/access/words/misses';
-import {
-  policyAllows,
-  reasonsFor,
-  summarise,
-  type ChainLink,
-  type RuleNote,
-} from '@/services/access/words/reasons';
-import { parsePolicy } from '@/services/policy/text/document';
-import { ruleTitle } from '@/services/policy/text/rules';
+import { summarise } from '@/services/access/words/reasons';
 import type { Situation } from '@/services/users/impact';
 import type { Question } from '@/types/access';
-import { AccessLine } from './AccessLine';
-import { Chain, type ChainStep } from './Chain';
-import { openerFor } from './links';
-import { Obstacles } from './Obstacles';
+import { Reasons } from './Reasons';
 import { VerdictCard } from './VerdictCard';
 
 interface AnswerViewProps {
@@ -42,78 +21,30 @@ interface AnswerViewProps {
 export function AnswerView({
   question,
   situation,
-  view,
+  view: { now, isStale },
   numbering,
   offersRule,
 }: AnswerViewProps): ReactElement {
-  const serverId = useServerId();
-  const model = accessModelOf(situation);
-  const answer = answerTo(question, model);
-  const inquiry = { question, answer, model, tailnet: situation.tailnet };
-  const obstacles = obstaclesTo(answer, model, view);
-  const { chain, rules } = reasonsFor(inquiry);
-  const lacksRule = (answer.verdict === 'blocked' || answer.verdict === 'partial') && !policyAllows(inquiry);
-  const lacksSshPort = obstacles.some(({ kind }) => kind === 'sshPortClosed');
-  const wanted = lacksRule ? question : lacksSshPort && { ...question, service: SSH_PORT };
-  const proposal = offersRule && wanted && proposeRule(wanted, answer.asked.families, model);
-
-  const titleOf = (rule: AccessRule): string => {
-    const { document } = parsePolicy(situation.policy.text);
-    return rule.place && document ? ruleTitle(document, rule.place) : '';
-  };
-  const open = (rule: AccessRule) => () =>
-    rule.place ? openRule(serverId, rule.place, numbering) : openPolicy(serverId);
-  const toStep = (link: ChainLink): ChainStep => {
-    if (!('rule' in link))
-      return { ...link, isRule: false, onPress: link.party && openerFor(serverId, link.party) };
-    const [name, title] = [ruleName(link.rule), titleOf(link.rule)];
-    return { lead: title ? name : undefined, name: title || name, isRule: true, onPress: open(link.rule) };
-  };
-  const ruleList = (title: string, notes: RuleNote[], isMiss: boolean): ReactElement | false =>
-    notes.length > 0 && (
-      <Capped
-        title={title}
-        items={notes}
-        renderItem={({ rule, note }) => (
-          <AccessLine
-            key={ruleName(rule)}
-            icon={isMiss ? 'close' : 'checkmark'}
-            tone={isMiss ? 'danger' : 'good'}
-            title={[ruleName(rule), titleOf(rule)].filter(Boolean).join(' · ')}
-            detail={note}
-            notes={[]}
-            onPress={open(rule)}
-          />
-        )}
-      />
-    );
-
-  const isHindered = answer.verdict === 'allowed' && obstacles.some(({ isTotal }) => isTotal);
-  const mayHideTags = situation.abilities.access.askedTagsFollowPolicy && model.policy.tagOwners.size > 0;
+  const found = useMemo(() => {
+    const { tailnet, policy } = situation;
+    const model = accessModelOf(situation);
+    const inquiry = { question, answer: answerTo(question, model), model, tailnet };
+    return {
+      inquiry,
+      obstacles: obstaclesTo(inquiry, { now, isStale }),
+      policyText: policy.text,
+      numbering,
+      offersRule,
+    };
+  }, [question, situation, now, isStale, numbering, offersRule]);
+  const explained = useAfterPaint(found);
+  const { inquiry, obstacles } = found;
+  const { verdict } = inquiry.answer;
+  const isHindered = verdict === 'allowed' && obstacles.some(({ isTotal }) => isTotal);
   return (
     <>
-      <VerdictCard verdict={isHindered ? 'hindered' : answer.verdict} summary={summarise(inquiry)} />
-      <Obstacles obstacles={obstacles} />
-      {chain.length > 0 && (
-        <Labelled title={t.access.how}>
-          <Card>
-            <Chain steps={chain.map(toStep)} />
-          </Card>
-        </Labelled>
-      )}
-      {ruleList(chain.length > 0 ? t.access.alsoBy : t.access.allowedBy, rules, false)}
-      {lacksRule && ruleList(t.access.misses, nearMisses(inquiry), true)}
-      {proposal && (
-        <Button
-          kind="main"
-          icon="add"
-          label={t.access.offer}
-          onPress={() => openNewRule(serverId, proposal.content, proposal.section)}
-        />
-      )}
-      <Text variant="caption" tone="faint">
-        {mayHideTags ? `${t.access.finePrint} ${t.access.hiddenTags}` : t.access.finePrint}
-      </Text>
+      <VerdictCard verdict={isHindered ? 'hindered' : verdict} summary={summarise(inquiry)} />
+      {explained && <Reasons {...explained} />}
     </>
   );
 }

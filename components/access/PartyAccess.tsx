@@ -8,6 +8,8 @@ import type { Party } from '@/types/access';
 import { openAccessCheck } from './links';
 import { ReachList } from './ReachList';
 
+const FIRST_LINES = 5;
+
 interface PartyAccessProps extends Party {
   end: 'from' | 'to';
   situation: Situation;
@@ -20,7 +22,7 @@ export function PartyAccess({ kind, id, end, situation }: PartyAccessProps): Rea
   const ends = { [end]: { kind, id } };
   if (!due) return null;
   return (
-    <ReachList {...ends} situation={due}>
+    <ReachList {...ends} situation={due} first={FIRST_LINES}>
       <Row
         icon="git-compare-outline"
         label={t.access.check}

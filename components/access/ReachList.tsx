@@ -14,6 +14,8 @@ import { AccessLine } from './AccessLine';
 interface ReachListProps extends Partial<Question> {
   situation: Situation;
   numbering?: 'saved' | 'draft';
+  /** How many lines to show at first. */
+  first?: number;
   /** Rows that follow the list. */
   children?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function ReachList({
   service,
   situation,
   numbering,
+  first,
   children,
 }: ReachListProps): ReactElement {
   const serverId = useServerId();
@@ -40,6 +43,7 @@ export function ReachList({
   return (
     <Capped
       title={title}
+      first={first}
       items={reach.lines}
       renderItem={(line) => {
         const place = line.rule.place;

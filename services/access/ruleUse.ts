@@ -1,18 +1,19 @@
 import { groupBy } from '@/services/collections';
 import type { RulePlace } from '@/types/policy';
-import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { TailnetUser } from '@/types/tailnet';
 import { cached } from '@/services/memo';
 import type { AccessModel } from './model/model';
+import type { ModelNode } from './model/nodes';
 import type { Permit } from './model/permits';
 import { SELF } from './model/rules';
-import { covers, firstOf, has, intersect, isEmpty, overlaps } from './sets/pointSets';
+import { anyOf, covers, has, intersect, isEmpty, overlaps } from './sets/pointSets';
 import { spansCover } from './sets/spans';
 
 /** The users and nodes that a name in a rule stands for, or null if that cannot be told. */
 export function coverageOf(
   alias: string,
   model: AccessModel,
-): { users: TailnetUser[]; nodes: TailnetNode[] } | null {
+): { users: TailnetUser[]; nodes: ModelNode[] } | null {
   const { points, unsure } = model.sideOf(alias);
   return unsure ? null : { users: model.points.usersIn(points), nodes: model.points.nodesIn(points) };
 }
@@ -56,7 +57,7 @@ export function needlessRules(model: AccessModel): { rule: RulePlace; coveredBy:
   /** A wider rule has every one of the permit's sources, so the rarest leaves the fewest to compare. */
   const rivalsOf = ({ rule, from }: Permit): typeof rules =>
     rule.sources
-      .flatMap((alias) => firstOf(intersect(model.sideOf(alias).points, from)) ?? [])
+      .flatMap((alias) => anyOf(intersect(model.sideOf(alias).points, from)) ?? [])
       .map(rulesFrom)
       .reduce((fewest, others) => (others.length < fewest.length ? others : fewest), rules);
   const coveredBy = new Map<RulePlace, RulePlace>();

@@ -30,7 +30,7 @@ function ask(situation, from, to, service, clock = { now: 10, isStale: false }) 
     summary: summarise(inquiry),
     chain: reasonsFor(inquiry).chain.map((link) => link.name ?? ruleName(link.rule)),
     misses: nearMisses(inquiry).map(({ rule, note }) => `${ruleName(rule)}: ${note}`),
-    obstacles: obstaclesTo(answer, model, clock).map(({ kind, nodes, isTotal }) => [
+    obstacles: obstaclesTo(inquiry, clock).map(({ kind, nodes, isTotal }) => [
       kind,
       ...nodes.map((node) => node.givenName),
       isTotal,
@@ -91,6 +91,15 @@ test('it names what blocks outside the policy', () => {
   expect(ask(down, 'node=2', 'host=lan', '443', { now: 10, isStale: true }).obstacles).toEqual([]);
   const ssh = [{ ...allow('chen@', 'tag:db'), users: ['root'] }];
   expect(ask(office({ ssh }), CHEN, DB, 'root@').obstacles).toEqual([['sshPortClosed', true]]);
+});
+
+test('a model outlasts a refresh in which a router goes down, and its answer does not', () => {
+  const before = office({ acls: [allow('bruno@', 'lan:443')] });
+  const nodes = before.tailnet.nodes.map((node) => ({ ...node, online: node.givenName !== 'router' }));
+  const after = { ...before, tailnet: { ...before.tailnet, nodes } };
+  expect(ask(before, BRUNO, 'host=lan', '443').obstacles).toEqual([]);
+  expect(ask(after, BRUNO, 'host=lan', '443').obstacles).toEqual([['routersDown', 'router', true]]);
+  expect(accessModelOf(after) === accessModelOf(before)).toBe(true);
 });
 
 test('a group with an unknown member is skipped where real servers skip it', () => {

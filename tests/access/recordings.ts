@@ -45,16 +45,13 @@ export function* replay(recording, server = serverOf(recording)) {
   // The devices were all connected, whatever the API's flag said at the time.
   const clock = { now: 0, isStale: true };
   for (const { policy, allowed, delivered, served } of recording.cases) {
-    const model = accessModelOf({
-      ...server,
-      tailnet: withServed(server.tailnet, served),
-      policy: { text: policy, unreadable: null },
-    });
+    const tailnet = withServed(server.tailnet, served);
+    const model = accessModelOf({ ...server, tailnet, policy: { text: policy, unreadable: null } });
     for (const [at, question] of questions.entries()) {
       const answer = answerTo(question, model);
       const isAllowed = answer.verdict === 'allowed';
       const obstacles =
-        delivered && isAllowed ? obstaclesTo(answer, model, clock).map(({ kind }) => kind) : [];
+        delivered && isAllowed ? obstaclesTo({ answer, model, tailnet }, clock).map(({ kind }) => kind) : [];
       const isRight =
         answer.verdict === (allowed[at] === '1' ? 'allowed' : 'blocked') &&
         (!delivered || (isAllowed && obstacles.length === 0) === (delivered[at] === '1'));

@@ -3,7 +3,7 @@ import { recentResults } from '@/services/memo';
 import {
   comparableModels,
   doubtsIn,
-  previewInputsOf,
+  modelInputsOf,
   withPolicyText,
   type AccessModel,
 } from '@/services/access/model/model';
@@ -121,7 +121,7 @@ const remembered = recentResults<Effects | null>(2);
 export function effectsOf(change: Change, situation: Situation): Effects | null {
   const isSave = change.kind === 'policy';
   const start = isSave ? withPolicyText(situation, change.base.text) : situation;
-  return remembered([...previewInputsOf(start), isSave ? change.text : JSON.stringify(change)], () => {
+  return remembered([...modelInputsOf(start), isSave ? change.text : JSON.stringify(change)], () => {
     const outcome = outcomeOf(change, start);
     return outcome && effectsBetween(start, outcome);
   });

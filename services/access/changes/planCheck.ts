@@ -1,5 +1,5 @@
 import { t } from '@/localization';
-import { comparableModels, previewInputsOf, type AccessModel } from '@/services/access/model/model';
+import { comparableModels, modelInputsOf, type AccessModel } from '@/services/access/model/model';
 import { groupBreakers } from '@/services/access/model/permits';
 import type { AccessRule } from '@/services/access/model/rules';
 import { namerFor } from '@/services/access/words/names';
@@ -57,7 +57,7 @@ const remembered = recentResults<string | null>(1);
 export function accessLeakIn(change: Change, situation: Situation): string | null {
   if (change.kind !== 'rename' && change.kind !== 'remove') return null;
   const checked = standInFor(change, situation);
-  return remembered([...previewInputsOf(situation), JSON.stringify(checked)], () =>
+  return remembered([...modelInputsOf(situation), JSON.stringify(checked)], () =>
     findLeak(checked, situation),
   );
 }

@@ -1,13 +1,15 @@
-import { recentResults } from '@/services/memo';
+import { perObject } from '@/services/collections';
+import { cached, recentResults } from '@/services/memo';
 import { flowsOverlap, type Flow } from '@/services/access/sets/flows';
 import type { Situation } from '@/services/users/impact';
 import type { StoredPolicy } from '@/types/policy';
-import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { Tailnet, TailnetUser } from '@/types/tailnet';
+import { modelledNodes, type ModelNode } from './nodes';
 import { findOwners, type Ground } from './owners';
-import { compilePermits, spelledOut, type Permit, type Resolved } from './permits';
+import { ruleCompiler, spelledOut, type Permit, type Resolved, type RuleCompiler } from './permits';
 import { numberPoints, type Points } from './points';
 import { findRouters } from './routers';
-import { prefixesIn, readPolicy, type AccessPolicy } from './rules';
+import { prefixesIn, readPolicy, type AccessPolicy, type Vocabulary } from './rules';
 import { resolveSides } from './sides';
 
 /** The part of a situation that a model is worked out from. */
@@ -16,31 +18,61 @@ interface Setting extends Pick<Situation, 'abilities'> {
   policy: Pick<StoredPolicy, 'text' | 'unreadable'>;
 }
 
-/** Who can reach what, under one policy on one tailnet and release. */
-export interface AccessModel extends Resolved {
-  permits: Permit[];
+/** Who can reach what, under one policy on one tailnet and release. A rule is compiled when it is first asked about. */
+export interface AccessModel extends Resolved, RuleCompiler {
+  policy: AccessPolicy;
+  readonly permits: Permit[];
   /** What may be allowed besides. */
-  unsure: Permit[];
+  readonly unsure: Permit[];
 }
 
-function build(ground: Ground): AccessModel {
+function resolve(ground: Ground): Resolved & RuleCompiler {
   const owners = findOwners(ground);
   const resolved = { ...ground, ...resolveSides(ground, owners), owners, routers: findRouters(ground) };
-  const all = compilePermits(resolved);
-  return {
-    ...resolved,
-    permits: all.filter(({ doubt }) => !doubt),
-    unsure: all.filter(({ doubt }) => doubt),
-  };
+  return { ...resolved, ...ruleCompiler(resolved) };
 }
+
+const vocabularyKey = perObject(({ groups, tagOwners, hosts, usesSelf }: Vocabulary) =>
+  JSON.stringify([[...groups], [...tagOwners], [...hosts], usesSelf]),
+);
 
 // Enough for the server's policy and a draft, or for the stages of a rename.
 const knownPolicies = recentResults<AccessPolicy>(3);
+const knownMeanings = recentResults<Resolved & RuleCompiler>(4);
 const knownModels = recentResults<AccessModel>(4);
-let numbered: (Setting['tailnet'] & { points: Points; prefixes: Set<string> }) | undefined;
+
+/** Policies that differ only in their rules share what their names stand for, which makes them quick to compare. */
+function modelOn(ground: Ground & Pick<AccessModel, 'policy'>): AccessModel {
+  const { nodes, users, abilities, points, policy } = ground;
+  const meanings = knownMeanings([nodes, users, abilities, points, vocabularyKey(policy)], () =>
+    resolve(ground),
+  );
+  return knownModels([meanings, policy], () => {
+    const permitsThat = cached((areSure: boolean) =>
+      policy.rules.flatMap(meanings.permitsOf).filter(({ doubt }) => !doubt === areSure),
+    );
+    return {
+      ...meanings,
+      policy,
+      get permits() {
+        return permitsThat(true);
+      },
+      get unsure() {
+        return permitsThat(false);
+      },
+    };
+  });
+}
+
+let numbered: (Pick<Ground, 'nodes' | 'users' | 'points'> & { prefixes: Set<string> }) | undefined;
 
 /** Keeps the last numbering for as long as it serves, since a model is of use only with its own. */
-function pointsFor({ nodes, users }: Setting['tailnet'], newUsers: TailnetUser[], wanted: string[]): Points {
+function pointsFor(
+  nodes: ModelNode[],
+  users: TailnetUser[],
+  newUsers: TailnetUser[],
+  wanted: string[],
+): Points {
   const last = numbered?.nodes === nodes && numbered.users === users ? numbered : undefined;
   const isEnough =
     wanted.every((prefix) => last?.prefixes.has(prefix)) &&
@@ -60,15 +92,13 @@ export function comparableModels(first: Setting, ...later: Setting[]): (setting:
     knownPolicies([policy.text, policy.unreadable, abilities], () => readPolicy(policy, abilities));
   // A change adds its user at the end.
   const newUsers = later.at(-1)?.tailnet.users.slice(first.tailnet.users.length) ?? [];
-  const points = pointsFor(first.tailnet, newUsers, [first, ...later].map(policyOf).flatMap(prefixesIn));
+  const firstNodes = modelledNodes(first.tailnet.nodes);
+  const prefixes = [first, ...later].map(policyOf).flatMap(prefixesIn);
+  const points = pointsFor(firstNodes, first.tailnet.users, newUsers, prefixes);
   return (setting) => {
-    const {
-      tailnet: { nodes, users },
-      abilities,
-    } = setting;
-    return knownModels([...inputsOf(setting), points], () =>
-      build({ nodes, users, abilities, points, policy: policyOf(setting) }),
-    );
+    const { tailnet, abilities } = setting;
+    const nodes = tailnet.nodes === first.tailnet.nodes ? firstNodes : tailnet.nodes;
+    return modelOn({ nodes, users: tailnet.users, abilities, points, policy: policyOf(setting) });
   };
 }
 
@@ -78,38 +108,14 @@ export const withPolicyText = (situation: Situation, text: string): Situation =>
   policy: { mode: 'database', text, updatedAt: null, unreadable: null },
 });
 
-/** All that a model depends on. A refresh that changes nothing keeps each of these. */
-const inputsOf = ({ tailnet, policy, abilities }: Setting): unknown[] => [
-  tailnet.nodes,
+/** All that a model depends on. */
+export const modelInputsOf = ({ tailnet, policy, abilities }: Setting): unknown[] => [
+  modelledNodes(tailnet.nodes),
   tailnet.users,
   policy.text,
   policy.unreadable,
   abilities,
 ];
-
-const PREVIEWED_FIELDS = [
-  'id',
-  'machineKey',
-  'givenName',
-  'userId',
-  'ipAddresses',
-  'tags',
-  'advertisedTags',
-  'availableRoutes',
-  'approvedRoutes',
-] as const;
-
-let previewedNodes: TailnetNode[] = [];
-
-/** The same for a preview, which also outlasts the refreshes in which devices only go on and off line. */
-export function previewInputsOf(setting: Setting): unknown[] {
-  const { nodes, users } = setting.tailnet;
-  const isAsBefore = (node: TailnetNode, at: number): boolean =>
-    node === previewedNodes[at] ||
-    PREVIEWED_FIELDS.every((field) => node[field] === previewedNodes[at]?.[field]);
-  if (nodes.length !== previewedNodes.length || !nodes.every(isAsBefore)) previewedNodes = nodes;
-  return inputsOf({ ...setting, tailnet: { nodes: previewedNodes, users } });
-}
 
 export const accessModelOf = (setting: Setting): AccessModel => comparableModels(setting)(setting);
 

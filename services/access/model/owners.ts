@@ -1,14 +1,17 @@
 import type { PointSet } from '@/services/access/sets/pointSets';
 import type { Abilities } from '@/services/headscale/releases';
 import { cached, recentResults } from '@/services/memo';
-import type { Tailnet, TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { TailnetUser } from '@/types/tailnet';
+import type { ModelNode } from './nodes';
 import { findBelongings, findPeople, type Belongings, type People } from './people';
 import type { Points } from './points';
-import type { AccessPolicy } from './rules';
+import type { Vocabulary } from './rules';
 
-/** What a model is worked out from. */
-export interface Ground extends Pick<Tailnet, 'nodes' | 'users'> {
-  policy: AccessPolicy;
+/** What the names in a rule get their meaning from. */
+export interface Ground {
+  nodes: ModelNode[];
+  users: TailnetUser[];
+  policy: Vocabulary;
   abilities: Abilities;
   points: Points;
 }
@@ -22,10 +25,10 @@ export interface Owners extends People, Belongings {
   ownersOfTag: (tag: string) => TailnetUser[];
 }
 
-export const hasForcedTag = ({ tags, advertisedTags }: TailnetNode): boolean =>
+export const hasForcedTag = ({ tags, advertisedTags }: ModelNode): boolean =>
   tags.length > advertisedTags.length;
 
-export const asksForDefinedTag = ({ advertisedTags }: TailnetNode, { tagOwners }: AccessPolicy): boolean =>
+export const asksForDefinedTag = ({ advertisedTags }: ModelNode, { tagOwners }: Vocabulary): boolean =>
   advertisedTags.some((tag) => tagOwners.has(tag));
 
 const knownPeople = recentResults<People>(2);
@@ -34,7 +37,7 @@ const knownBelongings = recentResults<Belongings>(2);
 export function findOwners(ground: Ground): Owners {
   const { nodes, users, policy, abilities, points } = ground;
   const { askedTagsLeaveUser } = abilities.access;
-  const isPersonal = (node: TailnetNode): boolean =>
+  const isPersonal = (node: ModelNode): boolean =>
     !hasForcedTag(node) && !(askedTagsLeaveUser && asksForDefinedTag(node, policy));
   const tagsThatCount = askedTagsLeaveUser ? [...policy.tagOwners.keys()].join() : '';
   const people = knownPeople([users, abilities], () => findPeople(ground));

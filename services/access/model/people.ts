@@ -3,13 +3,14 @@ import { groupBy } from '@/services/collections';
 import { cached } from '@/services/memo';
 import { identityIn } from '@/services/policy/names/aliases';
 import type { Section } from '@/services/policy/names/mentions';
-import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { TailnetUser } from '@/types/tailnet';
+import type { ModelNode } from './nodes';
 import type { Ground } from './owners';
 
 /** Which nodes are whose. It goes by id, and so outlasts a change to the users. */
 export interface Belongings {
   /** The nodes that the user's name covers, which leaves out the tagged ones. */
-  devicesOf: (userId: string) => TailnetNode[];
+  devicesOf: (userId: string) => ModelNode[];
   /** The users' points and their devices. */
   pointsOf: (users: TailnetUser[], withTagged?: boolean) => PointSet;
   /** The same for one user: what `autogroup:self` means to them. */
@@ -20,11 +21,11 @@ export interface Belongings {
 
 export function findBelongings(
   { nodes, points }: Ground,
-  isPersonal: (node: TailnetNode) => boolean,
+  isPersonal: (node: ModelNode) => boolean,
 ): Belongings {
   const nodesByOwner = groupBy(nodes, ({ userId }) => userId);
-  const devicesOf = (userId: string): TailnetNode[] => nodesByOwner.get(userId)?.filter(isPersonal) ?? [];
-  const listPoints = (userId: string, owned: TailnetNode[] = []): number[] => [
+  const devicesOf = (userId: string): ModelNode[] => nodesByOwner.get(userId)?.filter(isPersonal) ?? [];
+  const listPoints = (userId: string, owned: ModelNode[] = []): number[] => [
     ...owned.map(({ id }) => points.ofNode(id)),
     points.ofUser(userId),
   ];

@@ -5,7 +5,7 @@ import { perObject } from '@/services/collections';
 import { cached } from '@/services/memo';
 import type { Ground, Owners } from './owners';
 import { routing, type Router } from './routers';
-import { SELF, usesSelf, type AccessRule, type Target } from './rules';
+import { SELF, type AccessRule, type Target } from './rules';
 import type { Side, Sides } from './sides';
 import { asSshSource } from './sshSources';
 
@@ -30,7 +30,7 @@ export function groupBreakers({
   abilities,
   owners,
 }: Resolved): (alias: string) => string | undefined {
-  return abilities.policy.dropsBrokenGroups && usesSelf(policy.rules) ? owners.strayIn : () => undefined;
+  return abilities.policy.dropsBrokenGroups && policy.usesSelf ? owners.strayIn : () => undefined;
 }
 
 const inFamily = ({ points, byFamily }: Side, family: Family): PointSet => byFamily?.[family] ?? points;
@@ -50,26 +50,47 @@ function joinSides(sides: Side[]): Side {
   return joined;
 }
 
-const sourceSpelling = perObject(({ place, sources }: AccessRule) =>
-  JSON.stringify([place?.section === 'ssh', sources]),
-);
+const sourceSpelling = ({ place, sources }: AccessRule): string =>
+  JSON.stringify([place?.section === 'ssh', sources]);
 
-export function compilePermits(resolved: Resolved): Permit[] {
-  const { policy, users, owners, routers, inside, sideOf } = resolved;
+function narrowedTo(within: PointSet, { points, byFamily, exceptions, unsure }: Side): Side {
+  const narrow = (set: PointSet): PointSet => intersect(set, within);
+  return {
+    points: narrow(points),
+    byFamily: byFamily && { [IPV4]: narrow(byFamily[IPV4]), [IPV6]: narrow(byFamily[IPV6]) },
+    exceptions,
+    unsure: unsure && { ...unsure, points: narrow(unsure.points) },
+  };
+}
+
+export interface RuleCompiler {
+  permitsOf: (rule: AccessRule) => Permit[];
+  /** Makes a test that every rule with a permit between these ends passes, at far less cost than its permits. */
+  nearness: (ends: Partial<Pick<Flow, 'from' | 'to'>>) => (rule: AccessRule) => boolean;
+}
+
+export function ruleCompiler(resolved: Resolved): RuleCompiler {
+  const { users, owners, routers, inside, sideOf } = resolved;
   const routed = routing(routers, inside, resolved);
   const senders = union([inside, ...routers.map(({ subnets }) => subnets)]);
-  const sendersIn = cached((sources: PointSet) => intersect(sources, senders));
   const breakerOf = groupBreakers(resolved);
-  const self: Side = { points: usesSelf(policy.rules) ? owners.pointsOf(users) : inside };
   const packetSide = (alias: string): Side =>
     breakerOf(alias) === undefined ? sideOf(alias) : { points: NO_POINTS };
-  const sshSource = cached((alias: string) => asSshSource(alias, sideOf(alias), resolved, owners));
-  const permits: Permit[] = [];
+  const destinationOf = cached((alias: string): Side =>
+    alias === SELF ? { points: owners.pointsOf(users) } : packetSide(alias),
+  );
+  const packetSource = cached((alias: string) => narrowedTo(senders, packetSide(alias)));
+  const sshSource = cached((alias: string) =>
+    narrowedTo(senders, asSshSource(alias, sideOf(alias), resolved, owners)),
+  );
+  const sourcesOf = ({ place, sources }: AccessRule): Side[] =>
+    sources.map(place?.section === 'ssh' ? sshSource : packetSource);
 
-  function addPermits(rule: AccessRule, source: Side, { alias, traffic, doubt }: Target): void {
-    const destination = alias === SELF ? self : packetSide(alias);
+  function permitsTo({ alias, traffic, doubt }: Target, rule: AccessRule, source: Side): Permit[] {
+    const permits: Permit[] = [];
+    const destination = destinationOf(alias);
     const add = (sources: PointSet, named: PointSet, families: number, why = doubt): void => {
-      const from = alias === SELF ? intersect(sources, self.points) : sendersIn(sources);
+      const from = alias === SELF ? intersect(sources, destination.points) : sources;
       const to = routed(alias, named, rule.via);
       permits.push({ from, to, traffic, families, rule, target: alias, named, doubt: why });
     };
@@ -83,17 +104,26 @@ export function compilePermits(resolved: Resolved): Permit[] {
     const mayBeNamed = destination.unsure?.points ?? destination.points;
     if (destination.unsure) add(source.points, mayBeNamed, BOTH_FAMILIES, destination.unsure.doubt);
     if (source.unsure) add(source.unsure.points, mayBeNamed, BOTH_FAMILIES, source.unsure.doubt);
+    return permits;
   }
 
   const joined = new Map<string, Side>();
-  for (const rule of policy.rules) {
-    const isSsh = rule.place?.section === 'ssh';
-    const spelling = sourceSpelling(rule);
-    const source = joined.get(spelling) ?? joinSides(rule.sources.map(isSsh ? sshSource : packetSide));
-    joined.set(spelling, source);
-    for (const target of rule.targets) addPermits(rule, source, target);
-  }
-  return permits;
+  return {
+    permitsOf: perObject((rule) => {
+      const spelling = sourceSpelling(rule);
+      const source = joined.get(spelling) ?? joinSides(sourcesOf(rule));
+      joined.set(spelling, source);
+      return rule.targets.flatMap((target) => permitsTo(target, rule, source));
+    }),
+    nearness({ from, to }) {
+      const touches = (end: PointSet): ((side: Side) => boolean) =>
+        cached(({ points, unsure }) => unsure !== undefined || overlaps(points, end));
+      const [isSource, isDestination] = [from && touches(from), to && touches(to)];
+      return (rule) =>
+        (!isSource || sourcesOf(rule).some(isSource)) &&
+        (!isDestination || rule.targets.some(({ alias }) => isDestination(destinationOf(alias))));
+    },
+  };
 }
 
 /** A permit as plain flows: one for `autogroup:self` becomes one for each user who has a source in `near`. */

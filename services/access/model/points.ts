@@ -24,7 +24,8 @@ import {
 } from '@/services/access/sets/pointSets';
 import { joinSpans } from '@/services/access/sets/spans';
 import { EXIT_PREFIXES } from '@/services/nodes/routes';
-import type { TailnetNode, TailnetUser } from '@/types/tailnet';
+import type { TailnetUser } from '@/types/tailnet';
+import type { ModelNode } from './nodes';
 
 export const TAILNET_RANGES = { [IPV4]: '100.64.0.0/10', [IPV6]: 'fd7a:115c:a1e0::/48' };
 const PUBLIC_RANGES = ['0.0.0.0/0', '2000::/3'];
@@ -45,7 +46,7 @@ export interface Points {
   ofNode: (id: string) => number;
   ofUser: (id: string) => number;
   hasUser: (id: string) => boolean;
-  nodesIn: (set: PointSet) => TailnetNode[];
+  nodesIn: (set: PointSet) => ModelNode[];
   usersIn: (set: PointSet) => TailnetUser[];
   nodesWithin: (range: Omit<AddressRange, 'written'>) => PointSet;
   /** The stretches that an address or a subnet touches. */
@@ -57,7 +58,7 @@ export interface Points {
   speakers: Speakers;
 }
 
-function addressBook(nodes: TailnetNode[], family: Family): { values: bigint[]; holders: number[] } {
+function addressBook(nodes: ModelNode[], family: Family): { values: bigint[]; holders: number[] } {
   const entries: { value: bigint; point: number }[] = [];
   nodes.forEach(({ ipAddresses }, point) => {
     const value = addressValue(ipAddresses.find((address) => familyOf(address) === family) ?? '');
@@ -68,7 +69,7 @@ function addressBook(nodes: TailnetNode[], family: Family): { values: bigint[]; 
 }
 
 /** `prefixes` are all that a policy names. Whatever else is among them is passed over. */
-export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixes: string[]): Points {
+export function numberPoints(nodes: ModelNode[], users: TailnetUser[], prefixes: string[]): Points {
   const firstStretch = nodes.length + users.length;
   const [allNodes, allUsers] = [runOf(0, nodes.length), runOf(nodes.length, firstStretch)];
   const nodePoints = new Map<string, number>();
@@ -117,7 +118,7 @@ export function numberPoints(nodes: TailnetNode[], users: TailnetUser[], prefixe
     ofNode: (id) => nodePoints.get(id) as number,
     ofUser: (id) => userPoints.get(id) as number,
     hasUser: (id) => userPoints.has(id),
-    nodesIn: (set) => pointsIn(intersect(set, allNodes)).map((point) => nodes[point] as TailnetNode),
+    nodesIn: (set) => pointsIn(intersect(set, allNodes)).map((point) => nodes[point] as ModelNode),
     usersIn: (set) =>
       pointsIn(intersect(set, allUsers)).map((point) => users[point - nodes.length] as TailnetUser),
     nodesWithin({ family, first, end }) {

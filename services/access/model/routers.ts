@@ -10,13 +10,13 @@ import {
   type PointSet,
 } from '@/services/access/sets/pointSets';
 import { isExitPrefix } from '@/services/nodes/routes';
-import type { TailnetNode } from '@/types/tailnet';
+import type { ModelNode } from './nodes';
 import type { Ground } from './owners';
 import { TAILNET_RANGES, type Points } from './points';
 import { INTERNET } from './rules';
 
 export interface Router {
-  node: TailnetNode;
+  node: ModelNode;
   point: number;
   routes: string[];
   subnets: PointSet;
@@ -24,7 +24,7 @@ export interface Router {
   exits: PointSet;
 }
 
-export function routerWith(node: TailnetNode, routes: string[], points: Points): Router {
+export function routerWith(node: ModelNode, routes: string[], points: Points): Router {
   const stretches = (isExit: boolean): PointSet =>
     union(routes.filter((route) => isExitPrefix(route) === isExit).map(points.stretchesOf));
   const exits = intersect(stretches(true), points.internet);
@@ -47,7 +47,7 @@ export const carriedBy = (routers: Router[]): PointSet =>
 export const carries = ({ subnets, exits }: Router, set: PointSet): boolean =>
   overlaps(subnets, set) || overlaps(exits, set);
 
-export const isVia = ({ tags }: TailnetNode, via: string[]): boolean =>
+export const isVia = ({ tags }: ModelNode, via: string[]): boolean =>
   via.length === 0 || via.some((tag) => tags.includes(tag));
 
 /** Makes a function that narrows what a destination names to what traffic can get to. */

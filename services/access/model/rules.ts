@@ -40,7 +40,12 @@ export interface AccessRule {
   namesSelf?: boolean;
 }
 
-export interface AccessPolicy extends Pick<PolicyModel, 'groups' | 'tagOwners' | 'hosts'> {
+/** All of a policy that bears on what one of its rules means. */
+export interface Vocabulary extends Pick<PolicyModel, 'groups' | 'tagOwners' | 'hosts'> {
+  usesSelf: boolean;
+}
+
+export interface AccessPolicy extends Vocabulary {
   rules: AccessRule[];
 }
 
@@ -138,7 +143,7 @@ function withoutDefinitions({ text, root }: PolicyDocument): string {
 
 const knownRules = recentResults<AccessRule[]>(3);
 
-export const usesSelf = (rules: AccessRule[]): boolean => rules.some(({ namesSelf }) => namesSelf);
+const usesSelf = (rules: AccessRule[]): boolean => rules.some(({ namesSelf }) => namesSelf);
 
 /** What cannot be read becomes one rule that may allow anything, so that every answer says why it is unknown. */
 export function readPolicy(
@@ -149,6 +154,7 @@ export function readPolicy(
     groups: new Map(),
     tagOwners: new Map(),
     hosts: new Map(),
+    usesSelf: false,
     rules,
   });
   if (unreadable !== null) return only(unknownRules(t.access.doubt.unreadable(unreadable)));
@@ -160,11 +166,13 @@ export function readPolicy(
   const { groups, tagOwners, hosts } = document.model;
   const asRead = (address: string): string =>
     abilities.access.hostsDefaultTo32Bits && !address.includes('/') ? `${address}/32` : address;
+  const rules = knownRules([withoutDefinitions(document), abilities], () => readRules(document, abilities));
   return {
     groups,
     tagOwners,
     hosts: new Map([...hosts].map(([name, address]) => [name, asRead(address)])),
-    rules: knownRules([withoutDefinitions(document), abilities], () => readRules(document, abilities)),
+    usesSelf: usesSelf(rules),
+    rules,
   };
 }
 

@@ -12,7 +12,7 @@ import {
   type PointSet,
 } from '@/services/access/sets/pointSets';
 import type { Flow } from '@/services/access/sets/flows';
-import type { TailnetNode } from '@/types/tailnet';
+import type { ModelNode } from './nodes';
 import { asksForDefinedTag, hasForcedTag, type Ground, type Owners } from './owners';
 import { TAILNET_RANGES } from './points';
 import { INTERNET } from './rules';
@@ -37,7 +37,7 @@ export interface Sides {
 
 export function resolveSides({ nodes, users, policy, abilities, points }: Ground, owners: Owners): Sides {
   const { access, policy: dialect } = abilities;
-  const setOfNodes = (some: TailnetNode[]): PointSet => setOf(some.map(({ id }) => points.ofNode(id)));
+  const setOfNodes = (some: ModelNode[]): PointSet => setOf(some.map(({ id }) => points.ofNode(id)));
   const people = setOf(users.map(({ id }) => points.ofUser(id)));
   const inside = union([setOfNodes(nodes), people]);
   const everything = union([inside, points.outside]);
@@ -71,7 +71,7 @@ export function resolveSides({ nodes, users, policy, abilities, points }: Ground
   }
 
   function tagSide(tag: string): Side {
-    const mayHave = ({ advertisedTags, userId }: TailnetNode): boolean =>
+    const mayHave = ({ advertisedTags, userId }: ModelNode): boolean =>
       !advertisedTags.includes(tag) || owners.ownersOfTag(tag).some(({ id }) => id === userId);
     return { points: setOfNodes((bearers.get(tag) ?? []).map(({ node }) => node).filter(mayHave)) };
   }

@@ -14,6 +14,7 @@ import {
 import { trafficOf } from '@/services/access/sets/traffic';
 import { perObject } from '@/services/collections';
 import type { Question, Verdict } from '@/types/access';
+import type { Tailnet } from '@/types/tailnet';
 import { endOf } from './parties';
 
 /** What the policy and the approved routes make of a question. */
@@ -28,6 +29,14 @@ export interface Answer {
   doubts: string[];
   /** The answer is for IPv4 where both ends have it. This is set if IPv6 fares otherwise. */
   overIpv6?: Answer;
+}
+
+/** A question with its answer, and what it takes to put them into words. */
+export interface Inquiry {
+  question: Question;
+  answer: Answer;
+  model: AccessModel;
+  tailnet: Tailnet;
 }
 
 function judge(asked: Flow, model: AccessModel): Answer {

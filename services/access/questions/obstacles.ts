@@ -12,14 +12,19 @@ import {
 } from '@/services/access/sets/pointSets';
 import { trafficOf } from '@/services/access/sets/traffic';
 import { statusOf } from '@/services/nodes/status';
-import type { Clock, Obstacle } from '@/types/access';
-import { withoutLoop, type Answer } from './answer';
+import type { Clock, Obstacle, Present } from '@/types/access';
+import type { TailnetNode } from '@/types/tailnet';
+import { withoutLoop, type Answer, type Inquiry } from './answer';
 import { routeObstacles } from './routeObstacles';
 import { SSH_PORT } from './services';
 
-function nodeObstacles({ asked }: Answer, { points }: AccessModel, { now, isStale }: Clock): Obstacle[] {
+function nodeObstacles(
+  { asked }: Answer,
+  { points }: AccessModel,
+  { now, isStale, live }: Present,
+): Obstacle[] {
   const inState = (kind: 'expired' | 'offline', end: PointSet): Obstacle => {
-    const nodes = points.nodesIn(end).filter((node) => statusOf(node, now) === kind);
+    const nodes = points.nodesIn(end).filter((node) => statusOf(live(node), now) === kind);
     return { kind, nodes, isTotal: nodes.length === sizeOf(end) };
   };
   const [sources, targets] = [inState('expired', asked.from), inState('expired', asked.to)];
@@ -66,11 +71,15 @@ function loginObstacles({ asked, permits }: Answer, model: AccessModel): Obstacl
   return isEmpty(stopped) ? [] : [{ kind: 'sshPortClosed', nodes: [], isTotal: isShut }];
 }
 
-export function obstaclesTo(answer: Answer, model: AccessModel, clock: Clock): Obstacle[] {
+export function obstaclesTo({ answer, model, tailnet }: Inquiry, clock: Clock): Obstacle[] {
   if (answer.verdict === 'nobody') return [];
+  const present: Present = {
+    ...clock,
+    live: ({ id }) => tailnet.nodes[model.points.ofNode(id)] as TailnetNode,
+  };
   return [
-    ...nodeObstacles(answer, model, clock),
-    ...routeObstacles(answer, model, clock),
+    ...nodeObstacles(answer, model, present),
+    ...routeObstacles(answer, model, present),
     ...loginObstacles(answer, model),
   ];
 }

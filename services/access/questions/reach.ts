@@ -47,14 +47,15 @@ export function reachOf(ends: Partial<Question>, model: AccessModel): Reach {
     }
     return possiblePart(part, points.speakers) && part;
   }
-  const asked = (permits: Permit[]): Permit[] =>
-    permits
-      .filter((permit) => (!from || overlaps(permit.from, from)) && (!to || overlaps(permit.to, to)))
-      .filter(({ traffic }) => spansOverlap(traffic, wanted))
-      .flatMap((permit) => narrowed(permit) ?? []);
-
-  const lines = batchesOf(asked(model.permits), ({ rule }) => rule).flatMap(linesOfRule);
-  return { lines: widestFirst(lines), doubts: doubtsIn(asked(model.unsure)), from, to };
+  const permits = model.policy.rules
+    .filter(model.nearness({ from, to }))
+    .flatMap(model.permitsOf)
+    .filter((permit) => (!from || overlaps(permit.from, from)) && (!to || overlaps(permit.to, to)))
+    .filter(({ traffic }) => spansOverlap(traffic, wanted))
+    .flatMap((permit) => narrowed(permit) ?? []);
+  const sure = permits.filter(({ doubt }) => !doubt);
+  const lines = batchesOf(sure, ({ rule }) => rule).flatMap(linesOfRule);
+  return { lines: widestFirst(lines), doubts: doubtsIn(permits), from, to };
 }
 
 function merge(lines: ReachLine[], keyFor: (line: ReachLine) => string): ReachLine[] {

@@ -3,7 +3,7 @@ import { permitsTouching } from '@/services/access/model/model';
 import { groupBreakers, type Permit } from '@/services/access/model/permits';
 import { SELF, type AccessRule } from '@/services/access/model/rules';
 import { cached } from '@/services/memo';
-import { permitsNaming } from '@/services/access/questions/answer';
+import { permitsNaming, type Inquiry } from '@/services/access/questions/answer';
 import { BOTH_FAMILIES, IPV4 } from '@/services/access/sets/addresses';
 import { overlaps, sizeOf } from '@/services/access/sets/pointSets';
 import { spansOverlap } from '@/services/access/sets/spans';
@@ -11,7 +11,7 @@ import { ANY_LOGIN, PING } from '@/services/access/sets/traffic';
 import type { Section } from '@/services/policy/names/mentions';
 import { namerFor } from './names';
 import { partyName } from './parties';
-import type { Inquiry, RuleNote } from './reasons';
+import type { RuleNote } from './reasons';
 import { describeTraffic } from './traffic';
 
 const MOST_MISSES = 5;
@@ -57,11 +57,10 @@ export function nearMisses(inquiry: Inquiry): RuleNote[] {
     }
   };
 
-  const width = cached(sizeOf);
   const forOthers = model.permits
     .filter(({ named, traffic }) => spansOverlap(traffic, asked.traffic) && overlaps(named, asked.to))
     .filter(({ from, target }) => target === SELF || !overlaps(from, asked.from))
-    .sort((a, b) => width(a.named) - width(b.named));
+    .sort((a, b) => sizeOf(a.named) - sizeOf(b.named));
   // Every rule for packets allows a ping, so that finds them all.
   const sameKind = question.service.kind === 'login' ? ANY_LOGIN : PING;
   const isSkipped = (sources: string[]): boolean =>

@@ -1,25 +1,15 @@
 import { t } from '@/localization';
 import { batchesOf } from '@/services/access/batches';
-import type { AccessModel } from '@/services/access/model/model';
 import type { Permit } from '@/services/access/model/permits';
 import type { AccessRule } from '@/services/access/model/rules';
-import { allowedEnd, permitsNaming, type Answer } from '@/services/access/questions/answer';
+import { allowedEnd, permitsNaming, type Inquiry } from '@/services/access/questions/answer';
 import { sourcesLeft } from '@/services/access/sets/flows';
 import { covers, isEmpty, minus, union } from '@/services/access/sets/pointSets';
 import { directoryOf } from '@/services/directory';
-import type { Party, Question } from '@/types/access';
-import type { Tailnet } from '@/types/tailnet';
+import type { Party } from '@/types/access';
 import { namerFor } from './names';
 import { partyCalled, partyName } from './parties';
 import { describeTraffic } from './traffic';
-
-/** A question with its answer, and what it takes to put them into words. */
-export interface Inquiry {
-  question: Question;
-  answer: Answer;
-  model: AccessModel;
-  tailnet: Tailnet;
-}
 
 export interface RuleNote {
   rule: AccessRule;

@@ -1,5 +1,6 @@
 import type { Node } from 'jsonc-parser';
 import { t } from '@/localization';
+import type { ModelNode } from '@/services/access/model/nodes';
 import { cached } from '@/services/memo';
 import { accessModelOf, type AccessModel } from '@/services/access/model/model';
 import { coverageOf } from '@/services/access/ruleUse';
@@ -9,7 +10,7 @@ import type { Abilities } from '@/services/headscale/releases';
 import type { PolicyDocument } from '@/services/policy/text/document';
 import type { Finding } from '@/types/findings';
 import { NAMED_SECTIONS, RULE_SECTIONS, type Definition, type RulePlace } from '@/types/policy';
-import type { Tailnet, TailnetNode } from '@/types/tailnet';
+import type { Tailnet } from '@/types/tailnet';
 import { readPolicy, type Entry, type PolicyReading } from './reading';
 import { usesIn, type NameUse } from './uses';
 
@@ -41,7 +42,7 @@ export interface Inspection {
   /** Built only when it is asked for. */
   accessModel: () => AccessModel | null;
   /** Undefined where that cannot be told. */
-  nodesCalled: (alias: string) => TailnetNode[] | undefined;
+  nodesCalled: (alias: string) => ModelNode[] | undefined;
   report: Report;
   findings: Finding[];
 }
