@@ -53,3 +53,10 @@ test('on a small screen the offline banner keeps its cause a tap away', async ({
   await app.press('Why?');
   await app.sees('A proxy answered');
 });
+
+test('a card opens after a press that lasts long enough to show', async ({ app, open }) => {
+  await open(27, seed, 'Policy');
+  await app.sees('No problems found');
+  await app.button('Edit rule 1').click({ delay: 200 });
+  await app.sees('Destinations');
+});

@@ -62,7 +62,9 @@ export function CardFrame({
             onPress={onOpen}
             style={styles.opener}
           >
-            {({ pressed }) => pressed && <View style={[styles.opener, { backgroundColor: ripple }]} />}
+            {({ pressed }) =>
+              pressed && <View style={[styles.opener, styles.press, { backgroundColor: ripple }]} />
+            }
           </Touchable>
         </View>
         {tool}
@@ -95,6 +97,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_SIZE,
   },
   wholeWidth: { paddingRight: space.gap },
+  // A browser drops a click that ends on an element which the release removes.
+  press: { pointerEvents: 'none' },
   opener: { position: 'absolute', inset: 0, borderRadius: radius.card },
   body: { gap: space.sm, paddingHorizontal: space.gap, paddingTop: space.xs, paddingBottom: space.md },
   finding: { flexDirection: 'row', gap: 6 },
