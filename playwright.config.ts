@@ -6,7 +6,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 10_000 },
   fullyParallel: true,
-  workers: Math.min(availableParallelism(), 3),
+  // A test spends much of its time waiting for a control to take taps.
+  workers: Math.min(availableParallelism() + 1, 4),
   reporter: 'list',
   use: {
     ...devices['Pixel 7'],

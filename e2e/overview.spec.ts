@@ -60,6 +60,33 @@ test('a second router is approved in place, after a question, and the first is w
   expect(server.writes()).toHaveLength(2);
 });
 
+test('withdrawing one of two routers asks first if a grant goes through it alone', async ({
+  app,
+  open,
+  page,
+}) => {
+  const policy = JSON.stringify({
+    tagOwners: { 'tag:east': ['it@'] },
+    grants: [{ src: ['ana@'], dst: [SUBNET], ip: ['443'], via: ['tag:east'] }],
+  });
+  const [east, ...others] = seed.nodes;
+  const server = await open(29, { ...seed, policy, nodes: [{ ...east, tags: ['tag:east'] }, ...others] });
+  await app.press('Routes 1 subnet, 0 exit nodes');
+  await app.press(`Withdraw ${SUBNET} on east`);
+  await expect(page.getByTestId('access-loss')).toHaveText(/ana.*10\.0\.0\.0\/24/);
+  expect(server.writes()).toEqual([]);
+});
+
+test('moving the last router warns of its subnet only if the move expires it too', async ({ app, open }) => {
+  await open(26, { ...seed, nodes: [router('east')] });
+  await app.openNode('east');
+  await app.pick('Move to user', 'ana');
+  await app.sees('Move east to ana?');
+  await app.lacks('the last router for office');
+  await app.dialog.getByRole('checkbox').click();
+  await app.sees('the last router for office');
+});
+
 test('the next visit tells what others did, once', async ({ app, open }) => {
   const { fake } = await open(28, seed);
   await expect.poll(async () => Object.keys((await app.storage()).local).join()).toContain('last-look');
