@@ -35,9 +35,5 @@ export function foldText(text: string): string {
 /** Keeps the items whose folded text holds every word of the query. */
 export function search<T>(items: T[], query: string, foldedTextOf: (item: T) => string): T[] {
   const words = foldText(cleanTyped(query)).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
-  return items.filter((item) => {
-    const text = foldedTextOf(item);
-    return words.every((word) => text.includes(word));
-  });
+  return words.reduce((kept, word) => kept.filter((item) => foldedTextOf(item).includes(word)), items);
 }

@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useServerId, type TailnetView } from '@/hooks/servers/useServer';
 import { t } from '@/localization';
-import { forgetJustAdded, useUserView } from '@/stores/users/userViews';
+import { changeUserView, useUserView } from '@/stores/users/userViews';
 
 /** The next step after adding a user, for as long as they have no node. */
 export function FirstDeviceOffer({
@@ -24,7 +24,11 @@ export function FirstDeviceOffer({
           label={t.devices.connect}
           onPress={() => router.push(`/server/${id}/user/${user.id}/connect`)}
         />
-        <Button kind="link" label={t.action.dismiss} onPress={() => forgetJustAdded(id)} />
+        <Button
+          kind="link"
+          label={t.action.dismiss}
+          onPress={() => changeUserView(id, { justAdded: null })}
+        />
       </ButtonRow>
     </Notice>
   );

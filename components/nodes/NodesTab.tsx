@@ -61,6 +61,7 @@ export function NodesTab({ view }: { view: TailnetView }): ReactElement {
               key={visit}
               initial={query}
               onSearch={(text) => changeNodeView(id, { query: text })}
+              prepare={() => tailnet.nodes.forEach(directory.nodeSearchText)}
               hint={t.nodes.searchHint}
             />
           </View>

@@ -38,9 +38,15 @@ const FIRST_DRAWING = { initialDrawBatchSize: 10 };
 const ItemCountContext = createContext<RefObject<number>>({ current: 0 });
 
 /** A cell's layout event can arrive after the list has shrunk, and FlashList throws on its index. */
-function Cell({ index, onLayout, ...props }: ViewProps & { index: number }): ReactElement {
+function Cell({ index, onLayout, style, ...props }: ViewProps & { index: number }): ReactElement {
   const count = use(ItemCountContext);
-  return <View {...props} onLayout={(event) => index < count.current && onLayout?.(event)} />;
+  return (
+    <View
+      {...props}
+      style={[style, styles.item]}
+      onLayout={(event) => index < count.current && onLayout?.(event)}
+    />
+  );
 }
 
 export function List<T>({
@@ -73,7 +79,7 @@ export function List<T>({
         ref={list}
         data={data}
         CellRendererComponent={Cell}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        renderItem={({ item }) => renderItem(item)}
         onEndReached={() => size < items.length && setBatch({ view, size: size * 4 })}
         onEndReachedThreshold={4}
         drawDistance={120}

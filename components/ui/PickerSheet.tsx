@@ -93,6 +93,7 @@ function Options(props: PickerSheetProps): ReactElement {
           <SearchField
             onSearch={(text) => setQuery(cleanTyped(text))}
             hint={fromTyped ? t.policyNames.pickerHint : t.action.search}
+            prepare={() => options.forEach(searchTextOf)}
             onSubmit={submit}
           />
           <ButtonRow>

@@ -9,6 +9,8 @@ interface SearchFieldProps {
   hint: string;
   autoFocus?: boolean;
   onSearch: (query: string) => void;
+  /** Readies what is searched, while the keyboard comes up. */
+  prepare?: () => void;
   onSubmit?: (query: string) => void;
 }
 
@@ -18,6 +20,7 @@ export function SearchField({
   hint,
   autoFocus,
   onSearch,
+  prepare,
   onSubmit,
 }: SearchFieldProps): ReactElement {
   const { field, accent, hairline } = usePalette();
@@ -26,6 +29,10 @@ export function SearchField({
   const search = (query: string): void => {
     setText(query);
     onSearch(query);
+  };
+  const focus = (): void => {
+    setHasFocus(true);
+    if (prepare) setTimeout(prepare);
   };
 
   return (
@@ -36,7 +43,7 @@ export function SearchField({
       autoFocus={autoFocus}
       value={text}
       onChangeText={search}
-      onFocus={() => setHasFocus(true)}
+      onFocus={focus}
       onBlur={() => setHasFocus(false)}
       onSubmitEditing={() => onSubmit?.(text)}
       returnKeyType={onSubmit ? 'done' : 'search'}

@@ -9,6 +9,7 @@ import { NodeBadge } from '@/components/nodes/NodeBadge';
 import { Button } from '@/components/ui/Button';
 import { Capped } from '@/components/ui/Capped';
 import { Card, Section } from '@/components/ui/Card';
+import { DrawnLast } from '@/components/ui/DrawnLast';
 import { Pill, Wrap } from '@/components/ui/Pill';
 import { Fact, Remark, Row } from '@/components/ui/Row';
 import { ScrollBody } from '@/components/ui/Screen';
@@ -115,36 +116,38 @@ export function UserDetails({ user, view }: UserDetailsProps): ReactElement {
         {nodes.length === 0 && <Remark>{t.nodes.emptyForUser}</Remark>}
       </Capped>
       <UserInPolicy user={user} view={view} />
-      <Identity user={user} />
-      <Section title={t.users.actions}>
-        <Row
-          icon="phone-portrait-outline"
-          label={t.devices.connect}
-          onPress={() => router.push(`/server/${serverId}/user/${user.id}/connect`)}
+      <DrawnLast>
+        <Identity user={user} />
+        <Section title={t.users.actions}>
+          <Row
+            icon="phone-portrait-outline"
+            label={t.devices.connect}
+            onPress={() => router.push(`/server/${serverId}/user/${user.id}/connect`)}
+          />
+          <Row
+            icon="create-outline"
+            label={t.action.rename}
+            detail={noRename}
+            disabled={isOff || noRename !== null}
+            onPress={() => router.push(`/server/${serverId}/user/${user.id}/rename`)}
+          />
+          <Row
+            icon="hourglass-outline"
+            tone="warning"
+            label={t.users.expireAll}
+            detail={live.length > 0 ? t.users.expireAllHint : t.users.nothingToExpire}
+            disabled={isOff || live.length === 0}
+            onPress={() => setConfirming(true)}
+          />
+        </Section>
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label={t.action.delete}
+          disabled={isOff}
+          onPress={() => router.push(`/server/${serverId}/user/${user.id}/remove`)}
         />
-        <Row
-          icon="create-outline"
-          label={t.action.rename}
-          detail={noRename}
-          disabled={isOff || noRename !== null}
-          onPress={() => router.push(`/server/${serverId}/user/${user.id}/rename`)}
-        />
-        <Row
-          icon="hourglass-outline"
-          tone="warning"
-          label={t.users.expireAll}
-          detail={live.length > 0 ? t.users.expireAllHint : t.users.nothingToExpire}
-          disabled={isOff || live.length === 0}
-          onPress={() => setConfirming(true)}
-        />
-      </Section>
-      <Button
-        kind="danger"
-        icon="trash-outline"
-        label={t.action.delete}
-        disabled={isOff}
-        onPress={() => router.push(`/server/${serverId}/user/${user.id}/remove`)}
-      />
+      </DrawnLast>
       {isConfirming && (
         <ExpireAllDialog
           owner={directory.labelOf(user)}

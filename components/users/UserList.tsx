@@ -17,24 +17,16 @@ import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
 import { t } from '@/localization';
 import { passesFilter } from '@/services/nodes/status';
 import { search } from '@/services/typedText';
-import {
-  listUsers,
-  USER_FILTERS,
-  USER_SORTS,
-  type UserFilter,
-  type UserSort,
-} from '@/services/users/listing';
-import { useUserView } from '@/stores/users/userViews';
+import { listUsers, USER_FILTERS, USER_SORTS, type UserSort } from '@/services/users/listing';
+import { changeUserView, useUserView } from '@/stores/users/userViews';
 import { UserRow } from './UserRow';
 
-function Users({ view }: { view: TailnetView }): ReactElement {
+export function UserList({ view }: { view: TailnetView }): ReactElement {
   const { tailnet, directory, now, isStale } = view;
   const id = useServerId();
   const isReadOnly = useWriteBlock() !== null;
   const pull = useRefresh();
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<UserFilter>('all');
-  const [sort, setSort] = useState<UserSort>('name');
+  const { query, filter, sort, visit } = useUserView(id);
   const [isSorting, setSorting] = useState(false);
 
   const listed = useMemo(
@@ -55,7 +47,13 @@ function Users({ view }: { view: TailnetView }): ReactElement {
         <FirstDeviceOffer view={view} />
         <View style={styles.tools}>
           <View style={styles.fill}>
-            <SearchField onSearch={setQuery} hint={t.users.searchHint} />
+            <SearchField
+              key={visit}
+              initial={query}
+              onSearch={(text) => changeUserView(id, { query: text })}
+              prepare={() => listed.forEach(directory.userSearchText)}
+              hint={t.users.searchHint}
+            />
           </View>
           <IconButton
             filled
@@ -71,7 +69,7 @@ function Users({ view }: { view: TailnetView }): ReactElement {
           options={USER_FILTERS}
           labels={t.users.filters}
           chosen={filter}
-          onChoose={setFilter}
+          onChoose={(chosen) => changeUserView(id, { filter: chosen })}
           before={
             <Choice
               isChosen={false}
@@ -117,16 +115,12 @@ function Users({ view }: { view: TailnetView }): ReactElement {
         <PickerSheet
           title={t.users.sortBy}
           options={sorts}
-          onPick={(value) => setSort(value as UserSort)}
+          onPick={(value) => changeUserView(id, { sort: value as UserSort })}
           onClose={() => setSorting(false)}
         />
       )}
     </>
   );
-}
-
-export function UserList({ view }: { view: TailnetView }): ReactElement {
-  return <Users key={useUserView(useServerId()).visit} view={view} />;
 }
 
 const styles = StyleSheet.create({ tools: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

@@ -58,9 +58,13 @@ function extended(
 
 const QUIET_AFTER_MS = 300;
 
+const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, QUIET_AFTER_MS));
+
 /** Summarising a version takes long enough to hold up a change's next write, or the drawing of its result. */
 async function afterWrites(serverId: string): Promise<void> {
-  while (isWriting(serverId)) await new Promise((resolve) => setTimeout(resolve, QUIET_AFTER_MS));
+  if (!isWriting(serverId)) return;
+  while (isWriting(serverId)) await pause();
+  await pause();
 }
 
 const inOrder = pLimit(1);

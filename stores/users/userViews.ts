@@ -1,14 +1,19 @@
 import { create } from 'zustand';
+import type { UserFilter, UserSort } from '@/services/users/listing';
 
-/** What other screens ask of a server's Users tab. */
+/** What a server's Users tab shows. */
 interface UserView {
-  /** Counts the times that another screen has opened the list, each of which clears its search and filter. */
+  query: string;
+  filter: UserFilter;
+  sort: UserSort;
+  /** Counts the times that another screen has opened the list, each of which empties the search field. */
   visit: number;
   /** The name of the user just added, until the admin has acted on the next step or dismissed it. */
   justAdded: string | null;
 }
 
-const UNTOUCHED: UserView = { visit: 0, justAdded: null };
+const EVERYONE = { query: '', filter: 'all' } as const;
+const UNTOUCHED: UserView = { ...EVERYONE, sort: 'name', visit: 0, justAdded: null };
 
 const useUserViews = create<Record<string, UserView>>(() => ({}));
 
@@ -17,8 +22,8 @@ const viewOf = (serverId: string): UserView => useUserViews.getState()[serverId]
 export const useUserView = (serverId: string): UserView =>
   useUserViews((views) => views[serverId] ?? UNTOUCHED);
 
-export const showAllUsers = (serverId: string, justAdded: string | null = null): void =>
-  useUserViews.setState({ [serverId]: { visit: viewOf(serverId).visit + 1, justAdded } });
+export const changeUserView = (serverId: string, patch: Partial<UserView>): void =>
+  useUserViews.setState({ [serverId]: { ...viewOf(serverId), ...patch } });
 
-export const forgetJustAdded = (serverId: string): void =>
-  useUserViews.setState({ [serverId]: { ...viewOf(serverId), justAdded: null } });
+export const showAllUsers = (serverId: string, justAdded: string | null = null): void =>
+  changeUserView(serverId, { ...EVERYONE, visit: viewOf(serverId).visit + 1, justAdded });

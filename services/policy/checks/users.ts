@@ -20,7 +20,7 @@ interface UserIndex {
 }
 
 function indexUsers(users: TailnetUser[], dialect: PolicyDialect): UserIndex {
-  const holders = countHolders(users, dialect);
+  const holders = new Map(countHolders(users, dialect));
   // A provider id wins over the names and emails that equal it.
   for (const { providerId } of users) if (holders.has(providerId)) holders.set(providerId, 1);
   const guess = guesserFor([...holders.keys()].map((identity) => spellIdentity(identity, dialect)));

@@ -110,6 +110,7 @@ export function setList(text: string, field: Field, wanted: WantedList): string 
   const added = claims.filter(({ item }) => !item).map(({ value }) => quote(value));
   const grown =
     added.length > 0 ? appendItems(ready, need(ready, field, 'array'), () => added, false) : ready;
+  if (items.every((item) => values.get(item) === textOf(item))) return grown;
 
   const list = need(grown, field, 'array');
   const doomed = new Set<Node>();

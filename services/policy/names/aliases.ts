@@ -1,5 +1,6 @@
 import { isValid, isValidCIDR, IPv4 } from 'ipaddr.js';
 import type { PolicyDialect } from '@/services/headscale/policyDialect';
+import { recentResults } from '@/services/memo';
 import type { TailnetUser } from '@/types/tailnet';
 import type { Mention, Section } from './mentions';
 
@@ -71,14 +72,19 @@ export function identitiesOf(
   return [...new Set(identities)].filter((identity): identity is string => Boolean(identity));
 }
 
-/** How many users answer to each name, email and provider id. */
-export function countHolders(users: TailnetUser[], dialect: PolicyDialect): Map<string, number> {
+function countAfresh(users: TailnetUser[], dialect: PolicyDialect): Map<string, number> {
   const holders = new Map<string, number>();
   for (const identity of users.flatMap((user) => identitiesOf(user, dialect))) {
     holders.set(identity, (holders.get(identity) ?? 0) + 1);
   }
   return holders;
 }
+
+const knownHolders = recentResults<Map<string, number>>(1);
+
+/** How many users answer to each name, email and provider id. */
+export const countHolders = (users: TailnetUser[], dialect: PolicyDialect): ReadonlyMap<string, number> =>
+  knownHolders([users, dialect], () => countAfresh(users, dialect));
 
 /** Makes a function that spells a user so that only they match, or gives null when nothing does. */
 export function userSpeller(

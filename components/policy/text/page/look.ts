@@ -3,6 +3,7 @@ import { countColumn, type Extension } from '@codemirror/state';
 import { Decoration, EditorView, type DecorationSet } from '@codemirror/view';
 import type { Palette } from '@/constants/colors';
 import { space } from '@/constants/layout';
+import { cached } from '@/services/memo';
 import { TOKENS } from './language';
 
 export interface Look {
@@ -14,6 +15,10 @@ export interface Look {
 /** Deeper indents would leave no room for the text on a phone. */
 const DEEPEST_HANG = 10;
 
+const hangingBy = cached((columns: number) =>
+  Decoration.line({ attributes: { style: `--hang: ${columns}ch` } }),
+);
+
 /** The rest of a wrapped line goes on beneath its start, so that the nesting still shows. */
 export const hangingIndents = EditorView.decorations.of(({ state, viewport }): DecorationSet => {
   const [first, last] = [state.doc.lineAt(viewport.from).number, state.doc.lineAt(viewport.to).number];
@@ -21,8 +26,7 @@ export const hangingIndents = EditorView.decorations.of(({ state, viewport }): D
     Array.from({ length: last - first + 1 }, (_, index) => {
       const { from, text } = state.doc.line(first + index);
       const indent = countColumn(/^\s{0,40}/.exec(text)?.[0] ?? '', state.tabSize);
-      const style = `--hang: ${Math.min(indent + state.tabSize, DEEPEST_HANG)}ch`;
-      return Decoration.line({ attributes: { style } }).range(from);
+      return hangingBy(Math.min(indent + state.tabSize, DEEPEST_HANG)).range(from);
     }),
   );
 });
