@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, type ButtonKind } from '@/components/ui/Button';
-import { LeaveDialog } from '@/components/ui/Dialog';
+import { LeaveDialog } from '@/components/ui/LeaveDialog';
 import { Notice } from '@/components/ui/Notice';
 import { Footer, ScrollBody, ScrollTarget } from '@/components/ui/Screen';
 import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';

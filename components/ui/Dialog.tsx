@@ -4,7 +4,6 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '@/constants/layout';
-import type { LeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { usePalette } from '@/hooks/ui/usePalette';
 import { t } from '@/localization';
 import { cleanTyped } from '@/services/typedText';
@@ -124,19 +123,6 @@ export function Dialog({
         </View>
       </Modal>
     </Portal>
-  );
-}
-
-export function LeaveDialog({ guard, body }: { guard: LeaveGuard; body?: string }): ReactElement | null {
-  if (!guard.isAsking) return null;
-  return (
-    <Dialog
-      title={t.general.leaveTitle}
-      body={body ?? t.general.leaveBody}
-      cancelLabel={t.general.keepEditing}
-      onClose={guard.stay}
-      confirm={{ label: t.action.discard, kind: 'danger', onPress: guard.discard }}
-    />
   );
 }
 

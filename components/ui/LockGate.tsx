@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useAppLock } from '@/hooks/device/useAppLock';
-import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import { t } from '@/localization';
+import { OutOfViewContext } from '@/stores/device/following';
 import { confirmOwner } from '@/stores/device/lock';
 import { Button } from './Button';
 import { EmptyState } from './Hero';

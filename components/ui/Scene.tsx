@@ -1,23 +1,15 @@
 import { Stack, useIsFocused } from 'expo-router';
-import { use, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
-import { catchUpInFront, IsBehindContext } from '@/stores/device/following';
+import { OutOfViewContext } from '@/stores/device/following';
 import { inert } from './inert';
 
 function Scene({ children }: { children: ReactNode }): ReactElement {
   const isBehind = !useIsFocused();
   const isOutOfView = use(OutOfViewContext) || isBehind;
-  const isBehindRef = useRef(isBehind);
-  useLayoutEffect(() => {
-    isBehindRef.current = isBehind;
-    catchUpInFront();
-  }, [isBehind]);
   return (
     <View {...inert(isBehind)} style={[styles.scene, isBehind && styles.behind]}>
-      <IsBehindContext value={isBehindRef}>
-        <OutOfViewContext value={isOutOfView}>{children}</OutOfViewContext>
-      </IsBehindContext>
+      <OutOfViewContext value={isOutOfView}>{children}</OutOfViewContext>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useState, Profiler } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
-import { OutOfViewContext } from '@/hooks/ui/useAnnouncement';
+import { OutOfViewContext } from '@/stores/device/following';
 import { showToast } from '@/stores/device/toast';
 import { Button } from './Button';
 import { Section } from './Card';

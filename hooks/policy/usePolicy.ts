@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { useWriteBlock } from '@/hooks/changes/useWriteBlock';
 import { useServerId } from '@/hooks/servers/useServer';
 import { messageOf } from '@/services/headscale/errors';
@@ -22,11 +22,10 @@ export function useKnownPolicy(): { policy: StoredPolicy | undefined; error: str
 /** The policy, refetched whenever the screen comes to the front or the server comes back. */
 export function usePolicy(): ReturnType<typeof useKnownPolicy> {
   const id = useServerId();
+  const isInFront = useIsFocused();
   const isReachable = useWriteBlock() === null;
-  useFocusEffect(
-    useCallback(() => {
-      if (isReachable) void refreshPolicy(id);
-    }, [id, isReachable]),
-  );
+  useEffect(() => {
+    if (isInFront && isReachable) void refreshPolicy(id);
+  }, [id, isInFront, isReachable]);
   return useKnownPolicy();
 }

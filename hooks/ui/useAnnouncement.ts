@@ -1,8 +1,6 @@
-import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { use, useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
-
-/** True in a screen or tab behind the open one, and beneath the lock. */
-export const OutOfViewContext = createContext(false);
+import { OutOfViewContext } from '@/stores/device/following';
 
 /** Has VoiceOver read out a message as it appears. Elsewhere a live region does that; iOS has none. */
 export function useAnnouncement(message: string): void {

@@ -4,6 +4,7 @@ import { FormEnd } from '@/components/policy/forms/FormEnd';
 import { NameList } from '@/components/policy/forms/NameList';
 import { SuggestedField } from '@/components/policy/forms/SuggestedField';
 import { ALIAS_LOOKS } from '@/components/policy/looks';
+import { DrawnLast } from '@/components/ui/DrawnLast';
 import { Notice } from '@/components/ui/Notice';
 import type { PickerOption } from '@/components/ui/PickerSheet';
 import { Row } from '@/components/ui/Row';
@@ -110,21 +111,23 @@ export function DefinitionForm({ section, name, typed = '' }: DefinitionFormProp
         </Text>
       )}
       {definition && (
-        <>
+        <DrawnLast>
           <DefinitionUses definition={definition} />
           <DefinitionNodes definition={definition} />
           <CheckAccessButton definition={definition} />
-        </>
-      )}
-      {definition && offset !== undefined && (
-        <FormEnd
-          offset={offset}
-          renderDeleteDialog={(close) => <DeleteDefinitionDialog {...{ definition, form }} onClose={close} />}
-        >
-          {isEditable && (
-            <Row icon="create-outline" label={t.action.rename} onPress={() => setRenaming(true)} />
+          {offset !== undefined && (
+            <FormEnd
+              offset={offset}
+              renderDeleteDialog={(close) => (
+                <DeleteDefinitionDialog {...{ definition, form }} onClose={close} />
+              )}
+            >
+              {isEditable && (
+                <Row icon="create-outline" label={t.action.rename} onPress={() => setRenaming(true)} />
+              )}
+            </FormEnd>
           )}
-        </FormEnd>
+        </DrawnLast>
       )}
       {definition && isRenaming && (
         <RenameDefinitionDialog {...{ definition, form }} onClose={() => setRenaming(false)} />

@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { LeaveDialog } from '@/components/ui/Dialog';
 import { ErrorLine } from '@/components/ui/Field';
+import { LeaveDialog } from '@/components/ui/LeaveDialog';
 import { Footer, ScrollBody } from '@/components/ui/Screen';
 import type { DraftFormControls } from '@/hooks/policy/useDraftForm';
 import { useFormSetting } from '@/hooks/policy/useFormSource';

@@ -87,15 +87,19 @@ export function setText(text: string, field: Field, value: string): string {
   return node ? applyEdits(text, [replaceNode(node, quote(value))]) : withField(text, field, quote(value));
 }
 
-/** Gives each wanted entry the item that it stands for, if there is one. */
-function claim(items: Node[], wanted: WantedList): { value: string; item: Node | undefined }[] {
+/** Gives each wanted entry the place of the item that it stands for, if there is one. */
+function claim(items: Node[], wanted: WantedList): ListEntry[] {
   const entries = asEntries(wanted);
   const origins = new Set(entries.map(({ origin }) => origin));
-  const unclaimed = groupBy(items.filter((_, index) => !origins.has(index)).reverse(), textOf);
-  return entries.map(({ value, origin }) => ({
-    value,
-    item: origin === undefined ? unclaimed.get(value)?.pop() : items[origin],
-  }));
+  const unclaimed = [...items.keys()].filter((index) => !origins.has(index)).reverse();
+  let byText: Map<string, number[]> | undefined;
+  function firstEqualTo(value: string): number | undefined {
+    // Until the first difference, that is the next in line.
+    if (!byText && textOf(items[unclaimed.at(-1) ?? -1]) === value) return unclaimed.pop();
+    byText ??= groupBy(unclaimed, (index) => textOf(items[index]));
+    return byText.get(value)?.pop();
+  }
+  return entries.map(({ value, origin }) => ({ value, origin: origin ?? firstEqualTo(value) }));
 }
 
 /** Changes items where they stand, appends the new ones and removes the rest. */
@@ -103,19 +107,22 @@ export function setList(text: string, field: Field, wanted: WantedList): string 
   if (wanted.length === 0 && itemsOf(find(text, field)).length === 0) return text;
   const ready = withField(text, field, '[]');
   const items = itemsOf(need(ready, field, 'array'));
-  const claims = claim(items, wanted);
-  const values = new Map(claims.map(({ item, value }) => [item, value]));
+  const values = items.map((): string | undefined => undefined);
+  const added: string[] = [];
+  for (const { value, origin = Infinity } of claim(items, wanted)) {
+    if (origin < items.length) values[origin] = value;
+    else added.push(quote(value));
+  }
 
   // Appended first, while the last item is still there to show the layout.
-  const added = claims.filter(({ item }) => !item).map(({ value }) => quote(value));
   const grown =
     added.length > 0 ? appendItems(ready, need(ready, field, 'array'), () => added, false) : ready;
-  if (items.every((item) => values.get(item) === textOf(item))) return grown;
+  if (items.every((item, index) => values[index] === textOf(item))) return grown;
 
   const list = need(grown, field, 'array');
   const doomed = new Set<Node>();
   const rewrites = items.flatMap((item, index) => {
-    const [current = item, value] = [itemsOf(list)[index], values.get(item)];
+    const [current = item, value] = [itemsOf(list)[index], values[index]];
     if (value === undefined) doomed.add(current);
     return value === undefined || value === textOf(item) ? [] : replaceNode(current, quote(value));
   });
