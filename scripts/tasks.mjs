@@ -102,7 +102,7 @@ const TASKS = {
       `npx jest --selectProjects node --maxWorkers ${availableParallelism() * 2} --testPathPattern "tests/(contract|real)"`,
       { DEVICES_BIN },
     );
-    inBrowser('browser', '--grep "acceptance|newcomer"');
+    inBrowser('browser', '--grep "acceptance|newcomer|leaving.spec"');
   },
 
   async 'test:access'([folder]) {
