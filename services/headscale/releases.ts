@@ -38,9 +38,9 @@ export interface Abilities {
   access: AccessDialect;
 }
 
-/** The 2 of 0.29.2. It is known only from a server that reports its version. */
+/** The 2 of 0.29.2. A server that does not report its version may have every fix. */
 const patchOf = ({ version, source }: Release): number =>
-  source === 'reported' ? parseInt(version.split('.')[2] ?? '0') : 0;
+  source === 'reported' ? parseInt(version.split('.')[2] ?? '0') : Infinity;
 
 function tableFor(release: Release): Abilities {
   const { oldest, newest } = release;

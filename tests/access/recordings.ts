@@ -3,7 +3,7 @@ import path from 'node:path';
 import { accessModelOf } from '@/services/access/model/model';
 import { answerTo } from '@/services/access/questions/answer';
 import { obstaclesTo } from '@/services/access/questions/obstacles';
-import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
+import { abilitiesOf } from '@/services/headscale/releases';
 import { toNodes, toUser } from '@/services/headscale/replies';
 import { protocolNumber } from './protocols';
 
@@ -19,7 +19,7 @@ export function serverOf({ release, nodes, users, routes }) {
   const people = users.map(toUser);
   return {
     tailnet: { users: people, nodes: toNodes(nodes, routes ?? [], people) },
-    abilities: abilitiesOf(inferredRelease(oldest, newest, 'probe')),
+    abilities: abilitiesOf({ oldest, newest, version: release, source: 'reported' }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { createHeadscaleClient } from '@/services/headscale/client';
-import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
+import { abilitiesOf } from '@/services/headscale/releases';
 import { adapterFor } from '@/services/fake/adapter';
 import { FakeHeadscale } from '@/services/fake/FakeHeadscale';
 import { serveFake } from './loopback';
@@ -8,7 +8,8 @@ import { rawApi } from './rawApi';
 export const API_KEY = `hskey-api-Test-key_012-${'s3cr3t_-'.repeat(8)}`;
 export const MINORS = [23, 24, 25, 26, 27, 28, 29];
 
-export const abilitiesFor = (minor) => abilitiesOf(inferredRelease(minor, minor, 'probe'));
+export const abilitiesFor = (minor) =>
+  abilitiesOf({ oldest: minor, newest: minor, version: `0.${minor}.0`, source: 'reported' });
 export const dialectOf = (minor) => abilitiesFor(minor).policy;
 
 /** A user as that release's policy spells them. */

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { abilitiesOf } from '@/services/headscale/releases';
+import { abilitiesOf, inferredRelease } from '@/services/headscale/releases';
 import { parseForCards } from '@/services/policy/outline/parseForCards';
 import { summariseChange } from '@/services/policy/review/summary';
 import { describeProblem } from '@/services/policy/text/document';
@@ -192,6 +192,8 @@ describe('later 0.29 releases', () => {
   ])('are left to judge %j, which 0.29.2 refuses', (rest) => {
     const versions = ['0.29.0-beta.3', '0.29.2', '0.29.5', '0.29.10'];
     expect(versions.map((version) => blocks(rest, version))).toEqual([true, true, false, false]);
+    const behindProxy = abilitiesOf(inferredRelease(29, 29, 'probe'));
+    expect(refusalsOf(policy([], rest), behindProxy, tailnets[29])).toEqual([]);
   });
 
   test('still need their names defined, and keep their table', () => {
