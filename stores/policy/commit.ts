@@ -7,6 +7,7 @@ import { PolicyLeftInForce } from '@/services/headscale/policyCalls';
 import { abilitiesOf } from '@/services/headscale/releases';
 import { mergePolicies } from '@/services/policy/merging/merge';
 import { readyForUpload } from '@/services/policy/text/cleanText';
+import { parsePolicy } from '@/services/policy/text/document';
 import { policyDoubtRecord } from '@/services/storage/changeRecords';
 import { clientOf } from '@/stores/servers/clients';
 import { notePolicy, policyQuery, queryClient } from '@/stores/servers/queries';
@@ -86,6 +87,8 @@ export function writerFor(server: Server): Writer {
 
   async function send(upload: Upload): Promise<void> {
     awaited.set(id, upload);
+    // Whatever follows an upload parses its text, and the wait for the answer is free.
+    setTimeout(parsePolicy, 0, upload.text);
     await hold(await client.writePolicy(upload.text));
   }
 
