@@ -33,7 +33,9 @@ for (const target of targets([27])) {
     /** Holds the first write until the admin has pressed each of `waysOut`. */
     async function leave(control, waysOut, message) {
       const held = new Promise((resolve) => {
-        void page.route('**/api/**', (route) => (route.request().method() === 'GET' ? route.continue() : resolve(route)));
+        void page.route('**/api/**', (route) =>
+          route.request().method() === 'GET' ? route.continue() : resolve(route),
+        );
       });
       await control.click();
       const write = await held;

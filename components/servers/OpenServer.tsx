@@ -49,7 +49,7 @@ function Staleness({ children }: { children: ReactNode }): ReactElement {
 export function OpenServer({ server, children }: { server: Server; children: ReactNode }): ReactElement {
   useServerSync(server);
   return (
-    <ServerScope key={server.id} server={server}>
+    <ServerScope server={server}>
       <KeyPrompt>
         <Staleness>{children}</Staleness>
       </KeyPrompt>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { useUnfinished } from '@/hooks/changes/useUnfinished';
 import { usePolicyDoubt } from '@/hooks/policy/usePolicyDoubt';
 import { useKeyExpiry } from '@/hooks/servers/useKeyExpiry';
@@ -7,11 +7,11 @@ import { concernsIn, type Concern } from '@/services/overview/concerns';
 import type { WordingContext } from '@/services/overview/wording';
 import { hostNamesOf } from '@/services/routes/hostNames';
 import { journal } from '@/stores/changes/journal';
+import { OutOfViewContext } from '@/stores/device/following';
 import { revocations } from '@/stores/nodes/revocations';
 import { endMutesExcept, mutes } from '@/stores/overview/notes';
 import { policyChecks } from '@/stores/overview/policyChecks';
 import { policyDoubts } from '@/stores/policy/commit';
-import { shownTailnet } from '@/stores/servers/queries';
 import { useIsFresh } from './useIsFresh';
 import { usePolicyCheck } from './usePolicyCheck';
 import { usePolicyInStep } from './usePolicyInStep';
@@ -61,15 +61,16 @@ export function useAttention(view: TailnetView): Attention {
   const isPolicyAwaited = isFresh && !policy && error === null;
   const isComplete = muting !== undefined && !isPolicyAwaited && check.isCurrent;
 
-  const isCertain = isComplete && isFresh && !tailnet.isProvisional;
+  // Out of view, the tailnet can be older than a mute.
+  const isOutOfView = use(OutOfViewContext);
+  const isCertain = isComplete && isFresh && !isOutOfView && !tailnet.isProvisional;
   useEffect(() => {
-    // Behind another screen, the tailnet can be older than a mute.
-    if (isCertain && tailnet === shownTailnet(id))
+    if (isCertain)
       void endMutesExcept(
         id,
         concerns.map((concern) => concern.id),
       );
-  }, [id, isCertain, tailnet, concerns]);
+  }, [id, isCertain, concerns]);
 
   const mutedIds = new Set(muting?.data);
   return {

@@ -105,12 +105,10 @@ export function useServerForm(existingId?: string): ServerFormState {
     return id;
   }
 
-  function refuse(): Outcome {
-    setShowsErrors(true);
-    // The field at fault can be scrolled out of sight.
-    showToast(t.serverForm.fixFields);
-    buzz('failure');
-    return 'stopped';
+  async function store(baseUrl: string): Promise<Outcome> {
+    const id = await testAndStore(baseUrl);
+    if (id === undefined) return 'stopped';
+    return existingId !== undefined && id !== existingId ? 'forked' : storeLabel(id);
   }
 
   async function storeLabel(id: string): Promise<Outcome> {
@@ -120,10 +118,12 @@ export function useServerForm(existingId?: string): ServerFormState {
     return 'stored';
   }
 
-  async function store(baseUrl: string): Promise<Outcome> {
-    const id = await testAndStore(baseUrl);
-    if (id === undefined) return 'stopped';
-    return existingId !== undefined && id !== existingId ? 'forked' : storeLabel(id);
+  function refuse(): Outcome {
+    setShowsErrors(true);
+    // The field at fault can be scrolled out of sight.
+    showToast(t.serverForm.fixFields);
+    buzz('failure');
+    return 'stopped';
   }
 
   async function submit(mustTest: boolean): Promise<Outcome> {
