@@ -7,6 +7,7 @@ import {
   isEmpty,
   minus,
   NO_POINTS,
+  overlaps,
   sizeOf,
   union,
   type PointSet,
@@ -83,14 +84,18 @@ export function answerTo(question: Question, model: AccessModel): Answer {
   return overIpv6 && overIpv6.verdict !== answer.verdict ? { ...answer, overIpv6 } : answer;
 }
 
-const withEveryRoute = perObject(({ permits, points }: AccessModel): Permit[] =>
-  permits.map((permit) => {
-    const isSteered = permit.rule.via.length > 0;
-    if (permit.to === permit.named || (isSteered && permit.target === '*')) return permit;
-    return { ...permit, to: isSteered ? intersect(permit.named, points.outside) : permit.named };
-  }),
-);
+function withEveryRoute(permit: Permit, { points }: AccessModel): Permit {
+  const isSteered = permit.rule.via.length > 0;
+  if (permit.to === permit.named || (isSteered && permit.target === '*')) return permit;
+  return { ...permit, to: isSteered ? intersect(permit.named, points.outside) : permit.named };
+}
 
 /** The permits that would allow some of a flow if every route were there and approved. */
-export const permitsNaming = (asked: Flow, model: AccessModel): Permit[] =>
-  permitsTouching(asked, withEveryRoute(model), model);
+export function permitsNaming(asked: Flow, model: AccessModel): Permit[] {
+  const naming = model.permits.filter(({ named }) => overlaps(named, asked.to));
+  return permitsTouching(
+    asked,
+    naming.map((permit) => withEveryRoute(permit, model)),
+    model,
+  );
+}
