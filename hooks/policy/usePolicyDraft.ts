@@ -1,6 +1,6 @@
 import { useServerId } from '@/hooks/servers/useServer';
 import { dropLeftovers } from '@/services/policy/edits/leftovers';
-import { editDraft } from '@/stores/policy/drafts';
+import { editDraft, useDraft } from '@/stores/policy/drafts';
 import { drafts } from '@/stores/servers/serverRecords';
 import { useKnownPolicy } from './usePolicy';
 
@@ -35,12 +35,12 @@ export function usePolicyDraft(): PolicyDraftState {
 /** The text that the server is known to have accepted. */
 export function usePolicyBase(): string {
   const { policy } = useKnownPolicy();
-  return drafts.useReading(useServerId())?.data?.baseText ?? policy?.text ?? '';
+  return useDraft(useServerId())?.baseText ?? policy?.text ?? '';
 }
 
 /** The single source of truth for both editors: the draft, or else the server's text. */
 export function usePolicyText(): string {
   const { policy } = useKnownPolicy();
-  const draft = drafts.useReading(useServerId())?.data;
+  const draft = useDraft(useServerId());
   return (policy?.mode === 'file' ? undefined : draft?.draftText) ?? policy?.text ?? '';
 }

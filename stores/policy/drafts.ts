@@ -1,30 +1,44 @@
 import type { PolicyEdit } from '@/services/changes/steps';
 import { messageOf } from '@/services/headscale/errors';
 import { readyForUpload } from '@/services/policy/text/cleanText';
+import { useFollowed } from '@/stores/device/following';
 import { showToast } from '@/stores/device/toast';
 import { shownPolicy } from '@/stores/servers/queries';
 import { drafts } from '@/stores/servers/serverRecords';
 import type { PolicyBase, PolicyDraft, StoredPolicy } from '@/types/policy';
 
-/** Typing is stored this long after the last keystroke; every other edit at once. */
-const TYPING_PAUSE_MS = 400;
+/** Typing is stored and checked after a pause, which is longer where that takes longer. Every other edit is at once. */
+const typingPauseMs = (text = ''): number => 400 + text.length / 1000;
 
 const storeTimers = new Map<string, ReturnType<typeof setTimeout>>();
+const awaitingPause = new Set<() => void>();
 
 function storeDraft(serverId: string): void {
   clearTimeout(storeTimers.get(serverId));
   storeTimers.delete(serverId);
+  for (const redraw of awaitingPause) redraw();
+  awaitingPause.clear();
   drafts.store(serverId).catch((error: unknown) => showToast(messageOf(error), { tone: 'danger' }));
 }
 
 /** For when the app leaves the foreground, where it can be ended without notice. */
 export const storeTyping = (): void => [...storeTimers.keys()].forEach(storeDraft);
 
+const draftsAtRest = {
+  getState: () => drafts,
+  subscribe: (redraw: () => void) =>
+    drafts.subscribe(() => (storeTimers.size > 0 ? awaitingPause.add(redraw) : redraw())),
+};
+
+/** Never behind when it is read, though a keystroke causes no redraw. */
+export const useDraft = (serverId: string): PolicyDraft | undefined =>
+  useFollowed(draftsAtRest, ({ get }) => get(serverId));
+
 function keepDraft(serverId: string, draft: PolicyDraft | null, isTyping = false): void {
-  drafts.set(serverId, draft);
-  if (!isTyping) return storeDraft(serverId);
   clearTimeout(storeTimers.get(serverId));
-  storeTimers.set(serverId, setTimeout(storeDraft, TYPING_PAUSE_MS, serverId));
+  storeTimers.set(serverId, setTimeout(storeDraft, typingPauseMs(draft?.draftText), serverId));
+  drafts.set(serverId, draft);
+  if (!isTyping) storeDraft(serverId);
 }
 
 export function editDraft(serverId: string, change: (text: string) => string, isTyping?: boolean): void {

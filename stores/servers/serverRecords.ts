@@ -13,6 +13,7 @@ export interface ServerRecords<T> {
   /** For what must not redraw each time the record's content changes. */
   useState: (serverId: string) => Reading<T>['state'] | undefined;
   get: (serverId: string) => T | undefined;
+  subscribe: (listener: () => void) => () => void;
   load: (serverId: string) => Promise<void>;
   /** Changes the copy in memory. Refuses to replace a record that could not be read. */
   set: (serverId: string, data: T | null) => void;
@@ -39,6 +40,7 @@ export function serverRecords<T>(recordOf: PerServer<T>): ServerRecords<T> {
     useReading: (serverId) => useFollowed(readings, (all) => all[serverId]),
     useState: (serverId) => useFollowed(readings, (all) => all[serverId]?.state),
     get: (serverId) => readingOf(serverId)?.data,
+    subscribe: readings.subscribe,
     async load(serverId) {
       const isLoaded = (): boolean => (readingOf(serverId)?.state ?? 'unreadable') !== 'unreadable';
       if (isLoaded()) return;

@@ -22,8 +22,6 @@ import { PolicyStatus } from './PolicyStatus';
 import { RuleMenu, type ChosenRule } from './RuleMenu';
 import { SectionHead } from './SectionHead';
 
-const CHECK_AFTER_MS = 150;
-
 type Item = PolicyCard | { type: 'head'; key: string; chapter: Chapter };
 
 const itemsOf = (chapters: Chapter[]): Item[] =>
@@ -41,7 +39,7 @@ interface CardListProps extends Pick<PolicyView, 'card'> {
 export function CardList({ document, scope, editor, outline, found, card }: CardListProps): ReactElement {
   const serverId = useServerId();
   const pull = useRefresh(true);
-  const checked = useCheckedText(document.text, CHECK_AFTER_MS);
+  const checked = useCheckedText(document.text);
   // Those of an earlier text could land on the wrong cards.
   const byCard = findingsByCard(document, checked?.text === document.text ? checked.findings : []);
   const [chosen, setChosen] = useState<ChosenRule | null>(null);

@@ -16,8 +16,6 @@ import { FindBar } from './FindBar';
 import { TextStatus } from './TextStatus';
 import { TextTools } from './TextTools';
 
-/** A longer text takes longer to check, so its check waits for a longer pause. */
-const checkAfterMs = (text: string): number => 350 + Math.round(text.length / 100_000) * 100;
 const MOST_MARKS = 200;
 
 interface TextEditorProps extends Pick<PolicyView, 'spot'> {
@@ -39,7 +37,7 @@ export function TextEditor({ editor, spot }: TextEditorProps): ReactElement {
     if (spot) run({ name: 'reveal', at: positionOf(text, spot.offset) });
   }
 
-  const checked = useCheckedText(text, checkAfterMs(text));
+  const checked = useCheckedText(text);
   const marks = useMemo(
     () =>
       checked?.findings.slice(0, MOST_MARKS).map((finding): Mark => ({
