@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { useServerField, useServerId } from '@/hooks/servers/useServer';
 import { digestOf } from '@/services/digest';
+import { recentResults } from '@/services/memo';
 import { keepPolicyChecked, policyChecks } from '@/stores/overview/policyChecks';
 import type { PolicyCheck } from '@/types/overview';
 import type { Tailnet } from '@/types/tailnet';
@@ -18,6 +19,9 @@ interface LastCheck extends Pick<PolicyCheck, 'findings' | 'hosts'> {
 const NO_POLICY: LastCheck = { findings: null, hosts: [], isCurrent: true };
 const NOT_YET: LastCheck = { ...NO_POLICY, isCurrent: false };
 
+// The Overview opens on what its card has worked out.
+const knownDigests = recentResults<string>(4);
+
 /** The last check of the saved policy, which is repeated once its outcome could be different. */
 export function usePolicyCheck(text: string, { nodes, users }: Tailnet): LastCheck {
   const id = useServerId();
@@ -32,5 +36,7 @@ export function usePolicyCheck(text: string, { nodes, users }: Tailnet): LastChe
     }, [id, text, release, nodes, users]),
   );
   if (text === '') return NO_POLICY;
-  return check ? { ...check, isCurrent: check.textDigest === digestOf(text) } : NOT_YET;
+  return check
+    ? { ...check, isCurrent: check.textDigest === knownDigests([text], () => digestOf(text)) }
+    : NOT_YET;
 }
