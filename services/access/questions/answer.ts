@@ -13,7 +13,6 @@ import {
   type PointSet,
 } from '@/services/access/sets/pointSets';
 import { trafficOf } from '@/services/access/sets/traffic';
-import { perObject } from '@/services/collections';
 import type { Question, Verdict } from '@/types/access';
 import type { Tailnet } from '@/types/tailnet';
 import { endOf } from './parties';
