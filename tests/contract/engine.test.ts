@@ -20,10 +20,17 @@ async function firstThatWorks(server, order, expected) {
   }
 }
 
+/** On 0.23 any update brings a new filter, so those that follow the joins have to be over first. */
+async function startQuietPair(start, policyFor) {
+  const server = await startPair(start, policyFor);
+  expect(await server.isOpen(false)).toBe(false);
+  return server;
+}
+
 contract('the policy engine', (start, minor) => {
   test('takes up a rename', async () => {
     // The two are peers already: from 0.27 a rename changes filters at once, but brings no new peers.
-    const server = await startPair(start, (user) => ({
+    const server = await startQuietPair(start, (user) => ({
       acls: [accept('*', '*:1'), accept(user('bea'), '*:22')],
     }));
     await server.raw.renameUser('ana-silva', 'bea');
@@ -32,7 +39,7 @@ contract('the policy engine', (start, minor) => {
   });
 
   testIf(minor <= 27)('takes up a move', async () => {
-    const server = await startPair(start, (user) => ({ acls: [accept(user('bo'), '*:22')] }));
+    const server = await startQuietPair(start, (user) => ({ acls: [accept(user('bo'), '*:22')] }));
     await server.raw.moveNode('laptop', 'bo');
     const expected = [23, 27].includes(minor) ? 'upload' : 'new device';
     expect(await firstThatWorks(server, Object.keys(NUDGES), expected)).toBe(expected);
